@@ -1,0 +1,88 @@
+import {PACKAGES} from './packages';
+import {createRuntime} from './runtime';
+
+const RUNTIME_STATE = {
+  requestedZone: null,
+  requestedCapsule: null,
+  card: null,
+  toast: null,
+  dialog: null,
+  isCaptureEnabled: false,
+};
+
+const LAUNCHER_STATE = {
+  foregroundApp: PACKAGES.launcher,
+  intent: null,
+  backStack: [],
+};
+
+export function createLifecycleControls(phone) {
+  function replaceRuntime() {
+    phone.runtime.stop();
+    phone.runtime = createRuntime();
+  }
+
+  function getStateWithoutActivity() {
+    const isInFront = phone.state.foregroundApp === PACKAGES.brim;
+    return {hasActivity: false, dialog: null, ...(isInFront && LAUNCHER_STATE)};
+  }
+
+  function endProcess(patch) {
+    replaceRuntime();
+    phone.update({
+      ...RUNTIME_STATE,
+      ...getStateWithoutActivity(),
+      isProcessRunning: false,
+      processId: phone.state.processId + 1,
+      ...patch,
+    });
+  }
+
+  return {
+    startRuntime() {
+      replaceRuntime();
+      phone.update({...RUNTIME_STATE, isProcessRunning: true});
+      return phone.runtime;
+    },
+
+    /** Destroys the Activity and leaves the process running. */
+    closeFromRecents() {
+      phone.dismissCard('left');
+      phone.update(getStateWithoutActivity());
+    },
+
+    /** An enabled accessibility service then starts a new process. */
+    killProcess: () => endProcess(),
+
+    forceStop: () => endProcess({isAccessibilityEnabled: false}),
+
+    /** Ends on the launcher, unlocked, after downtimeMs. */
+    reboot(downtimeMs = 0) {
+      phone.clock.advance(downtimeMs);
+      phone.clock.reboot();
+      endProcess({
+        ...LAUNCHER_STATE,
+        isServiceCrashed: false,
+        isLocked: false,
+        isShadeOpen: false,
+        torch: phone.state.torch === 'missing' ? 'missing' : 'off',
+        clip: null,
+      });
+    },
+
+    /** Clears storage and permissions. The Play purchase stays. */
+    reinstall() {
+      phone.storageRows.clear();
+      endProcess({
+        isAccessibilityEnabled: false,
+        isServiceCrashed: false,
+        canDrawOverlays: false,
+        canReadContacts: false,
+        contactsDenialCount: 0,
+      });
+    },
+
+    /** Android kills a process that loses a runtime permission. */
+    revokeContactsPermission: () => endProcess({canReadContacts: false}),
+  };
+}

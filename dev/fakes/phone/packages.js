@@ -1,0 +1,10 @@
+export const PACKAGES = {
+  brim: 'app.brim.shortcuts',
+  launcher: 'com.example.launcher',
+  settings: 'com.example.settings',
+  dialer: 'com.example.dialer',
+  messages: 'com.example.messages',
+  contacts: 'com.example.contacts',
+  calculator: 'com.example.calculator',
+  textPad: 'com.example.textpad',
+};

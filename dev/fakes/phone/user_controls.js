@@ -1,0 +1,88 @@
+import {PACKAGES} from './packages';
+import {isServiceConnected} from './selectors';
+
+const MAX_COPY_EVENT_LENGTH = 20000;
+
+export function createUserControls(phone) {
+  function setClip(text, isSensitive) {
+    const copiedAt = phone.state.recordsClipTimestamps
+      ? phone.clock.getWallTimeMs()
+      : 0;
+    phone.update({clip: {text, isSensitive, copiedAt}});
+  }
+
+  return {
+    /** Returns whether the zone is on the screen with gesture enabled. */
+    performGesture(gesture) {
+      const {zone} = phone.windows;
+      if (!zone?.enabledGestures.includes(gesture)) {
+        return false;
+      }
+      phone.vibrate(zone.hapticLevel);
+      phone.runtime.emit('gesture', gesture);
+      return true;
+    },
+
+    vibrate(hapticLevel) {
+      if (hapticLevel > 0) {
+        phone.logs.vibrations.push(hapticLevel);
+      }
+    },
+
+    pressCapsule() {
+      if (phone.windows.capsule) {
+        phone.runtime.emit('capsulePress');
+      }
+    },
+
+    /** isDetected is false for a copy that sends no accessibility event. */
+    copyText(
+      text,
+      {
+        sourcePackage = PACKAGES.textPad,
+        isSensitive = false,
+        isDetected = true,
+      } = {},
+    ) {
+      setClip(text, isSensitive);
+      const {state} = phone;
+      const isObserved = state.isCaptureEnabled && isServiceConnected(state);
+      if (isObserved && isDetected && !isSensitive) {
+        phone.runtime.emit('copy', {
+          text: text.trimStart().slice(0, MAX_COPY_EVENT_LENGTH),
+          sourcePackage,
+          copiedAt: state.clip.copiedAt,
+        });
+      }
+    },
+
+    copyImage: () => setClip(null, false),
+
+    /**
+     * Closes the open dialog. answer is 'allow' or 'deny' for contacts, a
+     * buy() status for a purchase, or null to dismiss it.
+     */
+    answerDialog: answer => phone.runtime.emit('dialogAnswer', answer),
+
+    uninstallApp(packageName) {
+      const {apps, foregroundApp} = phone.state;
+      phone.update({apps: apps.filter(app => app.packageName !== packageName)});
+      if (foregroundApp === packageName) {
+        phone.leaveApp();
+      }
+    },
+
+    /** Changes the purchase outside buy(), as a refund or a late payment does. */
+    setPurchaseStatus(purchaseStatus) {
+      phone.update({purchaseStatus});
+      phone.runtime.emit('purchaseChange');
+    },
+
+    advanceTime: durationMs => phone.clock.advance(durationMs),
+
+    setSystemTime(wallTimeMs) {
+      phone.clock.setWallTime(wallTimeMs);
+      phone.runtime.emit('timeChange');
+    },
+  };
+}

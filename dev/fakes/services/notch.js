@@ -1,0 +1,39 @@
+const MAX_QUEUED_GESTURE_AGE_MS = 2000;
+
+export function createFakeNotch(phone, runtime) {
+  let queuedGesture = null;
+  const stopQueueing = runtime.addListener('gesture', gesture => {
+    queuedGesture = {gesture, queuedAtMs: phone.clock.getElapsedRealtimeMs()};
+  });
+
+  function deliverQueuedGesture() {
+    if (queuedGesture === null) {
+      return;
+    }
+    const {gesture, queuedAtMs} = queuedGesture;
+    queuedGesture = null;
+    const ageMs = phone.clock.getElapsedRealtimeMs() - queuedAtMs;
+    if (ageMs <= MAX_QUEUED_GESTURE_AGE_MS) {
+      runtime.emit('gesture', gesture);
+    }
+  }
+
+  return {
+    showZone: zone =>
+      phone.update({
+        requestedZone: {
+          ...zone,
+          zoneBounds: {...zone.zoneBounds},
+          enabledGestures: [...zone.enabledGestures],
+        },
+      }),
+    hideZone: () => phone.update({requestedZone: null}),
+    vibrate: hapticLevel => phone.vibrate(hapticLevel),
+    addGestureListener(listener) {
+      stopQueueing();
+      const unsubscribe = runtime.addListener('gesture', listener);
+      deliverQueuedGesture();
+      return unsubscribe;
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export * from './apps';
+export * from './collections';
+export * from './contacts';
+export * from './records';
+export * from './storage_rows';
