@@ -1,0 +1,59 @@
+import {sha256} from '@noble/hashes/sha2.js';
+import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
+import {splitGraphemes} from 'unicode-segmenter/grapheme';
+
+const VISIBLE_CHARACTER_PATTERN = /[^\s\u200b-\u200f\u2060]/;
+const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]/;
+const PREVIEW_LENGTH = 200;
+
+export function isBlank(text) {
+  return !VISIBLE_CHARACTER_PATTERN.test(text);
+}
+
+export function hashText(text) {
+  return bytesToHex(sha256(utf8ToBytes(text)));
+}
+
+/** Shortens text to at most maxLength UTF-16 units, between graphemes. */
+export function truncateText(text, maxLength) {
+  if (text.length <= maxLength) {
+    return text;
+  }
+  let endIndex = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    if (endIndex + grapheme.length > maxLength) {
+      break;
+    }
+    endIndex += grapheme.length;
+  }
+  // A first grapheme longer than maxLength is cut between code points.
+  return endIndex > 0
+    ? text.slice(0, endIndex)
+    : text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}
+
+/** Returns the start of text as one line, short enough to lay out quickly. */
+export function getPreview(text) {
+  return truncateText(text.trim(), PREVIEW_LENGTH).replace(/\s+/g, ' ');
+}
+
+/** Returns previews of the first non-empty line and of what follows it. */
+export function getTitleAndBody(text) {
+  const content = text.slice(
+    Math.max(text.search(VISIBLE_CHARACTER_PATTERN), 0),
+  );
+  const [firstLine] = content.split(LINE_BREAK_PATTERN, 1);
+  return {
+    title: getPreview(firstLine),
+    body: getPreview(content.slice(firstLine.length)),
+  };
+}
+
+/** Returns the first letters of the first and last words of name. */
+export function getInitials(name) {
+  const words = name.match(/[^\s\d!-/:-@[-`{-~]\S*/g) ?? ['#'];
+  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  return outerWords
+    .map(word => splitGraphemes(word).next().value.toUpperCase())
+    .join('');
+}

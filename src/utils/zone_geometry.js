@@ -1,0 +1,141 @@
+import {clamp} from './math';
+
+export const ZONE_RANGES = {
+  zoneWidthDp: {min: 48, max: 280},
+  zoneHeightDp: {min: 24, max: 64},
+  zoneOffsetDp: {min: -120, max: 120},
+};
+
+export const NO_CUTOUT_ZONE = {
+  zoneWidthDp: 120,
+  zoneHeightDp: 24,
+  zoneOffsetDp: 0,
+};
+
+// A cutout senses no touch, so the detected zone extends beyond it.
+const CUTOUT_SIDE_PADDING = 36;
+const CUTOUT_BOTTOM_PADDING = 4;
+const MIN_DETECTED_HEIGHT = 36;
+
+const CAPSULE_HEIGHT = 28;
+const CAPSULE_MAX_WIDTH = 100;
+const CAPSULE_GAP = 6;
+
+const OPPOSITE_TURNS = {
+  top: 'top',
+  left: 'right',
+  right: 'left',
+  bottom: 'bottom',
+};
+
+/** Rotates rectangle with its container, so that the top edge becomes edge. */
+function rotateRectangle({x, y, width, height}, container, edge) {
+  const right = container.width - x - width;
+  const bottom = container.height - y - height;
+  switch (edge) {
+    case 'left':
+      return {x: y, y: right, width: height, height: width};
+    case 'right':
+      return {x: bottom, y: x, width: height, height: width};
+    case 'bottom':
+      return {x: right, y: bottom, width, height};
+    default:
+      return {x, y, width, height};
+  }
+}
+
+/**
+ * Returns display turned so that its cutout is at the top, as
+ * {width, height, cutout, edge}. edge is the screen edge that holds the cutout
+ * now; without a cutout it is 'top' and cutout is null.
+ */
+export function getUprightDisplay(display) {
+  const {width, height, cutouts} = display;
+  if (cutouts.length === 0) {
+    return {width, height, cutout: null, edge: 'top'};
+  }
+  // A corner cutout can touch two edges; it belongs to the shorter one.
+  const edges =
+    width > height
+      ? ['left', 'right', 'top', 'bottom']
+      : ['top', 'bottom', 'left', 'right'];
+  return edges
+    .map(edge => {
+      const turn = OPPOSITE_TURNS[edge];
+      const screen = rotateRectangle(
+        {x: 0, y: 0, width, height},
+        display,
+        turn,
+      );
+      const cutout = rotateRectangle(cutouts[0], display, turn);
+      return {width: screen.width, height: screen.height, cutout, edge};
+    })
+    .reduce((nearest, candidate) =>
+      candidate.cutout.y < nearest.cutout.y ? candidate : nearest,
+    );
+}
+
+function clampSetting(name, value) {
+  return clamp(Math.round(value), ZONE_RANGES[name].min, ZONE_RANGES[name].max);
+}
+
+/** Returns the zone settings that fit the cutout of display. */
+export function detectZoneSettings(display) {
+  const {cutout} = getUprightDisplay(display);
+  if (!cutout) {
+    return NO_CUTOUT_ZONE;
+  }
+  const width = Math.max(
+    cutout.width + 2 * CUTOUT_SIDE_PADDING,
+    NO_CUTOUT_ZONE.zoneWidthDp,
+  );
+  const height = Math.max(
+    cutout.y + cutout.height + CUTOUT_BOTTOM_PADDING,
+    MIN_DETECTED_HEIGHT,
+  );
+  return {
+    zoneWidthDp: clampSetting('zoneWidthDp', width),
+    zoneHeightDp: clampSetting('zoneHeightDp', height),
+    zoneOffsetDp: 0,
+  };
+}
+
+/** Returns the zone within uprightDisplay, a result of getUprightDisplay. */
+export function getUprightZone(uprightDisplay, zoneSettings) {
+  const {cutout} = uprightDisplay;
+  const getSetting = name => clampSetting(name, zoneSettings[name]);
+  const width = Math.min(getSetting('zoneWidthDp'), uprightDisplay.width);
+  const height = Math.min(getSetting('zoneHeightDp'), uprightDisplay.height);
+  const centerX = cutout
+    ? cutout.x + cutout.width / 2
+    : uprightDisplay.width / 2;
+  const x = centerX + getSetting('zoneOffsetDp') - width / 2;
+  return {x: clamp(x, 0, uprightDisplay.width - width), y: 0, width, height};
+}
+
+/** Returns the zone in screen coordinates. It is always fully on screen. */
+export function getZoneBounds(display, zoneSettings) {
+  const uprightDisplay = getUprightDisplay(display);
+  const zone = getUprightZone(uprightDisplay, zoneSettings);
+  return rotateRectangle(zone, uprightDisplay, uprightDisplay.edge);
+}
+
+/** Returns {x, y, height, alignment} for a capsule in the status bar. */
+export function getCapsulePosition(display) {
+  const {cutout, edge} = getUprightDisplay(display);
+  const row = {
+    y: Math.max((display.statusBarHeight - CAPSULE_HEIGHT) / 2, 0),
+    height: CAPSULE_HEIGHT,
+  };
+  if (edge !== 'top') {
+    const x = (display.width - CAPSULE_MAX_WIDTH) / 2;
+    return {...row, x, alignment: 'left'};
+  }
+  const obstacle = cutout ?? getZoneBounds(display, NO_CUTOUT_ZONE);
+  const leftX = obstacle.x - CAPSULE_GAP;
+  const rightX = obstacle.x + obstacle.width + CAPSULE_GAP;
+  const rightSpace = display.width - rightX;
+  return rightSpace >= Math.min(CAPSULE_MAX_WIDTH, leftX)
+    ? {...row, x: rightX, alignment: 'left'}
+    : {...row, x: leftX, alignment: 'right'};
+}
