@@ -1,0 +1,28 @@
+// Entry point of the app's process, which is an iframe of the simulated phone.
+import './process/process.css';
+import {registerApp} from '../src';
+import {createLimitsFetcher} from '../src/api/LimitsApi';
+import {createFakeServices} from './fakes';
+import {handleBackPress} from './process/back_press';
+import {createInsetsProvider} from './process/insets_provider';
+import {attachWindows} from './process/windows';
+
+const {phone} = globalThis.parent;
+const fetchFromServer = createLimitsFetcher({
+  baseUrl: globalThis.location.origin,
+  allowsHttp: true,
+});
+
+async function fetchLimits() {
+  if (phone.state.isAirplaneMode) {
+    throw new Error('The network is unreachable in airplane mode.');
+  }
+  return fetchFromServer();
+}
+
+registerApp(
+  {...createFakeServices(phone), fetchLimits},
+  createInsetsProvider(phone),
+);
+attachWindows(phone);
+phone.runtime.addListener('backPress', () => handleBackPress(phone));

@@ -1,0 +1,51 @@
+import {usePhone} from '../phone_context';
+import {Switch} from '../switch';
+import {AppPage} from './app_page';
+
+const PAGES = {
+  accessibility: {
+    title: 'Accessibility',
+    label: 'Use Brim',
+    field: 'isAccessibilityEnabled',
+    setGrant: (phone, isOn) =>
+      phone.update({isAccessibilityEnabled: isOn, isServiceCrashed: false}),
+  },
+  overlay: {
+    title: 'Display over other apps',
+    label: 'Allow display over other apps',
+    field: 'canDrawOverlays',
+    setGrant: (phone, isOn) => phone.update({canDrawOverlays: isOn}),
+  },
+  app: {
+    title: 'App info',
+    label: 'Allow contacts',
+    field: 'canReadContacts',
+    setGrant: (phone, isOn) =>
+      isOn
+        ? phone.update({canReadContacts: true})
+        : phone.revokeContactsPermission(),
+  },
+};
+
+/** Shows the page that the intent names, or every switch without an intent. */
+export function Settings() {
+  const phone = usePhone();
+  const page = PAGES[phone.state.intent?.page];
+  return (
+    <AppPage title={page?.title ?? 'Settings'}>
+      {(page ? [page] : Object.values(PAGES)).map(
+        ({label, field, setGrant}) => (
+          <Switch
+            key={field}
+            label={label}
+            isOn={phone.state[field]}
+            onChange={isOn => setGrant(phone, isOn)}
+          />
+        ),
+      )}
+      <div className="button-row">
+        <button onClick={phone.leaveApp}>Back</button>
+      </div>
+    </AppPage>
+  );
+}

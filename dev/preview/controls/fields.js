@@ -1,0 +1,50 @@
+import {usePhone} from '../phone_context';
+import {Switch} from '../switch';
+
+export function Group({title, children}) {
+  return (
+    <section className="control-group">
+      <h2>{title}</h2>
+      {children}
+    </section>
+  );
+}
+
+export function FieldSwitch({label, field}) {
+  const {state, update} = usePhone();
+  return (
+    <Switch
+      label={label}
+      isOn={Boolean(state[field])}
+      onChange={isOn => update({[field]: isOn})}
+    />
+  );
+}
+
+/** options maps each value to its label. */
+export function Select({label, options, value, onChange}) {
+  return (
+    <label className="select-row">
+      {label}
+      <select value={value} onChange={event => onChange(event.target.value)}>
+        {Object.entries(options).map(([optionValue, optionLabel]) => (
+          <option key={optionValue} value={optionValue}>
+            {optionLabel}
+          </option>
+        ))}
+      </select>
+    </label>
+  );
+}
+
+export function FieldSelect({label, field, options}) {
+  const {state, update} = usePhone();
+  return (
+    <Select
+      label={label}
+      options={options}
+      value={state[field]}
+      onChange={value => update({[field]: value})}
+    />
+  );
+}

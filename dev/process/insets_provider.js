@@ -1,0 +1,36 @@
+import {useMemo, useSyncExternalStore} from 'react';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+} from 'react-native-safe-area-context';
+import {getGeometry} from '../fakes/phone/geometry';
+
+/** Returns a replacement for SafeAreaProvider that reads phone's geometry. */
+export function createInsetsProvider(phone) {
+  const {runtime} = phone;
+  const subscribe = listener => runtime.addListener('stateChange', listener);
+  const useField = name =>
+    useSyncExternalStore(subscribe, () => phone.state[name]);
+
+  return function InsetsProvider({children}) {
+    const screenSize = useField('screenSize');
+    const cutoutShape = useField('cutoutShape');
+    const rotation = useField('rotation');
+    const metrics = useMemo(() => {
+      const {width, height, insets} = getGeometry({
+        screenSize,
+        cutoutShape,
+        rotation,
+      });
+      return {frame: {x: 0, y: 0, width, height}, insets};
+    }, [screenSize, cutoutShape, rotation]);
+
+    return (
+      <SafeAreaFrameContext value={metrics.frame}>
+        <SafeAreaInsetsContext value={metrics.insets}>
+          {children}
+        </SafeAreaInsetsContext>
+      </SafeAreaFrameContext>
+    );
+  };
+}
