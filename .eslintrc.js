@@ -96,7 +96,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['src/**', 'index.js'],
+      files: ['src/**', './index.js'],
       rules: {
         'no-console': 'error',
         'no-restricted-globals': ['error', ...missingGlobals],

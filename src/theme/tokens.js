@@ -37,6 +37,8 @@ export const FIXED_COLORS = {
   danger: '#C62828',
   onDanger: '#FFFFFF',
   lens: '#000000',
+  shadow: '#00000047',
+  thumb: '#FFFFFF',
 };
 
 const createTint = (icon, fill) => ({icon, fill});

@@ -1,0 +1,105 @@
+import {getEnv, getRoot, types} from 'mobx-state-tree';
+
+/** Mirrors the permissions and the display state that Android reports. */
+export const SystemStore = types
+  .model('System', {
+    accessibilityVisit: types.optional(
+      types.enumeration(['none', 'opened', 'returned']),
+      'none',
+    ),
+  })
+  .volatile(() => ({
+    permissions: {
+      isAccessibilityEnabled: false,
+      isServiceConnected: false,
+      canDrawOverlays: false,
+      canReadContacts: false,
+    },
+    display: {
+      width: 0,
+      height: 0,
+      statusBarHeight: 0,
+      cutouts: [],
+      isLocked: true,
+      isActivityVisible: false,
+    },
+  }))
+  .views(self => ({
+    /** 'granted', 'missing', or 'stopped' when enabled but not connected. */
+    get accessibilityStatus() {
+      if (self.permissions.isServiceConnected) {
+        return 'granted';
+      }
+      return self.permissions.isAccessibilityEnabled ? 'stopped' : 'missing';
+    },
+    get hasAllPermissions() {
+      return (
+        self.accessibilityStatus === 'granted' &&
+        self.permissions.canDrawOverlays
+      );
+    },
+    get wasAccessibilityRefused() {
+      return (
+        self.accessibilityVisit === 'returned' &&
+        self.accessibilityStatus === 'missing'
+      );
+    },
+    /** 'running', 'needs_permission' or 'paused'. */
+    get serviceState() {
+      if (!getRoot(self).settings.record.serviceEnabled) {
+        return 'paused';
+      }
+      return self.hasAllPermissions ? 'running' : 'needs_permission';
+    },
+    get canShowWindows() {
+      const {width, height, isLocked} = self.display;
+      const isHiddenByRotation =
+        getRoot(self).settings.record.hidesInLandscape && width > height;
+      return (
+        self.serviceState === 'running' && !isLocked && !isHiddenByRotation
+      );
+    },
+  }))
+  .actions(self => {
+    const {display, permissions} = getEnv(self);
+    return {
+      setPermissions(status) {
+        self.permissions = status;
+        if (status.isServiceConnected) {
+          self.accessibilityVisit = 'none';
+        }
+      },
+
+      setDisplay(state) {
+        const hasReturned =
+          state.isActivityVisible && !self.display.isActivityVisible;
+        if (hasReturned && self.accessibilityVisit === 'opened') {
+          self.accessibilityVisit = 'returned';
+        }
+        self.display = state;
+      },
+
+      load() {
+        return Promise.all([
+          permissions.getStatus().then(self.setPermissions),
+          display.getState().then(self.setDisplay),
+        ]);
+      },
+
+      /** Call this only after the user accepted the disclosure. */
+      openAccessibilitySettings() {
+        if (self.accessibilityVisit === 'none') {
+          self.accessibilityVisit = 'opened';
+        }
+        permissions.openAccessibilitySettings();
+      },
+
+      openOverlaySettings() {
+        permissions.openOverlaySettings();
+      },
+
+      openAppSettings() {
+        permissions.openAppSettings();
+      },
+    };
+  });
