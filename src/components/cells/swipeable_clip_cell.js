@@ -1,0 +1,55 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useRef} from 'react';
+import {View} from 'react-native';
+import {Swipeable} from 'react-native-gesture-handler';
+import {useTheme} from '../../theme/theme_context';
+import {getAccessibilityActionProps} from '../controls/touchable';
+import {ClipCell} from './clip_cell';
+
+const DELETE_DISTANCE = 72;
+
+function DeleteAction() {
+  const {colors, tw} = useTheme();
+  return (
+    <View aria-hidden style={tw`flex-1 items-end justify-center pr-6`}>
+      <View
+        style={tw`h-13 w-13 items-center justify-center rounded-full bg-danger`}>
+        <Trash2 size={22} color={colors.onDanger} />
+      </View>
+    </View>
+  );
+}
+
+/** A ClipCell that a swipe to the left deletes. It spans the screen's padding. */
+export function SwipeableClipCell({onCopy, onDelete, ...props}) {
+  const {tw} = useTheme();
+  // The press that begins a swipe can also end as a tap.
+  const isSwiping = useRef(false);
+  const setSwiping = value => () => {
+    isSwiping.current = value;
+  };
+  return (
+    <Swipeable
+      // A recycled cell must not inherit the offset of the deleted one.
+      key={props.clip.id}
+      rightThreshold={DELETE_DISTANCE}
+      overshootRight={false}
+      renderRightActions={() => <DeleteAction />}
+      onSwipeableOpenStartDrag={setSwiping(true)}
+      onSwipeableClose={setSwiping(false)}
+      onSwipeableOpen={() => {
+        isSwiping.current = false;
+        onDelete();
+      }}
+      containerStyle={tw`mb-2.5`}>
+      <ClipCell
+        style={tw`mx-4 rounded-[20px] bg-surface`}
+        onPress={() => isSwiping.current || onCopy()}
+        {...getAccessibilityActionProps([
+          {name: 'delete', label: 'Delete', onAction: onDelete},
+        ])}
+        {...props}
+      />
+    </Swipeable>
+  );
+}

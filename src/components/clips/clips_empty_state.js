@@ -1,0 +1,31 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import {observer} from 'mobx-react-lite';
+import {EmptyState} from '../feedback/empty_state';
+import {useStore} from '../store_context';
+
+export const ClipsEmptyState = observer(function ClipsEmptyState({isCompact}) {
+  const {settings} = useStore();
+  const content = settings.record.clipCaptureEnabled
+    ? {
+        title: 'Nothing copied yet',
+        message:
+          'Copy text in any app and it shows up here. If Android hides a copy from Brim, use Save current clipboard.',
+      }
+    : {
+        title: 'Keep what you copy',
+        message:
+          'Brim notices when you tap Copy and saves the text on this phone. It skips passwords and anything marked sensitive.',
+        action: {
+          label: 'Turn on capture',
+          onPress: () => settings.updateRecord({clipCaptureEnabled: true}),
+        },
+      };
+  return (
+    <EmptyState
+      icon={isCompact ? null : ClipboardList}
+      tint="blue"
+      isCompact={isCompact}
+      {...content}
+    />
+  );
+});

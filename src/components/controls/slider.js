@@ -1,0 +1,87 @@
+import {useRef, useState} from 'react';
+import {Text, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {useTheme} from '../../theme/theme_context';
+import {clamp} from '../../utils/math';
+import {getAccessibilityActionProps} from './touchable';
+
+const THUMB_SIZE = 20;
+const ACTIVATION_DISTANCE = 4;
+const ACCESSIBILITY_STEP = 4;
+
+/** Calls onChange while the thumb moves, and onCommit once on release. */
+export function Slider({label, value, min, max, unit, onChange, onCommit}) {
+  const {tw} = useTheme();
+  const [width, setWidth] = useState(0);
+  const draggedValue = useRef(value);
+  const trackLength = Math.max(width - THUMB_SIZE, 1);
+  const thumbX = clamp((value - min) / (max - min), 0, 1) * trackLength;
+
+  const getValueAt = x =>
+    Math.round(
+      min + clamp((x - THUMB_SIZE / 2) / trackLength, 0, 1) * (max - min),
+    );
+  const moveThumb = ({x}) => {
+    draggedValue.current = getValueAt(x);
+    onChange(draggedValue.current);
+  };
+  const commitStep = step => onCommit(clamp(value + step, min, max));
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(moveThumb)
+    .onUpdate(moveThumb)
+    .onEnd(() => onCommit(draggedValue.current));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(ACTIVATION_DISTANCE * 2)
+    .onStart(({x}) => onCommit(getValueAt(x)));
+
+  return (
+    <View>
+      <View
+        aria-hidden
+        style={tw`-mb-1.5 flex-row items-center justify-between gap-3`}>
+        <Text style={tw`shrink text-body text-text`}>{label}</Text>
+        <Text style={tw`text-secondary tabular-nums text-textMuted`}>
+          {value} {unit}
+        </Text>
+      </View>
+      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+        <View
+          accessible
+          role="slider"
+          aria-label={label}
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={value}
+          aria-valuetext={`${value} ${unit}`}
+          {...getAccessibilityActionProps([
+            {name: 'increment', onAction: () => commitStep(ACCESSIBILITY_STEP)},
+            {
+              name: 'decrement',
+              onAction: () => commitStep(-ACCESSIBILITY_STEP),
+            },
+          ])}
+          onLayout={event => setWidth(event.nativeEvent.layout.width)}
+          style={tw`h-12 justify-center`}>
+          <View style={tw`h-1 rounded-full bg-surfaceMuted`}>
+            <View
+              style={[
+                tw`h-1 rounded-full bg-accent`,
+                {width: thumbX + THUMB_SIZE / 2},
+              ]}
+            />
+          </View>
+          <View
+            style={[
+              tw`absolute rounded-full bg-accent`,
+              {left: thumbX, width: THUMB_SIZE, height: THUMB_SIZE},
+            ]}
+          />
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import {Component, useState} from 'react';
+
+/** Keeps an error from ending the process, which also hosts the service. */
+export class ErrorBoundary extends Component {
+  state = {hasError: false};
+
+  static getDerivedStateFromError() {
+    return {hasError: true};
+  }
+
+  componentDidCatch() {
+    this.props.onError?.();
+  }
+
+  resetError = () => this.setState({hasError: false});
+
+  render() {
+    const {children, renderFallback} = this.props;
+    return this.state.hasError ? renderFallback?.(this.resetError) : children;
+  }
+}
+
+/**
+ * Returns a function that wraps an event handler so that its errors reach the
+ * nearest ErrorBoundary, which otherwise sees only those of rendering.
+ */
+export function useHandlerGuard() {
+  const [, setState] = useState();
+  return handler =>
+    handler &&
+    ((...args) => {
+      try {
+        handler(...args);
+      } catch (error) {
+        setState(() => {
+          throw error;
+        });
+      }
+    });
+}

@@ -1,0 +1,63 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Crown from 'lucide-react-native/icons/crown';
+import {observer} from 'mobx-react-lite';
+import {Text} from 'react-native';
+import {MAX_NOTE_LENGTH} from '../../stores/models/schemas';
+import {useTheme} from '../../theme/theme_context';
+import {formatCount, formatNumber} from '../../utils/format';
+import {Notice} from '../feedback/notice';
+import {useStore} from '../store_context';
+
+function describeError({errorCode, text}, noteCount, noteLimit) {
+  const excessCount = noteCount - noteLimit + 1;
+  const descriptions = {
+    limit_reached: {
+      icon: Crown,
+      tint: 'orange',
+      title: `All ${noteLimit} free notes are used`,
+      message: `Your text is kept. Delete ${excessCount > 1 ? `${excessCount} notes` : 'a note'} or go unlimited.`,
+    },
+    text_too_long: {
+      title: 'This note is too long',
+      message: `A note holds ${formatNumber(MAX_NOTE_LENGTH)} characters. Remove ${formatCount(text.length - MAX_NOTE_LENGTH, 'character')} to save it.`,
+    },
+    read_failed: {
+      title: 'Couldn’t open your notes',
+      message: 'Your text is kept. Try Save again.',
+    },
+    write_failed: {
+      title: 'Couldn’t save this note',
+      message: 'Your text is kept. Free up some space and try again.',
+    },
+  };
+  return {icon: CircleAlert, tint: 'red', ...descriptions[errorCode]};
+}
+
+/** Says why a useNoteForm form was not saved. isCompact keeps it to one line. */
+export const NoteError = observer(function NoteError({
+  form,
+  isCompact = false,
+  style,
+}) {
+  const {tints, tw} = useTheme();
+  const {limits, notes} = useStore();
+  if (!form.errorCode) {
+    return null;
+  }
+  const description = describeError(form, notes.count, limits.noteLimit);
+  if (isCompact) {
+    return (
+      <Text
+        aria-live="polite"
+        numberOfLines={1}
+        style={[
+          tw`text-secondary font-medium`,
+          {color: tints[description.tint].icon},
+          style,
+        ]}>
+        {description.title}. {description.message}
+      </Text>
+    );
+  }
+  return <Notice {...description} style={style} />;
+});

@@ -1,0 +1,121 @@
+import Plus from 'lucide-react-native/icons/plus';
+import {observer} from 'mobx-react-lite';
+import {useRef, useState} from 'react';
+import {View} from 'react-native';
+import {PREMIUM_SLOT_LIMIT} from '../../stores/Root';
+import {useTheme} from '../../theme/theme_context';
+import {moveItem} from '../../utils/arrays';
+import {useStore} from '../store_context';
+import {DraggableSlot} from './draggable_slot';
+import {createGridLayout, GRID_PADDING} from './grid_layout';
+import {GridTile, SLOT_ICON_SIZE} from './slot_tile';
+
+function AddTile({position, cellSize, onPress}) {
+  const {colors, tw} = useTheme();
+  return (
+    <GridTile
+      caption="Add"
+      onPress={onPress}
+      style={[tw`absolute`, cellSize, {left: position.x, top: position.y}]}>
+      <View
+        style={[
+          tw`items-center justify-center rounded-2xl border border-dashed border-accentText`,
+          {width: SLOT_ICON_SIZE, height: SLOT_ICON_SIZE},
+        ]}>
+        <Plus size={24} color={colors.accentText} />
+      </View>
+    </GridTile>
+  );
+}
+
+const SlotGrid = observer(function SlotGrid({width, onAdd, onPressSlot}) {
+  const {limits, shortcuts} = useStore();
+  const {slots} = shortcuts;
+  const [move, setMove] = useState(null);
+  // The drop can arrive before the last move has rendered.
+  const latestMove = useRef(null);
+  const layout = createGridLayout(width);
+  const hasAddTile = slots.length < PREMIUM_SLOT_LIMIT;
+  const displayedSlots = move
+    ? moveItem(slots, move.fromIndex, move.toIndex)
+    : slots;
+
+  function updateMove(fromIndex, position) {
+    const toIndex = layout.findIndex(position, slots.length);
+    if (toIndex !== latestMove.current?.toIndex) {
+      latestMove.current = {fromIndex, toIndex};
+      setMove(latestMove.current);
+    }
+  }
+
+  function finishMove() {
+    shortcuts.moveSlot(
+      latestMove.current.fromIndex,
+      latestMove.current.toIndex,
+    );
+    latestMove.current = null;
+    setMove(null);
+  }
+
+  const getMoveActions = index =>
+    [
+      {name: 'moveEarlier', label: 'Move earlier', toIndex: index - 1},
+      {name: 'moveLater', label: 'Move later', toIndex: index + 1},
+    ]
+      .filter(({toIndex}) => toIndex >= 0 && toIndex < slots.length)
+      .map(action => ({
+        ...action,
+        onAction: () => shortcuts.moveSlot(index, action.toIndex),
+      }));
+
+  return (
+    <View
+      style={{
+        margin: GRID_PADDING,
+        height: layout.getHeight(slots.length + Number(hasAddTile)),
+      }}>
+      {slots.map((slot, index) => {
+        const displayedIndex = displayedSlots.indexOf(slot);
+        const isLocked = displayedIndex >= limits.slotLimit;
+        return (
+          <DraggableSlot
+            key={slot.id}
+            slot={slot}
+            position={layout.getPosition(displayedIndex)}
+            cellSize={layout.cellSize}
+            isDragged={move?.fromIndex === index}
+            isLocked={isLocked}
+            moveActions={getMoveActions(index)}
+            onDrag={position => updateMove(index, position)}
+            onDrop={finishMove}
+            onPress={() => onPressSlot(slot, isLocked)}
+            onRemove={() => shortcuts.removeSlot(slot.id)}
+          />
+        );
+      })}
+      {hasAddTile && (
+        <AddTile
+          position={layout.getPosition(slots.length)}
+          cellSize={layout.cellSize}
+          onPress={onAdd}
+        />
+      )}
+    </View>
+  );
+});
+
+/** The panel as its card draws it, with adding, removing and reordering. */
+export function SlotGridEditor(props) {
+  const {tw} = useTheme();
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      // A covered screen can report a width of 0.
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.width > 0 && setWidth(layout.width)
+      }
+      style={tw`min-h-26 rounded-3xl bg-overlaySurface`}>
+      {width > 0 && <SlotGrid width={width} {...props} />}
+    </View>
+  );
+}

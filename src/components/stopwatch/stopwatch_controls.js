@@ -1,0 +1,42 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import {observer} from 'mobx-react-lite';
+import {View} from 'react-native';
+import {useTheme} from '../../theme/theme_context';
+import {Button} from '../controls/button';
+import {useStore} from '../store_context';
+
+export const StopwatchControls = observer(function StopwatchControls() {
+  const {tw} = useTheme();
+  const {stopwatch} = useStore();
+  const {isRunning} = stopwatch;
+  const buttonStyle = tw`min-w-21 grow px-1.5`;
+  return (
+    <View style={tw`flex-row flex-wrap gap-2`}>
+      <Button
+        variant="secondary"
+        icon={RotateCcw}
+        label="Reset"
+        isDisabled={stopwatch.record.state === 'idle'}
+        onPress={() => stopwatch.resetTime()}
+        style={buttonStyle}
+      />
+      <Button
+        icon={isRunning ? Pause : Play}
+        label={isRunning ? 'Pause' : 'Start'}
+        onPress={() => stopwatch.toggleRunning()}
+        style={buttonStyle}
+      />
+      <Button
+        variant="secondary"
+        icon={Flag}
+        label="Lap"
+        isDisabled={!isRunning}
+        onPress={() => stopwatch.addLap()}
+        style={buttonStyle}
+      />
+    </View>
+  );
+});

@@ -1,0 +1,61 @@
+import {observer} from 'mobx-react-lite';
+import {Text, View} from 'react-native';
+import Svg, {Circle} from 'react-native-svg';
+import {useTheme} from '../../theme/theme_context';
+import {useStore} from '../store_context';
+import {
+  describeStopwatch,
+  ElapsedTime,
+  FRAME_INTERVAL_MS,
+} from './elapsed_time';
+import {useElapsedMs} from './use_elapsed_ms';
+
+const STROKE_WIDTH = 6;
+const REVOLUTION_MS = 60_000;
+
+/** The time inside a ring that fills once a minute. */
+export const StopwatchDial = observer(function StopwatchDial({size}) {
+  const {colors, tw} = useTheme();
+  const {stopwatch} = useStore();
+  const elapsedMs = useElapsedMs(FRAME_INTERVAL_MS, stopwatch.isScreenInView);
+  const radius = (size - STROKE_WIDTH) / 2;
+  const circumference = 2 * Math.PI * radius;
+  const ring = {
+    cx: size / 2,
+    cy: size / 2,
+    r: radius,
+    fill: 'none',
+    strokeWidth: STROKE_WIDTH,
+  };
+  return (
+    <View
+      style={[
+        tw`items-center justify-center self-center`,
+        {width: size, height: size},
+      ]}>
+      <View
+        aria-hidden
+        style={[tw`absolute`, {transform: [{rotate: '-90deg'}]}]}>
+        <Svg width={size} height={size}>
+          <Circle {...ring} stroke={colors.border} />
+          <Circle
+            {...ring}
+            stroke={colors.accent}
+            strokeOpacity={stopwatch.record.state === 'paused' ? 0.5 : 1}
+            strokeLinecap="round"
+            strokeDasharray={[
+              (circumference * (elapsedMs % REVOLUTION_MS)) / REVOLUTION_MS,
+              circumference,
+            ]}
+          />
+        </Svg>
+      </View>
+      <ElapsedTime elapsedMs={elapsedMs} fontSize={size / 6} />
+      <Text
+        maxFontSizeMultiplier={1.5}
+        style={tw`text-secondary text-textMuted`}>
+        {describeStopwatch(stopwatch)}
+      </Text>
+    </View>
+  );
+});
