@@ -1,0 +1,73 @@
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {Pressable, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {ErrorBoundary} from '../components/error_boundary';
+import {ToastHost} from '../components/feedback/toast_host';
+import {useCardScheme} from '../components/hooks/color_schemes';
+import {useStore} from '../components/store_context';
+import {ThemeProvider, useTheme} from '../theme/theme_context';
+import {AppNotFoundCard} from './AppNotFoundCard';
+import {CardFrame} from './card_frame';
+import {ClipboardCard} from './ClipboardCard';
+import {PanelCard} from './PanelCard';
+import {QuickNoteCard} from './QuickNoteCard';
+import {StopwatchCard} from './StopwatchCard';
+
+const CARDS = {
+  quick_note: {label: 'Quick note', Card: QuickNoteCard},
+  panel: {label: 'Shortcut panel', Card: PanelCard},
+  clipboard: {label: 'Clipboard', Card: ClipboardCard},
+  stopwatch: {label: 'Stopwatch', Card: StopwatchCard},
+  app_not_found: {label: 'App not found', Card: AppNotFoundCard},
+};
+
+const MARGIN = 10;
+const MAX_CARD_WIDTH = 600;
+
+const CardWindow = observer(function CardWindow() {
+  const {tw} = useTheme();
+  const {cards} = useStore();
+  const [windowSize, setWindowSize] = useState(null);
+  const card = cards.current;
+  if (!card) {
+    return null;
+  }
+  const {label, Card} = CARDS[card.type];
+  const cardWidth =
+    windowSize && Math.min(windowSize.width - 2 * MARGIN, MAX_CARD_WIDTH);
+  return (
+    <GestureHandlerRootView style={tw`flex-1`}>
+      <View
+        style={tw`flex-1 items-center py-1`}
+        onLayout={event => setWindowSize(event.nativeEvent.layout)}>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={() => cards.closeCard()}
+          style={tw`absolute inset-0`}
+        />
+        {windowSize && (
+          <CardFrame key={card.type} label={label} width={cardWidth}>
+            <Card card={card} width={cardWidth} maxHeight={windowSize.height} />
+          </CardFrame>
+        )}
+        <View style={tw`pointer-events-box-none absolute inset-x-0 bottom-16`}>
+          <ToastHost hostName="card" />
+        </View>
+      </View>
+    </GestureHandlerRootView>
+  );
+});
+
+/** The content of the card window, which already avoids the bars and keyboard. */
+export const CardRoot = observer(function CardRoot() {
+  const {cards, settings} = useStore();
+  return (
+    <ThemeProvider scheme={useCardScheme()} accentName={settings.accentName}>
+      <ErrorBoundary onError={() => cards.dismissCard('failed')}>
+        <CardWindow />
+      </ErrorBoundary>
+    </ThemeProvider>
+  );
+});

@@ -1,0 +1,107 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Search from 'lucide-react-native/icons/search';
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {ClipCell} from '../components/cells/clip_cell';
+import {ClipsEmptyState} from '../components/clips/clips_empty_state';
+import {Button} from '../components/controls/button';
+import {IconButton} from '../components/controls/icon_button';
+import {SearchField} from '../components/controls/search_field';
+import {NoResultsState} from '../components/feedback/empty_state';
+import {StorageGate} from '../components/feedback/storage_gate';
+import {useNowMs} from '../components/hooks/use_now_ms';
+import {List} from '../components/lists/list';
+import {useStore} from '../components/store_context';
+import {useTheme} from '../theme/theme_context';
+import {CardHeader, SwipeUpArea} from './card_frame';
+
+const ROW_HEIGHT = 65;
+// Half a row shows that the list scrolls.
+const MAX_VISIBLE_ROW_COUNT = 4.5;
+
+const ClipRows = observer(function ClipRows({query}) {
+  const {tw} = useTheme();
+  const {cards, clips} = useStore();
+  const {fontScale} = useWindowDimensions();
+  const nowMs = useNowMs(true);
+  if (clips.count === 0) {
+    return <ClipsEmptyState isCompact />;
+  }
+  const {pinned, recent} = clips.searchRecords(query);
+  const rows = pinned.concat(recent);
+  if (rows.length === 0) {
+    return <NoResultsState isCompact />;
+  }
+  const height =
+    Math.min(rows.length, MAX_VISIBLE_ROW_COUNT) *
+    ROW_HEIGHT *
+    Math.max(fontScale, 1);
+  return (
+    <View style={[tw`shrink`, {height}]}>
+      <List
+        data={rows}
+        keyExtractor={clip => clip.id}
+        renderItem={({item: clip, index}) => (
+          <ClipCell
+            clip={clip}
+            nowMs={nowMs}
+            onPress={() => cards.closeCardAndRun(() => clips.copyClip(clip.id))}
+            onTogglePin={() => clips.togglePin(clip.id)}
+            style={index > 0 && tw`border-t border-border`}
+          />
+        )}
+      />
+    </View>
+  );
+});
+
+export const ClipboardCard = observer(function ClipboardCard() {
+  const {colors, tw} = useTheme();
+  const {capture, clips} = useStore();
+  // null until the user opens the search field.
+  const [query, setQuery] = useState(null);
+  return (
+    <>
+      {query === null ? (
+        <CardHeader icon={ClipboardList} tint="blue" title="Clipboard">
+          {clips.count > 0 && (
+            <IconButton
+              icon={Search}
+              size={20}
+              label="Search"
+              color={colors.textMuted}
+              onPress={() => setQuery('')}
+              style={tw`-mr-3.5`}
+            />
+          )}
+        </CardHeader>
+      ) : (
+        <SearchField
+          autoFocus
+          label="Search clipboard"
+          query={query}
+          onChangeQuery={setQuery}
+          onFocus={() => clips.prepareSearch()}
+          style={tw`mx-2.5 mb-0.5 mt-2.5`}
+        />
+      )}
+      <StorageGate
+        collections={[clips]}
+        subject="your clipboard history"
+        isCompact>
+        <ClipRows query={query ?? ''} />
+      </StorageGate>
+      <SwipeUpArea>
+        <Button
+          variant="secondary"
+          icon={ClipboardPaste}
+          label="Save current clipboard"
+          onPress={() => capture.saveCurrentClipboard()}
+          style={tw`mx-4 mt-2`}
+        />
+      </SwipeUpArea>
+    </>
+  );
+});

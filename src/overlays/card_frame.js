@@ -1,0 +1,75 @@
+import {observer} from 'mobx-react-lite';
+import {Animated, Text, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {useAnimatedNumber} from '../components/hooks/use_animated_number';
+import {IconTile} from '../components/icons/icon_tile';
+import {interpolateRange} from '../components/motion';
+import {useStore} from '../components/store_context';
+import {useTheme} from '../theme/theme_context';
+import {getZoneBounds} from '../utils/zone_geometry';
+
+const CLOSE_DISTANCE = 20;
+
+/** The surface of a card, which grows out of the zone. */
+export const CardFrame = observer(function CardFrame({label, width, children}) {
+  const {colors, tw} = useTheme();
+  const {settings, system} = useStore();
+  const progress = useAnimatedNumber(1, 0);
+  const zone = getZoneBounds(system.display, settings.zoneSettings);
+  const originPercent = Math.round(
+    (100 * (zone.x + zone.width / 2)) / system.display.width,
+  );
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={label}
+      style={[
+        tw`shrink rounded-[28px] border border-border bg-overlaySurface`,
+        {
+          width,
+          boxShadow: `0 12px 32px ${colors.shadow}`,
+          opacity: progress,
+          transformOrigin: `${originPercent}% 0%`,
+          transform: [{scale: interpolateRange(progress, 0.6, 1)}],
+        },
+      ]}>
+      {children}
+    </Animated.View>
+  );
+});
+
+export function CardHeader({icon, tint, title, children}) {
+  const {tw} = useTheme();
+  return (
+    <View style={tw`min-h-15 flex-row items-center gap-2.5 px-4`}>
+      <IconTile icon={icon} tint={tint} size={32} />
+      <Text
+        role="heading"
+        numberOfLines={1}
+        style={tw`flex-1 text-row font-medium text-text`}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** The bottom of a card, with a handle. A swipe up on it closes the card. */
+export function SwipeUpArea({children}) {
+  const {tw} = useTheme();
+  const {cards} = useStore();
+  const swipeUp = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(-CLOSE_DISTANCE)
+    .onStart(() => cards.closeCard());
+  return (
+    <GestureDetector gesture={swipeUp}>
+      <View>
+        {children}
+        <View
+          style={tw`my-2.5 h-1 w-9 self-center rounded-full bg-outline opacity-60`}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
