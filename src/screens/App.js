@@ -1,0 +1,66 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {observer} from 'mobx-react-lite';
+import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ErrorBoundary} from '../components/error_boundary';
+import {EmptyState} from '../components/feedback/empty_state';
+import {ToastHost} from '../components/feedback/toast_host';
+import {useSystemScheme} from '../components/hooks/color_schemes';
+import {Screen} from '../components/layout/screen';
+import {useStore} from '../components/store_context';
+import {ThemeProvider, useTheme} from '../theme/theme_context';
+import {Navigator} from './Navigator';
+
+// A toast sits above the floating button of the Notes list.
+const TOAST_BOTTOM_MARGIN = 88;
+
+function renderErrorScreen(resetError) {
+  return (
+    <Screen>
+      <EmptyState
+        icon={TriangleAlert}
+        tint="red"
+        title="Something went wrong"
+        message="Your notes and shortcuts are safe."
+        action={{label: 'Back to Home', onPress: resetError}}
+      />
+    </Screen>
+  );
+}
+
+const AppContent = observer(function AppContent() {
+  const {scheme, tw} = useTheme();
+  const {isStarted} = useStore();
+  const insets = useSafeAreaInsets();
+  return (
+    <GestureHandlerRootView style={tw`flex-1 bg-background`}>
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <ErrorBoundary renderFallback={renderErrorScreen}>
+        {isStarted && <Navigator />}
+      </ErrorBoundary>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={tw`pointer-events-box-none absolute inset-0 justify-end`}>
+        <View
+          style={[
+            tw`pointer-events-box-none`,
+            {marginBottom: insets.bottom + TOAST_BOTTOM_MARGIN},
+          ]}>
+          <ToastHost hostName="app" />
+        </View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+});
+
+export const App = observer(function App() {
+  const {settings} = useStore();
+  return (
+    <ThemeProvider scheme={useSystemScheme()} accentName={settings.accentName}>
+      <AppContent />
+    </ThemeProvider>
+  );
+});

@@ -1,0 +1,76 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import {observer} from 'mobx-react-lite';
+import {View} from 'react-native';
+import {ToggleRow} from '../../components/cells/row';
+import {ClipLimitNotice} from '../../components/clips/clip_limit_notice';
+import {ClipsEmptyState} from '../../components/clips/clips_empty_state';
+import {IconButton} from '../../components/controls/icon_button';
+import {Badge} from '../../components/feedback/badge';
+import {StorageGate} from '../../components/feedback/storage_gate';
+import {Group} from '../../components/layout/group';
+import {Screen} from '../../components/layout/screen';
+import {useStore} from '../../components/store_context';
+import {useTheme} from '../../theme/theme_context';
+import {formatUsage} from '../../utils/format';
+import {ClipList} from './clip_list';
+
+const INACTIVE_MESSAGES = {
+  paused: 'Not saving while Brim is paused',
+  needs_permission: 'Not saving until Brim has its permissions',
+};
+
+const CaptureControls = observer(function CaptureControls() {
+  const {tw} = useTheme();
+  const {settings, system} = useStore();
+  const isOn = settings.record.clipCaptureEnabled;
+  const inactiveMessage = isOn && INACTIVE_MESSAGES[system.serviceState];
+  return (
+    <View style={tw`mx-4 gap-2.5`}>
+      <ClipLimitNotice />
+      <Group>
+        <ToggleRow
+          title="Save what I copy"
+          subtitle={inactiveMessage || 'Stays on this phone'}
+          hasError={Boolean(inactiveMessage)}
+          isOn={isOn}
+          onChange={clipCaptureEnabled =>
+            settings.updateRecord({clipCaptureEnabled})
+          }
+        />
+      </Group>
+    </View>
+  );
+});
+
+export const ClipboardScreen = observer(function ClipboardScreen() {
+  const {colors} = useTheme();
+  const {capture, clips, limits} = useStore();
+  const headerControls = clips.isReady && (
+    <>
+      <IconButton
+        icon={ClipboardPaste}
+        label="Save current clipboard"
+        color={colors.textMuted}
+        onPress={() => capture.saveCurrentClipboard()}
+      />
+      <Badge
+        label={formatUsage(clips.count, limits.clipLimit, 'item')}
+        tint={clips.isOverLimit ? 'orange' : 'neutral'}
+      />
+    </>
+  );
+  return (
+    <Screen title="Clipboard" trailing={headerControls}>
+      <StorageGate collections={[clips]} subject="your clipboard history">
+        {clips.count > 0 ? (
+          <ClipList header={<CaptureControls />} />
+        ) : (
+          <>
+            <CaptureControls />
+            <ClipsEmptyState />
+          </>
+        )}
+      </StorageGate>
+    </Screen>
+  );
+});

@@ -1,0 +1,107 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import {observer} from 'mobx-react-lite';
+import {describeAction} from '../../components/actions/action_types';
+import {GESTURE_TYPES} from '../../components/actions/gesture_types';
+import {Row} from '../../components/cells/row';
+import {Notice} from '../../components/feedback/notice';
+import {PermissionBanner} from '../../components/feedback/permission_banner';
+import {StorageGate} from '../../components/feedback/storage_gate';
+import {
+  useIsScreenInView,
+  useZoneHighlight,
+} from '../../components/hooks/screen_focus';
+import {useAppInfo} from '../../components/hooks/use_app_info';
+import {ActionIcon} from '../../components/icons/action_icon';
+import {IconTile} from '../../components/icons/icon_tile';
+import {Group} from '../../components/layout/group';
+import {HeroCard} from '../../components/layout/hero_card';
+import {Screen, ScrollContent} from '../../components/layout/screen';
+import {NotchIllustration} from '../../components/notch/notch_illustration';
+import {useDemoGesture} from '../../components/notch/use_demo_gesture';
+import {useStore} from '../../components/store_context';
+import {GESTURES} from '../../stores/models/schemas';
+
+const ZoneHero = observer(function ZoneHero() {
+  const {shortcuts, system} = useStore();
+  const isRunning = system.serviceState === 'running';
+  const gesture = useDemoGesture(
+    shortcuts.assignedGestures,
+    useIsScreenInView(),
+  );
+  const captions = {
+    running: gesture
+      ? 'Try a gesture on your notch'
+      : 'Give a gesture an action',
+    needs_permission: 'Waiting for permission',
+    paused: 'Brim is paused on Home',
+  };
+  return (
+    <HeroCard>
+      <NotchIllustration
+        height={108}
+        isZoneActive={isRunning}
+        demoGesture={isRunning && gesture}
+        caption={captions[system.serviceState]}
+      />
+    </HeroCard>
+  );
+});
+
+const GestureRow = observer(function GestureRow({gesture, onPress}) {
+  const action = useStore().shortcuts.gestureActions[gesture];
+  const isAppMissing = useAppInfo(action?.packageName) === null;
+  const {icon, label} = GESTURE_TYPES[gesture];
+  return (
+    <Row
+      leading={<IconTile icon={icon} tint="neutral" size={40} />}
+      title={label}
+      subtitle={
+        isAppMissing
+          ? 'App not found. Tap to reassign.'
+          : describeAction(action).label
+      }
+      hasError={isAppMissing}
+      trailing={action && <ActionIcon action={action} size={32} />}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+});
+
+export const GesturesScreen = observer(function GesturesScreen({navigation}) {
+  const {shortcuts} = useStore();
+  useZoneHighlight();
+  return (
+    <Screen title="Gestures">
+      <StorageGate collections={shortcuts.collections} subject="your gestures">
+        <ScrollContent>
+          <PermissionBanner />
+          <ZoneHero />
+          {shortcuts.assignedGestures.length === 0 && (
+            <Notice
+              icon={Sparkles}
+              title="Start with a suggested set"
+              message="Panel, quick note, flashlight, notifications and more."
+              action={{
+                label: 'Use it',
+                'aria-label': 'Use it: suggested set',
+                onPress: () => shortcuts.assignSuggestedActions(),
+              }}
+            />
+          )}
+          <Group>
+            {GESTURES.map(gesture => (
+              <GestureRow
+                key={gesture}
+                gesture={gesture}
+                onPress={() =>
+                  navigation.navigate('ActionPicker', {target: {gesture}})
+                }
+              />
+            ))}
+          </Group>
+        </ScrollContent>
+      </StorageGate>
+    </Screen>
+  );
+});

@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {CONTACT_MODES} from '../../components/actions/action_types';
+import {ChoiceRow} from '../../components/cells/row';
+import {OptionsSheet} from '../../components/sheets/options_sheet';
+import {useTheme} from '../../theme/theme_context';
+
+/** Asks for the number and the mode, and gives onChoose the action's fields. */
+export function ContactModeSheet({contact, onChoose, onClose}) {
+  const {tw} = useTheme();
+  const [selectedNumber, setSelectedNumber] = useState(
+    contact.numbers[0].number,
+  );
+  const hasSeveralNumbers = contact.numbers.length > 1;
+  const options = Object.entries(CONTACT_MODES).map(
+    ([contactMode, {label, icon}]) => ({
+      label,
+      icon,
+      onSelect: () =>
+        onChoose({
+          type: 'contact',
+          contactLookupKey: contact.lookupKey,
+          contactName: contact.name,
+          contactNumber: selectedNumber,
+          contactMode,
+        }),
+    }),
+  );
+  return (
+    <OptionsSheet
+      title={contact.name}
+      message={hasSeveralNumbers ? null : selectedNumber}
+      options={options}
+      onClose={onClose}>
+      {hasSeveralNumbers && (
+        <View
+          role="radiogroup"
+          aria-label="Number"
+          style={tw`mb-1 border-b border-border px-3 pb-3`}>
+          {contact.numbers.map(({number, numberLabel}) => (
+            <ChoiceRow
+              key={number}
+              title={number}
+              subtitle={numberLabel}
+              isSelected={number === selectedNumber}
+              onPress={() => setSelectedNumber(number)}
+              style={tw`min-h-14 rounded-2xl px-3`}
+            />
+          ))}
+        </View>
+      )}
+    </OptionsSheet>
+  );
+}

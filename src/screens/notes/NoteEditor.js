@@ -1,0 +1,89 @@
+import {usePreventRemove} from '@react-navigation/native';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {observer} from 'mobx-react-lite';
+import {useEffect, useState} from 'react';
+import {Keyboard, View} from 'react-native';
+import {Screen, useContentPadding} from '../../components/layout/screen';
+import {NoteError} from '../../components/notes/note_error';
+import {NoteInput} from '../../components/notes/note_input';
+import {SaveNoteButton} from '../../components/notes/save_note_button';
+import {useNoteForm} from '../../components/notes/use_note_form';
+import {OptionsSheet} from '../../components/sheets/options_sheet';
+import {useStore} from '../../components/store_context';
+import {useTheme} from '../../theme/theme_context';
+
+export const NoteEditorScreen = observer(function NoteEditorScreen({
+  navigation,
+  route,
+}) {
+  const {tw} = useTheme();
+  const {notes, toasts} = useStore();
+  const {source, noteId} = route.params;
+  const [title] = useState(() =>
+    notes.findRecord(noteId) ? 'Edit note' : 'New note',
+  );
+  const [isSaved, setIsSaved] = useState(false);
+  const [blockedAction, setBlockedAction] = useState(null);
+  const form = useNoteForm({source, noteId, onSaved: () => setIsSaved(true)});
+
+  usePreventRemove(form.hasChanges && !isSaved, ({data}) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  // Leaving waits for the render in which isSaved has lifted usePreventRemove.
+  useEffect(() => {
+    if (isSaved) {
+      toasts.showSuccess('Note saved');
+      navigation.goBack();
+    }
+  }, [isSaved, navigation, toasts]);
+
+  useEffect(() => notes.clearRedundantDrafts, [notes]);
+
+  function discardChanges() {
+    form.discardDraft();
+    navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <Screen
+      title={title}
+      trailing={
+        <SaveNoteButton
+          form={form}
+          onUpgrade={() => navigation.navigate('Premium')}
+        />
+      }>
+      <View style={[tw`flex-1 gap-2.5 pt-1`, useContentPadding()]}>
+        <NoteError form={form} />
+        <View style={tw`flex-1 rounded-[20px] bg-noteSurface p-4`}>
+          <NoteInput form={form} style={tw`flex-1`} />
+        </View>
+      </View>
+      {blockedAction && (
+        <OptionsSheet
+          title="Leave without saving?"
+          message="A draft waits at the top of your notes until you save it."
+          options={[
+            {label: 'Keep editing', icon: Pencil},
+            {
+              label: 'Keep as draft',
+              icon: FileClock,
+              onSelect: () => navigation.dispatch(blockedAction),
+            },
+            {
+              label: 'Discard changes',
+              icon: Trash2,
+              isDestructive: true,
+              onSelect: discardChanges,
+            },
+          ]}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
+});

@@ -1,0 +1,109 @@
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import Lock from 'lucide-react-native/icons/lock';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import {observer} from 'mobx-react-lite';
+import {Text, View} from 'react-native';
+import {Button} from '../../components/controls/button';
+import {Notice} from '../../components/feedback/notice';
+import {useStore} from '../../components/store_context';
+import {useTheme} from '../../theme/theme_context';
+import {SettingsSwitchHero, StatusRow, StepLayout} from './step_layout';
+
+const DISCLOSURE = [
+  'Brim uses Android’s accessibility service to sense gestures around the camera and run your shortcuts.',
+  'If you turn on clipboard history, it also reads which button you tap, and in which app, to notice and save text you copy. Nothing leaves your phone.',
+];
+
+const RESTRICTED_STEPS = [
+  'Open App info for Brim.',
+  'Tap ⋮, then “Allow restricted settings”.',
+  'Come back and open settings again.',
+];
+
+const RESTART_STEPS = [
+  'Open settings and choose Brim.',
+  'Turn it off, then on again.',
+];
+
+function StepsNotice({steps, children, ...props}) {
+  const {tw} = useTheme();
+  return (
+    <Notice {...props}>
+      <View style={tw`ml-8.5 mt-2 items-start gap-1`}>
+        {steps.map((step, index) => (
+          <Text key={step} style={tw`text-[14px] leading-5 text-text`}>
+            {index + 1}. {step}
+          </Text>
+        ))}
+        {children}
+      </View>
+    </Notice>
+  );
+}
+
+const Troubleshooting = observer(function Troubleshooting() {
+  const {tw} = useTheme();
+  const {system} = useStore();
+  if (system.accessibilityStatus === 'stopped') {
+    return (
+      <StepsNotice
+        icon={RotateCcw}
+        title="Android stopped Brim’s service"
+        steps={RESTART_STEPS}
+      />
+    );
+  }
+  return (
+    <StepsNotice
+      icon={Lock}
+      title="Was the switch greyed out?"
+      steps={RESTRICTED_STEPS}>
+      <Button
+        variant="link"
+        label="Open App info"
+        onPress={() => system.openAppSettings()}
+        style={tw`-mb-2 -ml-3`}
+      />
+    </StepsNotice>
+  );
+});
+
+/** The disclosure that Google Play requires before the accessibility settings. */
+export const AccessibilityStep = observer(function AccessibilityStep({
+  pageIndicator,
+  onNext,
+}) {
+  const {system} = useStore();
+  const isGranted = system.accessibilityStatus === 'granted';
+  const isStopped = system.accessibilityStatus === 'stopped';
+  return (
+    <StepLayout
+      hero={
+        isStopped || system.wasAccessibilityRefused ? (
+          <Troubleshooting />
+        ) : (
+          <SettingsSwitchHero settingName="Accessibility" />
+        )
+      }
+      title="Let Brim feel your taps on the notch"
+      paragraphs={DISCLOSURE}
+      pageIndicator={pageIndicator}
+      primaryAction={
+        isGranted
+          ? {label: 'Continue', onPress: onNext}
+          : {
+              label: 'Agree and open settings',
+              onPress: () => system.openAccessibilitySettings(),
+            }
+      }
+      secondaryAction={!isGranted && {label: 'Not now', onPress: onNext}}>
+      <StatusRow
+        icon={Accessibility}
+        tint="blue"
+        title="Accessibility"
+        isGood={isGranted}
+        statusLabel={isStopped ? 'Stopped' : undefined}
+      />
+    </StepLayout>
+  );
+});

@@ -1,0 +1,43 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import {observer} from 'mobx-react-lite';
+import {GESTURE_TYPES} from '../../components/actions/gesture_types';
+import {useIsScreenInView} from '../../components/hooks/screen_focus';
+import {HeroCard} from '../../components/layout/hero_card';
+import {NotchIllustration} from '../../components/notch/notch_illustration';
+import {useDemoGesture} from '../../components/notch/use_demo_gesture';
+import {useStore} from '../../components/store_context';
+import {GESTURES} from '../../stores/models/schemas';
+import {StatusRow, StepLayout} from './step_layout';
+
+export const ZoneStep = observer(function ZoneStep({pageIndicator, onNext}) {
+  const {system} = useStore();
+  const gesture = useDemoGesture(GESTURES, useIsScreenInView());
+  const hasCutout = system.display.cutouts.length > 0;
+  return (
+    <StepLayout
+      hero={
+        <HeroCard>
+          <NotchIllustration
+            height={144}
+            demoGesture={gesture}
+            caption={GESTURE_TYPES[gesture].label}
+          />
+        </HeroCard>
+      }
+      title="Your notch is now a button"
+      paragraphs={[
+        `Tap, hold or swipe ${hasCutout ? 'around the camera' : 'at the top center of the screen'} to open an app, jot a note or switch on the flashlight, from any screen.`,
+        'It takes two permissions. There is no account, and your data stays on this phone.',
+      ]}
+      pageIndicator={pageIndicator}
+      primaryAction={{label: 'Get started', onPress: onNext}}>
+      <StatusRow
+        icon={Smartphone}
+        tint="orange"
+        title="Notch zone"
+        isGood
+        statusLabel={hasCutout ? 'Camera found' : 'Top center'}
+      />
+    </StepLayout>
+  );
+});

@@ -1,0 +1,108 @@
+import Crown from 'lucide-react-native/icons/crown';
+import Pointer from 'lucide-react-native/icons/pointer';
+import X from 'lucide-react-native/icons/x';
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {Text} from 'react-native';
+import {GESTURE_TYPES} from '../../components/actions/gesture_types';
+import {Row} from '../../components/cells/row';
+import {Badge} from '../../components/feedback/badge';
+import {StorageGate} from '../../components/feedback/storage_gate';
+import {useCardScheme} from '../../components/hooks/color_schemes';
+import {IconTile} from '../../components/icons/icon_tile';
+import {Group} from '../../components/layout/group';
+import {Screen, ScrollContent} from '../../components/layout/screen';
+import {SlotGridEditor} from '../../components/panel/slot_grid_editor';
+import {OptionsSheet} from '../../components/sheets/options_sheet';
+import {useStore} from '../../components/store_context';
+import {PREMIUM_SLOT_LIMIT} from '../../stores/Root';
+import {ThemeProvider, useTheme} from '../../theme/theme_context';
+
+function getHint(slotCount, slotLimit) {
+  if (slotCount === 0) {
+    return 'Add the apps, people and tools you reach for most.';
+  }
+  return slotCount > slotLimit
+    ? 'Locked shortcuts are kept, and return with Premium. Hold and drag to choose which ones show.'
+    : 'Tap to change. Hold and drag to reorder.';
+}
+
+export const PanelScreen = observer(function PanelScreen({navigation}) {
+  const {tw} = useTheme();
+  const {limits, shortcuts} = useStore();
+  const cardScheme = useCardScheme();
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  const {slotLimit} = limits;
+  const slotCount = shortcuts.slots.length;
+  const gesture = shortcuts.findGesture('panel');
+  const openPremium = () => navigation.navigate('Premium');
+
+  function openPicker(slotId, isLocked) {
+    if (isLocked) {
+      setIsPromptOpen(true);
+    } else {
+      navigation.navigate('ActionPicker', {target: {slotId}});
+    }
+  }
+
+  const usageBadge = shortcuts.isReady && (
+    <Badge
+      label={`${slotCount} of ${slotLimit}`}
+      tint={slotCount > slotLimit ? 'orange' : 'neutral'}
+    />
+  );
+  return (
+    <Screen title="Shortcut panel" trailing={usageBadge}>
+      <StorageGate collections={shortcuts.collections} subject="your panel">
+        <ScrollContent>
+          <ThemeProvider scheme={cardScheme}>
+            <SlotGridEditor
+              onAdd={() => openPicker(null, !shortcuts.canAddSlot)}
+              onPressSlot={(slot, isLocked) => openPicker(slot.id, isLocked)}
+            />
+          </ThemeProvider>
+          <Text style={tw`mb-1 px-2 text-center text-secondary text-textMuted`}>
+            {getHint(slotCount, slotLimit)}
+          </Text>
+          <Group>
+            <Row
+              leading={<IconTile icon={Pointer} tint="orange" />}
+              title={
+                gesture
+                  ? `Opens with ${GESTURE_TYPES[gesture].label}`
+                  : 'Assign a gesture'
+              }
+              subtitle={
+                gesture
+                  ? 'Change in Gestures'
+                  : 'No gesture opens the panel yet'
+              }
+              hasChevron
+              onPress={() => navigation.navigate('Gestures')}
+            />
+            {slotLimit < PREMIUM_SLOT_LIMIT && (
+              <Row
+                leading={<IconTile icon={Crown} tint="orange" />}
+                title={`Room for ${PREMIUM_SLOT_LIMIT} shortcuts`}
+                subtitle="With Premium"
+                hasChevron
+                onPress={openPremium}
+              />
+            )}
+          </Group>
+        </ScrollContent>
+      </StorageGate>
+      {isPromptOpen && (
+        <OptionsSheet
+          title={`All ${slotLimit} free slots are used`}
+          message={`Remove a shortcut, or get room for ${PREMIUM_SLOT_LIMIT} with Premium.`}
+          options={[
+            {label: 'Upgrade', icon: Crown, onSelect: openPremium},
+            {label: 'Not now', icon: X},
+          ]}
+          onClose={() => setIsPromptOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+});
