@@ -1,0 +1,5 @@
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {registerApp} from './src';
+import {createAndroidServices} from './src/platform';
+
+registerApp(createAndroidServices(), SafeAreaProvider);

@@ -1,0 +1,30 @@
+import {createAppsService} from './apps';
+import {createBillingService} from './billing';
+import {createClipboardService} from './clipboard';
+import {createClockService} from './clock';
+import {createContactsService} from './contacts';
+import {createDeviceService} from './device';
+import {createDisplayService} from './display';
+import {createLimitsService} from './limits';
+import {createNotchService} from './notch';
+import {createOverlayService} from './overlay';
+import {createPermissionsService} from './permissions';
+import {createStorageService} from './storage';
+
+/** Returns the services of docs/services.md, backed by the Kotlin modules. */
+export function createAndroidServices() {
+  return {
+    storage: createStorageService(),
+    clock: createClockService(),
+    permissions: createPermissionsService(),
+    display: createDisplayService(),
+    notch: createNotchService(),
+    overlay: createOverlayService(),
+    apps: createAppsService(),
+    contacts: createContactsService(),
+    device: createDeviceService(),
+    clipboard: createClipboardService(),
+    billing: createBillingService(),
+    fetchLimits: createLimitsService(),
+  };
+}

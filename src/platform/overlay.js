@@ -1,0 +1,18 @@
+import {NativeModules} from 'react-native';
+import {addNativeListener, EVENTS} from './events';
+
+export function createOverlayService() {
+  const {BrimOverlay} = NativeModules;
+  return {
+    showCard: ({needsKeyboard}) => BrimOverlay.showCard(Boolean(needsKeyboard)),
+    hideCard: () => BrimOverlay.hideCard(),
+    addCardDismissListener: listener =>
+      addNativeListener(EVENTS.cardDismiss, listener),
+    showCapsule: options => BrimOverlay.showCapsule(options),
+    hideCapsule: () => BrimOverlay.hideCapsule(),
+    addCapsulePressListener: listener =>
+      addNativeListener(EVENTS.capsulePress, listener),
+    showToast: message => BrimOverlay.showToast(message),
+    openActivity: () => BrimOverlay.openActivity(),
+  };
+}
