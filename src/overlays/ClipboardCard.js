@@ -3,7 +3,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Search from 'lucide-react-native/icons/search';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {FlatList} from 'react-native';
 import {ClipCell} from '../components/cells/clip_cell';
 import {ClipsEmptyState} from '../components/clips/clips_empty_state';
 import {Button} from '../components/controls/button';
@@ -12,19 +12,17 @@ import {SearchField} from '../components/controls/search_field';
 import {NoResultsState} from '../components/feedback/empty_state';
 import {StorageGate} from '../components/feedback/storage_gate';
 import {useNowMs} from '../components/hooks/use_now_ms';
-import {List} from '../components/lists/list';
 import {useStore} from '../components/store_context';
 import {useTheme} from '../theme/theme_context';
 import {CardHeader, SwipeUpArea} from './card_frame';
 
-const ROW_HEIGHT = 65;
-// Half a row shows that the list scrolls.
-const MAX_VISIBLE_ROW_COUNT = 4.5;
+const INITIAL_ROW_COUNT = 5;
+// The last visible row is cut, which shows that the list scrolls.
+const MAX_LIST_HEIGHT = 294;
 
 const ClipRows = observer(function ClipRows({query}) {
   const {tw} = useTheme();
   const {cards, clips} = useStore();
-  const {fontScale} = useWindowDimensions();
   const nowMs = useNowMs(true);
   if (clips.count === 0) {
     return <ClipsEmptyState isCompact />;
@@ -34,26 +32,25 @@ const ClipRows = observer(function ClipRows({query}) {
   if (rows.length === 0) {
     return <NoResultsState isCompact />;
   }
-  const height =
-    Math.min(rows.length, MAX_VISIBLE_ROW_COUNT) *
-    ROW_HEIGHT *
-    Math.max(fontScale, 1);
+  // Unlike FlashList, FlatList takes the height of its rows and lays out only
+  // the first ones, so the card opens as quickly with any number of clips.
   return (
-    <View style={[tw`shrink`, {height}]}>
-      <List
-        data={rows}
-        keyExtractor={clip => clip.id}
-        renderItem={({item: clip, index}) => (
-          <ClipCell
-            clip={clip}
-            nowMs={nowMs}
-            onPress={() => cards.closeCardAndRun(() => clips.copyClip(clip.id))}
-            onTogglePin={() => clips.togglePin(clip.id)}
-            style={index > 0 && tw`border-t border-border`}
-          />
-        )}
-      />
-    </View>
+    <FlatList
+      data={rows}
+      keyExtractor={clip => clip.id}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={INITIAL_ROW_COUNT}
+      style={[tw`grow-0`, {maxHeight: MAX_LIST_HEIGHT}]}
+      renderItem={({item: clip, index}) => (
+        <ClipCell
+          clip={clip}
+          nowMs={nowMs}
+          onPress={() => cards.closeCardAndRun(() => clips.copyClip(clip.id))}
+          onTogglePin={() => clips.togglePin(clip.id)}
+          style={index > 0 && tw`border-t border-border`}
+        />
+      )}
+    />
   );
 });
 

@@ -37,7 +37,7 @@ export const PanelCard = observer(function PanelCard({width}) {
               icon={LayoutGrid}
               tint="violet"
               title="Your panel is empty"
-              message="Add the apps, people and tools you reach for most."
+              message="Add the apps, people and tools you use most."
               action={{
                 label: 'Add shortcuts',
                 onPress: () => root.openScreens([{name: 'Panel'}]),

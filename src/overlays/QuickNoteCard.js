@@ -18,7 +18,7 @@ import {CardHeader} from './card_frame';
 // Below these heights at font scale 1, the card drops its header and shortens
 // its error, so that the buttons stay above the keyboard.
 const FULL_HEIGHT = 250;
-const FULL_HEIGHT_WITH_ERROR = 320;
+const FULL_HEIGHT_WITH_ERROR = 370;
 
 const QuickNoteForm = observer(function QuickNoteForm({maxHeight}) {
   const {tw} = useTheme();
@@ -56,7 +56,7 @@ const QuickNoteForm = observer(function QuickNoteForm({maxHeight}) {
           form={form}
           style={tw.style(
             'max-h-60 shrink',
-            isCompact || form.errorCode ? 'min-h-7' : 'min-h-24',
+            isCompact ? 'min-h-7' : 'min-h-24',
           )}
         />
       </View>
@@ -68,7 +68,7 @@ const QuickNoteForm = observer(function QuickNoteForm({maxHeight}) {
       <View
         style={tw.style(
           'flex-row flex-wrap items-center justify-end pl-1.5 pr-3.5',
-          isCompact ? 'py-1' : 'pb-3.5 pt-3',
+          isCompact ? 'pb-2 pt-0.5' : 'pb-3.5 pt-3',
         )}>
         <Button
           variant="quiet"

@@ -24,7 +24,7 @@ export const ClipLimitNotice = observer(function ClipLimitNotice({style}) {
   return (
     <Notice
       icon={Crown}
-      title={`The free clipboard keeps ${limits.clipLimit}`}
+      title={`Over the limit of ${limits.clipLimit}`}
       message={message}
       action={{label: 'Restore', onPress: restorePremium}}
       style={style}

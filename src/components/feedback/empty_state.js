@@ -20,7 +20,7 @@ export function EmptyState({
       style={isCompact && tw`grow-0`}
       contentContainerStyle={tw.style(
         'grow items-center justify-center px-7',
-        isCompact ? 'pb-3 pt-1' : 'pb-32 pt-4',
+        isCompact ? 'pb-3 pt-2' : 'pb-32 pt-4',
       )}>
       {icon && <IconTile icon={icon} tint={tint} size={isCompact ? 48 : 84} />}
       <Text

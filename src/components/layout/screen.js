@@ -34,6 +34,8 @@ export function Screen({title, trailing, children}) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, for which the content is already padded.
+      keyboardVerticalOffset={-insets.bottom}
       style={[
         tw`flex-1 bg-background`,
         {

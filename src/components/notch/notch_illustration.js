@@ -15,6 +15,8 @@ const SCALE = 0.78;
 const MAX_HOLE_WIDTH = 64;
 const LENS_SIZE = 17;
 
+const isHole = cutout => cutout.width <= MAX_HOLE_WIDTH;
+
 /** Maps the real cutout and zone onto the drawn phone, at a legible size. */
 function getShapes(display, zoneSettings) {
   const uprightDisplay = getUprightDisplay(display);
@@ -37,7 +39,7 @@ function getShapes(display, zoneSettings) {
         SCREEN_MARGIN,
         PHONE_WIDTH - SCREEN_MARGIN - zoneWidth,
       ),
-      top: SCREEN_MARGIN,
+      top: cutout && !isHole(cutout) ? FRAME_WIDTH : SCREEN_MARGIN,
       width: zoneWidth,
       height: zone.height * SCALE,
     },
@@ -81,11 +83,10 @@ function PhoneOutline({height}) {
 
 function Cutout({cutout, centerX}) {
   const {tw} = useTheme();
-  const isHole = cutout.width <= MAX_HOLE_WIDTH;
-  const width = isHole ? LENS_SIZE : cutout.width * SCALE;
-  const shape = isHole
+  const width = isHole(cutout) ? LENS_SIZE : cutout.width * SCALE;
+  const shape = isHole(cutout)
     ? tw`top-[14.5px] h-[${LENS_SIZE}px] rounded-full border border-surfaceRaised`
-    : tw`top-[${FRAME_WIDTH}px] h-6 rounded-b-2xl`;
+    : tw`top-[${FRAME_WIDTH}px] h-5 rounded-b-2xl`;
   return (
     <View
       style={[tw`absolute bg-lens`, shape, {left: centerX - width / 2, width}]}

@@ -33,7 +33,7 @@ function describeError({errorCode, text}, noteCount, noteLimit) {
   return {icon: CircleAlert, tint: 'red', ...descriptions[errorCode]};
 }
 
-/** Says why a useNoteForm form was not saved. isCompact keeps it to one line. */
+/** Says why a useNoteForm form was not saved. isCompact keeps it to two lines. */
 export const NoteError = observer(function NoteError({
   form,
   isCompact = false,
@@ -49,7 +49,7 @@ export const NoteError = observer(function NoteError({
     return (
       <Text
         aria-live="polite"
-        numberOfLines={1}
+        numberOfLines={2}
         style={[
           tw`text-secondary font-medium`,
           {color: tints[description.tint].icon},

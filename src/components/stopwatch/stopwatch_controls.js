@@ -3,16 +3,22 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {observer} from 'mobx-react-lite';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../theme/theme_context';
 import {Button} from '../controls/button';
 import {useStore} from '../store_context';
+
+const MIN_BUTTON_WIDTH = 82;
 
 export const StopwatchControls = observer(function StopwatchControls() {
   const {tw} = useTheme();
   const {stopwatch} = useStore();
   const {isRunning} = stopwatch;
-  const buttonStyle = tw`min-w-21 grow px-1.5`;
+  const {fontScale} = useWindowDimensions();
+  const buttonStyle = [
+    tw`flex-1 px-1.5`,
+    {minWidth: MIN_BUTTON_WIDTH * fontScale},
+  ];
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>
       <Button

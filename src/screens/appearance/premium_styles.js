@@ -64,7 +64,7 @@ export function AccentPicker() {
   const {accentName, colors, scheme, tw} = useTheme();
   const chooseAccent = usePremiumSetting('accent', DEFAULT_ACCENT);
   return (
-    <PremiumChoices title="Color" style={tw`-mx-4 justify-evenly`}>
+    <PremiumChoices title="Color" style={tw`-mx-1 justify-between`}>
       {Object.entries(ACCENTS).map(([name, accent]) => (
         <Touchable
           key={name}
@@ -72,10 +72,10 @@ export function AccentPicker() {
           aria-label={capitalizeName(name)}
           aria-checked={name === accentName}
           onPress={() => chooseAccent(name)}
-          style={tw`h-12 w-12 rounded-full p-1`}>
+          style={tw`h-12 w-12 shrink items-center justify-center rounded-full`}>
           <View
             style={[
-              tw`flex-1 items-center justify-center rounded-full`,
+              tw`h-10 w-10 items-center justify-center rounded-full`,
               {backgroundColor: accent[scheme].accent},
             ]}>
             {name === accentName && <Check size={20} color={colors.onAccent} />}

@@ -56,9 +56,7 @@ const GestureRow = observer(function GestureRow({gesture, onPress}) {
       leading={<IconTile icon={icon} tint="neutral" size={40} />}
       title={label}
       subtitle={
-        isAppMissing
-          ? 'App not found. Tap to reassign.'
-          : describeAction(action).label
+        isAppMissing ? 'App not found. Reassign' : describeAction(action).label
       }
       hasError={isAppMissing}
       trailing={action && <ActionIcon action={action} size={32} />}

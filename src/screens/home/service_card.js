@@ -73,9 +73,9 @@ const ServiceStatus = observer(function ServiceStatus() {
 });
 
 export const ServiceCard = observer(function ServiceCard() {
-  const {hasAllPermissions} = useStore().system;
+  const {hasAllPermissions, serviceState} = useStore().system;
   return (
-    <HeroCard hasGlow={hasAllPermissions}>
+    <HeroCard hasGlow={serviceState === 'running'}>
       {hasAllPermissions && <GestureDemo />}
       <ServiceStatus />
     </HeroCard>

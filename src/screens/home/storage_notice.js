@@ -14,7 +14,7 @@ export const StorageNotice = observer(function StorageNotice() {
       <Notice
         icon={TriangleAlert}
         tint="red"
-        title="Couldn’t open some saved data"
+        title="Some data didn’t open"
         message={READ_ERROR_MESSAGES[unreadableCollection.loadStatus]}
         action={{label: 'Retry', onPress: () => root.retryFailedReads()}}
       />

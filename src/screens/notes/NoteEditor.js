@@ -5,6 +5,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
 import {Keyboard, View} from 'react-native';
+import {useIsShortWindow} from '../../components/hooks/use_is_short_window';
 import {Screen, useContentPadding} from '../../components/layout/screen';
 import {NoteError} from '../../components/notes/note_error';
 import {NoteInput} from '../../components/notes/note_input';
@@ -20,6 +21,7 @@ export const NoteEditorScreen = observer(function NoteEditorScreen({
 }) {
   const {tw} = useTheme();
   const {notes, toasts} = useStore();
+  const isShortWindow = useIsShortWindow();
   const {source, noteId} = route.params;
   const [title] = useState(() =>
     notes.findRecord(noteId) ? 'Edit note' : 'New note',
@@ -57,9 +59,13 @@ export const NoteEditorScreen = observer(function NoteEditorScreen({
           onUpgrade={() => navigation.navigate('Premium')}
         />
       }>
-      <View style={[tw`flex-1 gap-2.5 pt-1`, useContentPadding()]}>
-        <NoteError form={form} />
-        <View style={tw`flex-1 rounded-[20px] bg-noteSurface p-4`}>
+      <View style={[tw`flex-1 gap-2.5 pt-2`, useContentPadding()]}>
+        <NoteError form={form} isCompact={isShortWindow} />
+        <View
+          style={tw.style(
+            'flex-1 rounded-[20px] bg-noteSurface px-4',
+            isShortWindow ? 'py-2' : 'py-4',
+          )}>
           <NoteInput form={form} style={tw`flex-1`} />
         </View>
       </View>

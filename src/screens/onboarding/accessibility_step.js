@@ -27,13 +27,15 @@ const RESTART_STEPS = [
 
 function StepsNotice({steps, children, ...props}) {
   const {tw} = useTheme();
+  const stepStyle = tw`text-[14px] leading-5 text-text`;
   return (
     <Notice {...props}>
       <View style={tw`ml-8.5 mt-2 items-start gap-1`}>
         {steps.map((step, index) => (
-          <Text key={step} style={tw`text-[14px] leading-5 text-text`}>
-            {index + 1}. {step}
-          </Text>
+          <View key={step} accessible style={tw`flex-row gap-1.5 self-stretch`}>
+            <Text style={stepStyle}>{index + 1}.</Text>
+            <Text style={[stepStyle, tw`flex-1`]}>{step}</Text>
+          </View>
         ))}
         {children}
       </View>
@@ -56,7 +58,7 @@ const Troubleshooting = observer(function Troubleshooting() {
   return (
     <StepsNotice
       icon={Lock}
-      title="Was the switch greyed out?"
+      title="Was the switch grayed out?"
       steps={RESTRICTED_STEPS}>
       <Button
         variant="link"
@@ -78,12 +80,9 @@ export const AccessibilityStep = observer(function AccessibilityStep({
   const isStopped = system.accessibilityStatus === 'stopped';
   return (
     <StepLayout
-      hero={
-        isStopped || system.wasAccessibilityRefused ? (
-          <Troubleshooting />
-        ) : (
-          <SettingsSwitchHero settingName="Accessibility" />
-        )
+      hero={<SettingsSwitchHero settingName="Accessibility" />}
+      notice={
+        isStopped || system.wasAccessibilityRefused ? <Troubleshooting /> : null
       }
       title="Let Brim feel your taps on the notch"
       paragraphs={DISCLOSURE}

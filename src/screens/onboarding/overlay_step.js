@@ -11,7 +11,7 @@ export const OverlayStep = observer(function OverlayStep({
   const isGranted = system.permissions.canDrawOverlays;
   return (
     <StepLayout
-      hero={<SettingsSwitchHero settingName="Display over other apps" />}
+      hero={<SettingsSwitchHero settingName="Display over apps" />}
       title="Open your cards over any app"
       paragraphs={[
         'Quick notes, your shortcut panel, clipboard history and the stopwatch drop down over the app you are in. They never show on the lock screen.',

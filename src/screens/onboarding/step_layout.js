@@ -5,6 +5,7 @@ import {Row} from '../../components/cells/row';
 import {Button} from '../../components/controls/button';
 import {ToggleTrack} from '../../components/controls/toggle';
 import {Badge} from '../../components/feedback/badge';
+import {useIsShortWindow} from '../../components/hooks/use_is_short_window';
 import {IconTile} from '../../components/icons/icon_tile';
 import {Logo} from '../../components/icons/logo';
 import {Group} from '../../components/layout/group';
@@ -58,9 +59,10 @@ export function StatusRow({
   );
 }
 
-/** One onboarding card. Each action is the props of a Button. */
+/** One onboarding card. notice replaces hero. Each action is the props of a Button. */
 export function StepLayout({
   hero,
+  notice,
   title,
   paragraphs,
   pageIndicator,
@@ -69,11 +71,12 @@ export function StepLayout({
   children,
 }) {
   const {tw} = useTheme();
+  const isShortWindow = useIsShortWindow();
   // The buttons scroll with the text, so that consent follows the whole disclosure.
   return (
     <ScrollView
       contentContainerStyle={[useContentPadding(), tw`grow gap-3 px-6`]}>
-      {hero}
+      {notice ?? (!isShortWindow && hero)}
       <Text role="heading" style={tw`mt-2 text-headline font-bold text-text`}>
         {title}
       </Text>

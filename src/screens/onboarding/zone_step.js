@@ -1,13 +1,32 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import {observer} from 'mobx-react-lite';
+import {View} from 'react-native';
 import {GESTURE_TYPES} from '../../components/actions/gesture_types';
 import {useIsScreenInView} from '../../components/hooks/screen_focus';
+import {IconTile} from '../../components/icons/icon_tile';
 import {HeroCard} from '../../components/layout/hero_card';
 import {NotchIllustration} from '../../components/notch/notch_illustration';
 import {useDemoGesture} from '../../components/notch/use_demo_gesture';
 import {useStore} from '../../components/store_context';
 import {GESTURES} from '../../stores/models/schemas';
+import {useTheme} from '../../theme/theme_context';
 import {StatusRow, StepLayout} from './step_layout';
+
+function GestureIcons({activeGesture}) {
+  const {tw} = useTheme();
+  return (
+    <View style={tw`flex-row justify-center gap-2 pb-4.5`}>
+      {GESTURES.map(gesture => (
+        <IconTile
+          key={gesture}
+          icon={GESTURE_TYPES[gesture].icon}
+          tint={gesture === activeGesture ? 'orange' : 'neutral'}
+          size={34}
+        />
+      ))}
+    </View>
+  );
+}
 
 export const ZoneStep = observer(function ZoneStep({pageIndicator, onNext}) {
   const {system} = useStore();
@@ -18,10 +37,10 @@ export const ZoneStep = observer(function ZoneStep({pageIndicator, onNext}) {
       hero={
         <HeroCard>
           <NotchIllustration
-            height={144}
             demoGesture={gesture}
             caption={GESTURE_TYPES[gesture].label}
           />
+          <GestureIcons activeGesture={gesture} />
         </HeroCard>
       }
       title="Your notch is now a button"

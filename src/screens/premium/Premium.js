@@ -8,6 +8,7 @@ import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {Text, View} from 'react-native';
 import {Row} from '../../components/cells/row';
+import {useIsShortWindow} from '../../components/hooks/use_is_short_window';
 import {IconTile} from '../../components/icons/icon_tile';
 import {Group} from '../../components/layout/group';
 import {HeroCard} from '../../components/layout/hero_card';
@@ -20,18 +21,24 @@ import {PurchaseControls} from './purchase_controls';
 
 function Headline({isActive}) {
   const {tw} = useTheme();
+  const isShortWindow = useIsShortWindow();
   return (
-    <View style={tw`items-center px-4 py-6`}>
-      <IconTile icon={Crown} tint="orange" size={64} />
+    <View
+      style={tw.style(
+        'items-center gap-1 px-4',
+        isShortWindow ? 'py-4' : 'py-6',
+      )}>
+      {' '}
+      {!isShortWindow && <IconTile icon={Crown} tint="orange" size={64} />}
       <Text
         role="heading"
-        style={tw`mt-3 text-center text-[26px] font-bold leading-8 text-text`}>
+        style={tw`mt-2 text-center text-[26px] font-bold leading-8 text-text`}>
         Room for everything
       </Text>
       <Text
         aria-live="polite"
         style={tw.style(
-          'mt-1 text-center text-body',
+          'text-center text-body',
           isActive ? 'font-medium text-accentText' : 'text-textMuted',
         )}>
         {isActive ? 'Premium is active' : 'You’re on the free plan'}

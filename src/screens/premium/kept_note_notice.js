@@ -21,7 +21,7 @@ export const KeptNoteNotice = observer(function KeptNoteNotice({noteId}) {
       <Notice
         icon={NotebookPen}
         tint="amber"
-        title="Your quick note is waiting"
+        title="Unsaved quick note"
         message={truncateText(getPreview(form.text), PREVIEW_LENGTH)}
         action={{label: 'Save note', onPress: form.saveNote}}
       />

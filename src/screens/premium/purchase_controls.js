@@ -70,9 +70,7 @@ function getBuyButtonProps(premium) {
   if (premium.operation === 'buy') {
     return {label: 'Waiting for Google Play…', isBusy: true};
   }
-  if (premium.isPurchasePending) {
-    return {label: 'Waiting for payment', isDisabled: true};
-  }
+
   const propsByPriceStatus = {
     loading: {label: 'Loading price…', variant: 'secondary', isBusy: true},
     unavailable: {label: 'Retry', onPress: () => premium.loadPrice()},
@@ -93,7 +91,7 @@ export const PurchaseControls = observer(function PurchaseControls() {
     ? 'Premium is yours on every phone with this Google Play account.'
     : 'Pay once with Google Play. No account needed.';
   return (
-    <View style={tw`mt-auto gap-1`}>
+    <View style={tw.style('gap-1', !premium.isActive && 'mt-auto')}>
       {notice ? (
         <Notice {...notice} style={tw`mb-1.5`} />
       ) : (
@@ -103,7 +101,9 @@ export const PurchaseControls = observer(function PurchaseControls() {
       )}
       {!premium.isActive && (
         <>
-          <Button {...getBuyButtonProps(premium)} />
+          {!premium.isPurchasePending && (
+            <Button {...getBuyButtonProps(premium)} />
+          )}
           <Button
             variant="quiet"
             label="Restore"

@@ -1,0 +1,45 @@
+import {buildSampleCollections} from '../../dev/sample_data';
+
+/** Returns start options with the sample data, and collections over it. */
+export function withSampleData({settings, ...collections} = {}, options = {}) {
+  const sample = buildSampleCollections(Date.now());
+  return {
+    collections: {
+      ...sample,
+      ...collections,
+      settings: {...sample.settings, theme: 'system', ...settings},
+    },
+    ...options,
+  };
+}
+
+/** Returns a step that presses the controls whose names start with labels. */
+export const pressControls =
+  (...labels) =>
+  async phone => {
+    for (const label of labels) {
+      const name = new RegExp(`^${label}`);
+      await phone.app
+        .getByRole('button', {name})
+        .or(phone.app.getByRole('radio', {name}))
+        .last()
+        .click();
+    }
+  };
+
+export const typeText = text => phone =>
+  phone.app.getByRole('textbox').last().fill(text);
+
+export const updatePhone = changes => phone => phone.update(changes);
+
+export const openCard = gesture => async phone => {
+  await phone.pressHome();
+  await phone.performGesture(gesture);
+  await phone.card.getByRole('dialog').waitFor();
+};
+
+export const typeInCard = text => phone =>
+  phone.card.getByRole('textbox').fill(text);
+
+export const pressInCard = name => phone =>
+  phone.card.getByRole('button', {name, exact: true}).click();
