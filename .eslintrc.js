@@ -126,7 +126,12 @@ module.exports = {
       },
     },
     {
-      files: ['dev/**', 'test/acceptance/**', 'test/screenshots/**'],
+      files: [
+        'dev/**',
+        'test/acceptance/**',
+        'test/screenshots/**',
+        'bench/interface.js',
+      ],
       env: {browser: true},
     },
     {

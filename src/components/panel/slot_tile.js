@@ -35,15 +35,14 @@ export const SlotTile = observer(function SlotTile({
   const {colors, tw} = useTheme();
   const {label, shortLabel} = describeAction(action);
   const isAppMissing = useAppInfo(action.packageName) === null;
-  const BadgeIcon = isLocked ? Lock : CONTACT_MODES[action.contactMode]?.icon;
-  const labelParts = [
-    action.contactMode ? label : shortLabel,
-    isAppMissing && 'App not found',
-    isLocked && 'locked',
-  ];
+  const contactMode = CONTACT_MODES[action.contactMode];
+  const BadgeIcon = isLocked ? Lock : contactMode?.icon;
+  const status = isLocked ? 'locked' : isAppMissing && 'App not found';
   return (
     <GridTile
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={
+        status ? `${contactMode ? label : shortLabel}, ${status}` : undefined
+      }
       caption={shortLabel}
       {...props}>
       <View>
@@ -52,6 +51,8 @@ export const SlotTile = observer(function SlotTile({
         </View>
         {BadgeIcon && (
           <View
+            role="img"
+            aria-label={isLocked ? 'Locked' : contactMode.label}
             style={tw`absolute -bottom-1 -right-1 h-6 w-6 items-center justify-center rounded-full border-2 border-overlaySurface bg-text`}>
             <BadgeIcon
               size={11}

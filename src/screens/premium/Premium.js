@@ -28,7 +28,6 @@ function Headline({isActive}) {
         'items-center gap-1 px-4',
         isShortWindow ? 'py-4' : 'py-6',
       )}>
-      {' '}
       {!isShortWindow && <IconTile icon={Crown} tint="orange" size={64} />}
       <Text
         role="heading"

@@ -2,6 +2,15 @@ const which = require('which');
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const CHROMIUM_ARGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+];
+
 /** Returns the path of Chromium from CHROMIUM_PATH, or else from PATH. */
 function findChromium() {
   const {CHROMIUM_PATH} = process.env;
@@ -18,4 +27,4 @@ function findChromium() {
   return path;
 }
 
-module.exports = {findChromium};
+module.exports = {CHROMIUM_ARGS, findChromium};
