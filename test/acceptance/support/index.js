@@ -3,6 +3,7 @@ import {PhoneDriver} from './phone_driver';
 
 export {PACKAGES} from '../../../dev/fakes';
 export * from '../../../dev/sample_data';
+export * from './assertions';
 export {expect};
 
 // Chromium itself logs a request that fails, which the app is meant to handle.

@@ -2,7 +2,8 @@ import {expect} from '@playwright/test';
 import {PACKAGES} from '../../../dev/fakes';
 import {readStoredRecords} from '../../../dev/sample_data';
 import {buildPhoneOptions} from './phone_options';
-import {drag, longPress, performGesture} from './pointer';
+import {drag, longPress, performGesture, startDrag} from './pointer';
+import {recordToasts} from './toast_recorder';
 
 // Each becomes an async method that calls that control of createPhone.
 const CONTROL_NAMES = [
@@ -30,6 +31,12 @@ const CONTROL_NAMES = [
 
 const START_TIMEOUT_MS = 20000;
 
+/** Matches an accessible name that starts with the whole words of label. */
+function createNamePattern(label) {
+  const escapedLabel = label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+  return new RegExp(`^${escapedLabel}(?!\\w)`);
+}
+
 /** Drives the simulated phone of the preview. */
 export class PhoneDriver {
   constructor(page) {
@@ -46,6 +53,7 @@ export class PhoneDriver {
     this.nativeToast = page.getByTestId('toast');
 
     this.drag = drag;
+    this.startDrag = startDrag;
     this.longPress = longPress;
     for (const name of CONTROL_NAMES) {
       this[name] = (...args) => this.callControl(name, args);
@@ -59,6 +67,7 @@ export class PhoneDriver {
         window.phoneOptions = phoneOptions;
       }
     }, buildPhoneOptions(options));
+    await this.page.addInitScript(recordToasts);
     await this.page.goto('/');
     await this.waitForProcess();
   }
@@ -97,6 +106,42 @@ export class PhoneDriver {
     return performGesture(this.zone, gesture);
   }
 
+  /** Makes the gesture over the launcher, and waits for its card. */
+  async openCard(gesture) {
+    await this.pressHome();
+    await this.performGesture(gesture);
+    await this.card.getByRole('dialog').waitFor();
+  }
+
+  /** Returns the Activity's controls of role whose names start with label. */
+  getControl(role, label) {
+    return this.app.getByRole(role, {name: createNamePattern(label)});
+  }
+
+  getButton(label) {
+    return this.getControl('button', label);
+  }
+
+  getCardButton(label) {
+    return this.card.getByRole('button', {name: createNamePattern(label)});
+  }
+
+  getHeading(name) {
+    return this.app.getByRole('heading', {name, exact: true});
+  }
+
+  /** Returns text of the Activity, leaving out the screens under the top one. */
+  getText(text) {
+    return this.app.getByText(text, {exact: true}).filter({visible: true});
+  }
+
+  /** Presses the Activity's buttons or radio buttons, one after another. */
+  async pressControls(...labels) {
+    for (const label of labels) {
+      await this.getButton(label).or(this.getControl('radio', label)).click();
+    }
+  }
+
   /** Returns the app or system page with that title, such as "Calculator". */
   getPage(title) {
     return this.screen.getByRole('region', {name: title, exact: true});
@@ -117,19 +162,25 @@ export class PhoneDriver {
     return textField.inputValue();
   }
 
-  /** Waits for text in the native toast or anywhere in the Activity. */
-  async expectToast(text) {
-    const toasts = [
-      this.nativeToast.filter({hasText: text}),
-      this.app.getByText(text),
-    ];
-    const countToasts = async () => {
-      const counts = await Promise.all(
-        toasts.map(toast => toast.filter({visible: true}).count()),
-      );
-      return counts[0] + counts[1];
-    };
-    await expect.poll(countToasts, `toast "${text}"`).toBeGreaterThan(0);
+  /** Returns the messages of the toasts shown since the last expected one. */
+  getToasts() {
+    return this.page.evaluate(() => window.shownToasts);
+  }
+
+  /** Waits for a native toast, or an alert in the Activity or the card. */
+  async expectToast(message) {
+    await expect.poll(() => this.getToasts()).toContain(message);
+    await this.page.evaluate(expectedMessage => {
+      const {shownToasts} = window;
+      shownToasts.splice(0, shownToasts.indexOf(expectedMessage) + 1);
+    }, message);
+  }
+
+  /** Waits until the records under key have expectedValues in field. */
+  async expectStored(key, field, expectedValues) {
+    const getValues = async () =>
+      (await this.getStoredRecords(key)).map(record => record[field]);
+    await expect.poll(getValues).toEqual(expectedValues);
   }
 
   getState() {

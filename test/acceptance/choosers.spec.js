@@ -1,0 +1,168 @@
+import {
+  buildApps,
+  buildContacts,
+  expect,
+  expectFirstTitle,
+  expectTitles,
+  getSampleApp,
+  SAMPLE_APPS,
+  test,
+} from './support';
+
+const MAX_RENDERED_ROW_COUNT = 50;
+
+async function openChooser(phone, choice, options) {
+  await phone.start({gestures: {tap: 'flashlight'}, ...options});
+  await phone.pressControls('Gestures', 'Tap', choice);
+}
+
+test.describe('app chooser', () => {
+  test('sorts the apps by label', async ({phone}) => {
+    const apps = ['Weather', 'Browser', 'Mail'].map(getSampleApp);
+
+    await openChooser(phone, 'Launch app', {apps});
+
+    await expectTitles(phone.app.getByRole('radio'), [
+      'Browser',
+      'Mail',
+      'Weather',
+    ]);
+  });
+
+  test('search ignores case, accents and stray spaces', async ({phone}) => {
+    const app = {...SAMPLE_APPS[0], packageName: 'org.meteo', label: 'Météo'};
+    await openChooser(phone, 'Launch app', {apps: [...SAMPLE_APPS, app]});
+
+    await phone.getControl('textbox', 'Search apps').fill('  METEO ');
+
+    await expectTitles(phone.app.getByRole('radio'), ['Météo']);
+  });
+
+  test('apps with one label show their package names', async ({phone}) => {
+    const camera = getSampleApp('Camera');
+    const apps = [camera, {...camera, packageName: 'org.example.camera'}];
+
+    await openChooser(phone, 'Launch app', {apps});
+
+    await expect(phone.app.getByRole('radio')).toContainText([
+      'com.example.camera',
+      'org.example.camera',
+    ]);
+  });
+
+  test('renders only the visible rows of 500 apps', async ({phone}) => {
+    await openChooser(phone, 'Launch app', {apps: buildApps(500)});
+    const rows = phone.app.getByRole('radio');
+
+    await expectFirstTitle(rows, 'Browser 9');
+    expect(await rows.count()).toBeLessThan(MAX_RENDERED_ROW_COUNT);
+  });
+
+  test('a search from far down 500 apps shows its first match', async ({
+    phone,
+  }) => {
+    await openChooser(phone, 'Launch app', {apps: buildApps(500)});
+    await phone.getControl('radio', 'Browser 9').hover();
+    await phone.page.mouse.wheel(0, 20000);
+    await expect(phone.getControl('radio', 'Browser 9')).toBeHidden();
+
+    await phone.getControl('textbox', 'Search apps').fill('weather');
+
+    await expect(phone.getControl('radio', 'Weather 8')).toBeInViewport();
+  });
+
+  test('backing out changes nothing', async ({phone}) => {
+    await openChooser(phone, 'Launch app');
+    await expect(phone.getControl('radio', 'Calculator')).toBeVisible();
+
+    await phone.pressControls('Back', 'Back');
+
+    await expect(phone.getButton('Tap')).toContainText('Flashlight toggle');
+  });
+});
+
+test.describe('contact chooser', () => {
+  const openGranted = (phone, options) =>
+    openChooser(phone, 'Open contact', {canReadContacts: true, ...options});
+
+  test('lists the contacts once access is allowed', async ({phone}) => {
+    await openChooser(phone, 'Open contact');
+
+    await phone.dialog
+      .getByRole('button', {name: 'Allow', exact: true})
+      .click();
+
+    await expect(phone.getControl('radio', 'Ben Okafor')).toContainText(
+      '+44 7700 900123',
+    );
+  });
+
+  test('asks for access on first use only', async ({phone}) => {
+    await openChooser(phone, 'Open contact');
+    await phone.dialog.getByRole('button', {name: 'Don’t allow'}).click();
+
+    await phone.pressControls('Back', 'Open contact');
+
+    await expect(phone.getButton('Settings')).toBeVisible();
+    await expect(phone.dialog).toBeHidden();
+  });
+
+  test('picks up access granted in Settings after a permanent denial', async ({
+    phone,
+  }) => {
+    await openChooser(phone, 'Open contact', {contactsDenialCount: 2});
+    await phone.pressControls('Settings');
+
+    await phone.getPage('App info').getByRole('switch').click();
+    await phone.pressBack();
+
+    await expect(phone.getControl('radio', 'Ana Kowalski')).toBeVisible();
+  });
+
+  test('uses the chosen one of several numbers', async ({phone}) => {
+    await openGranted(phone);
+
+    await phone.pressControls('Ana Kowalski', '+1 202 555 0187', 'Message');
+
+    await expect(phone.getButton('Tap')).toContainText('Message Ana Kowalski');
+    await phone.performGesture('tap');
+    await expect(phone.getPage('Messages')).toContainText('+1 202 555 0187');
+  });
+
+  test('keeps * and # in a number', async ({phone}) => {
+    await openGranted(phone);
+    await phone.pressControls('Voicemail', 'Call');
+    await expect(phone.getButton('Tap')).toContainText('Call Voicemail');
+
+    await phone.performGesture('tap');
+
+    await expect(phone.getPage('Phone')).toContainText('*86#');
+  });
+
+  test('finds one of 5,000 contacts by name and by number', async ({phone}) => {
+    await openGranted(phone, {contacts: buildContacts(5000)});
+    const rows = phone.app.getByRole('radio');
+    const searchField = phone.getControl('textbox', 'Search');
+
+    await searchField.fill('chloe 4996');
+    await expectTitles(phone.getControl('radio', 'Chloé').getByText(/^Chloé/), [
+      'Chloé Martin 4996',
+    ]);
+
+    await searchField.fill('555 000-4999');
+    await expect(rows).toContainText(['Mei Tanaka 4999']);
+    await expect(rows).toHaveCount(1);
+  });
+
+  test('backing out of the mode sheet changes nothing', async ({phone}) => {
+    await openGranted(phone);
+    await phone.pressControls('Dad');
+    await phone.getButton('Call').hover();
+
+    await phone.pressBack();
+    await expect(phone.getButton('Call')).toBeHidden();
+    await phone.pressControls('Back', 'Back');
+
+    await expect(phone.getButton('Tap')).toContainText('Flashlight toggle');
+  });
+});

@@ -1,0 +1,175 @@
+import {
+  buildNotes,
+  expect,
+  expectFirstTitle,
+  expectInside,
+  PACKAGES,
+  test,
+} from './support';
+
+const TEXT = 'call the dentist';
+const gestures = {swipe_down: 'quick_note', swipe_left: 'clipboard'};
+
+const getTextField = phone =>
+  phone.card.getByRole('textbox', {name: 'Note text'});
+
+async function startTyping(phone, options, text = TEXT) {
+  await phone.start({gestures, foregroundApp: PACKAGES.launcher, ...options});
+  await phone.openCard('swipe_down');
+  await getTextField(phone).fill(text);
+}
+
+test('Save returns to the app that was in front', async ({phone}) => {
+  await phone.start({gestures, foregroundApp: PACKAGES.calculator});
+  await phone.performGesture('swipe_down');
+  await expect(getTextField(phone)).toBeFocused();
+  await phone.page.keyboard.type(TEXT);
+
+  await phone.getCardButton('Save').click();
+
+  await phone.expectToast('Note saved');
+  await expect(phone.card).toBeHidden();
+  expect((await phone.getState()).foregroundApp).toBe(PACKAGES.calculator);
+});
+
+test('white space cannot be saved', async ({phone}) => {
+  await startTyping(phone, {}, ' \n\t ');
+
+  await expect(phone.getCardButton('Save')).toBeDisabled();
+});
+
+test('a double tap on Save makes one note', async ({phone}) => {
+  await startTyping(phone);
+
+  await phone.getCardButton('Save').dblclick();
+
+  await phone.expectToast('Note saved');
+  await phone.expectStored('notes', 'text', [TEXT]);
+});
+
+test('a saved note appears at once at the top of an open list', async ({
+  phone,
+}) => {
+  await phone.start({gestures, collections: {notes: buildNotes(3)}});
+  await phone.pressControls('Notes');
+  await phone.performGesture('swipe_down');
+  await getTextField(phone).fill('Note 4');
+
+  await phone.getCardButton('Save').click();
+
+  await expectFirstTitle(phone.getButton('Note'), 'Note 4');
+});
+
+for (const label of ['Save', 'Cancel']) {
+  test(`${label} clears the draft`, async ({phone}) => {
+    await startTyping(phone);
+
+    await phone.getCardButton(label).click();
+    await expect(phone.card).toBeHidden();
+
+    await phone.openCard('swipe_down');
+    await expect(getTextField(phone)).toHaveValue('');
+  });
+}
+
+const CARD_EXITS = {
+  'a tap outside': {leaveCard: phone => phone.getCardButton('Close').click()},
+  Back: {leaveCard: phone => phone.pressBack()},
+  Home: {leaveCard: phone => phone.pressHome()},
+  'the same gesture': {leaveCard: phone => phone.performGesture('swipe_down')},
+  'another card’s gesture': {
+    leaveCard: phone => phone.performGesture('swipe_left'),
+  },
+  'Open list': {leaveCard: phone => phone.getCardButton('Open list').click()},
+  'the lock screen': {
+    leaveCard: phone => phone.lock(),
+    recover: phone => phone.unlock(),
+  },
+  'process death': {leaveCard: phone => phone.killProcess()},
+  'a force-stop': {
+    leaveCard: phone => phone.forceStop(),
+    recover: phone => phone.update({isAccessibilityEnabled: true}),
+  },
+  'losing the overlay permission': {
+    leaveCard: phone => phone.update({canDrawOverlays: false}),
+    recover: phone => phone.update({canDrawOverlays: true}),
+  },
+  'losing the accessibility permission': {
+    leaveCard: phone => phone.update({isAccessibilityEnabled: false}),
+    recover: phone => phone.update({isAccessibilityEnabled: true}),
+  },
+};
+
+for (const [name, {leaveCard, recover}] of Object.entries(CARD_EXITS)) {
+  test(`${name} closes the card and keeps the draft`, async ({phone}) => {
+    await startTyping(phone);
+
+    await leaveCard(phone);
+
+    await expect(getTextField(phone)).toBeHidden();
+    await recover?.(phone);
+    await phone.openCard('swipe_down');
+    await expect(getTextField(phone)).toHaveValue(TEXT);
+  });
+}
+
+test('rotation keeps the text, with Save on the screen', async ({phone}) => {
+  const text = 'line\n'.repeat(40);
+  await startTyping(phone, {screenSize: 'small'}, text);
+
+  await phone.rotate();
+
+  await expect(getTextField(phone)).toHaveValue(text);
+  await expectInside(phone.getCardButton('Save'), phone.screen);
+});
+
+test('text kept at the limit is saved after a note is deleted', async ({
+  phone,
+}) => {
+  await startTyping(phone, {collections: {notes: buildNotes(20)}});
+  await phone.getCardButton('Save').click();
+  await phone.getCardButton('Open list').click();
+  await phone.longPress(phone.getButton('Note 20'));
+  await phone.pressControls('Delete');
+  await phone.expectToast('Note deleted');
+
+  await phone.openCard('swipe_down');
+  await phone.getCardButton('Save').click();
+
+  await phone.expectToast('Note saved');
+  expect((await phone.getStoredRecords('notes')).at(-1).text).toBe(TEXT);
+});
+
+test('a counter appears near 5,000 characters', async ({phone}) => {
+  await startTyping(phone);
+  await expect(phone.card).not.toContainText('5,000');
+
+  await getTextField(phone).fill('a'.repeat(4900));
+
+  await expect(phone.card).toContainText('4,900 / 5,000');
+});
+
+test('a longer paste is kept whole, and Save says why it is blocked', async ({
+  phone,
+}) => {
+  const text = 'a'.repeat(5003);
+  await startTyping(phone, {}, text);
+
+  await phone.getCardButton('Save').click();
+
+  await expect(phone.card).toContainText('Remove 3 characters');
+  await expect(getTextField(phone)).toHaveValue(text);
+});
+
+test('Save after a failed write makes one note', async ({phone}) => {
+  await startTyping(phone);
+  await phone.update({failsStorageWrites: true});
+  await phone.getCardButton('Save').click();
+  await expect(phone.card).toContainText('Couldn’t save this note');
+  await phone.update({failsStorageWrites: false});
+
+  await phone.getCardButton('Save').click();
+
+  await phone.expectToast('Note saved');
+  await phone.expectStored('notes', 'text', [TEXT]);
+});

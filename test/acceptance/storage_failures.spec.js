@@ -1,0 +1,74 @@
+import {buildNotes, expect, test} from './support';
+
+test('a failed write shows a toast and keeps the change in effect', async ({
+  phone,
+}) => {
+  await phone.start();
+  await phone.pressControls('Gestures', 'Tap');
+  await phone.update({failsStorageWrites: true});
+
+  await phone.pressControls('Open notifications');
+
+  await phone.expectToast('Couldn’t save. Your phone may be out of space.');
+  await phone.performGesture('tap');
+  await expect(phone.getPage('Notification shade')).toBeVisible();
+});
+
+test('Retry opens notes that could not be read', async ({phone}) => {
+  await phone.start({
+    collections: {notes: buildNotes(1)},
+    failsStorageReads: ['notes'],
+  });
+  await phone.pressControls('Notes');
+  await expect(phone.getHeading('Couldn’t open your notes')).toBeVisible();
+  await phone.update({failsStorageReads: false});
+
+  await phone.pressControls('Retry');
+
+  await expect(phone.getButton('Note 1')).toBeVisible();
+});
+
+test('Retry on Home recovers from a start with unreadable storage', async ({
+  phone,
+}) => {
+  await phone.start({
+    gestures: {tap: 'notifications'},
+    failsStorageReads: true,
+  });
+  await expect(phone.getText('Couldn’t open some saved data')).toBeVisible();
+  await phone.update({failsStorageReads: false});
+
+  await phone.pressControls('Retry');
+
+  await phone.performGesture('tap');
+  await expect(phone.getPage('Notification shade')).toBeVisible();
+});
+
+test('a quick note does not overwrite notes that could not be read', async ({
+  phone,
+}) => {
+  await phone.start({
+    gestures: {tap: 'quick_note'},
+    collections: {notes: buildNotes(1)},
+    failsStorageReads: ['notes'],
+  });
+  await phone.openCard('tap');
+  await phone.card.getByRole('textbox').fill('buy milk');
+  await phone.getCardButton('Save').click();
+  await expect(phone.card).toContainText('Couldn’t open your notes');
+  await phone.update({failsStorageReads: false});
+
+  await phone.getCardButton('Save').click();
+
+  await phone.expectStored('notes', 'text', ['Note 1', 'buy milk']);
+});
+
+test('damaged data is reported until it is acknowledged', async ({phone}) => {
+  await phone.start({storageRows: {notes: '{"version":1,"rec'}});
+  const notice = phone.getText('Some saved data was damaged');
+  await expect(notice).toBeVisible();
+
+  await phone.pressControls('OK');
+
+  await expect(notice).toBeHidden();
+});
