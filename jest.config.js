@@ -3,6 +3,8 @@ module.exports = {
   haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.js'],
+  // The first render of a file loads and transforms React Native.
+  testTimeout: 60000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transform: {'\\.m?js$': 'babel-jest'},
   transformIgnorePatterns: [

@@ -12,6 +12,7 @@ import {SearchField} from '../components/controls/search_field';
 import {NoResultsState} from '../components/feedback/empty_state';
 import {StorageGate} from '../components/feedback/storage_gate';
 import {useNowMs} from '../components/hooks/use_now_ms';
+import {useScrollReset} from '../components/lists/use_scroll_reset';
 import {useStore} from '../components/store_context';
 import {useTheme} from '../theme/theme_context';
 import {CardHeader, SwipeUpArea} from './card_frame';
@@ -24,6 +25,7 @@ const ClipRows = observer(function ClipRows({query}) {
   const {tw} = useTheme();
   const {cards, clips} = useStore();
   const nowMs = useNowMs(true);
+  const list = useScrollReset(query);
   if (clips.count === 0) {
     return <ClipsEmptyState isCompact />;
   }
@@ -36,6 +38,7 @@ const ClipRows = observer(function ClipRows({query}) {
   // the first ones, so the card opens as quickly with any number of clips.
   return (
     <FlatList
+      ref={list}
       data={rows}
       keyExtractor={clip => clip.id}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {useRef} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import {useTheme} from '../../theme/theme_context';
@@ -23,15 +23,19 @@ function DeleteAction() {
 /** A ClipCell that a swipe to the left deletes. It spans the screen's padding. */
 export function SwipeableClipCell({onCopy, onDelete, ...props}) {
   const {tw} = useTheme();
+  const swipeable = useRef(null);
   // The press that begins a swipe can also end as a tap.
   const isSwiping = useRef(false);
   const setSwiping = value => () => {
     isSwiping.current = value;
   };
+
+  // A recycled cell must not inherit the offset of a deleted clip.
+  useLayoutEffect(() => swipeable.current.reset(), [props.clip.id]);
+
   return (
     <Swipeable
-      // A recycled cell must not inherit the offset of the deleted one.
-      key={props.clip.id}
+      ref={swipeable}
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={() => <DeleteAction />}

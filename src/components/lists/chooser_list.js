@@ -17,6 +17,7 @@ export function ChooserList({items, keyExtractor, renderRow, ...searchProps}) {
       ) : (
         <List
           data={items}
+          query={searchProps.query}
           keyExtractor={keyExtractor}
           contentContainerStyle={contentPadding}
           renderItem={({item, index}) => (

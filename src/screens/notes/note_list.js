@@ -89,6 +89,7 @@ export const NoteList = observer(function NoteList({onEdit}) {
         <NoResultsState />
       ) : (
         <SectionedList
+          query={query}
           sections={[
             {title: 'Pinned', records: pinned},
             {title: 'Recent', records: recent},

@@ -11,7 +11,7 @@ import {SettingsSwitchHero, StatusRow, StepLayout} from './step_layout';
 
 const DISCLOSURE = [
   'Brim uses Android’s accessibility service to sense gestures around the camera and run your shortcuts.',
-  'If you turn on clipboard history, it also reads which button you tap, and in which app, to notice and save text you copy. Nothing leaves your phone.',
+  'If you turn on clipboard history, it also sees the open app, the selected field and what you tap, to save text you copy and skip passwords. Nothing leaves your phone.',
 ];
 
 const RESTRICTED_STEPS = [
