@@ -1,4 +1,4 @@
-import {getPageKey, serializePages} from '../../src/storage/pages';
+import {getPageKey, planPages} from '../../src/storage/pages';
 
 /**
  * Returns the storageRows option of createPhone. collections maps a storage
@@ -7,9 +7,9 @@ import {getPageKey, serializePages} from '../../src/storage/pages';
 export function buildStorageRows(collections) {
   return Object.fromEntries(
     Object.entries(collections).flatMap(([key, records]) =>
-      serializePages([records].flat()).map((page, pageIndex) => [
+      planPages([], [records].flat()).map((page, pageIndex) => [
         getPageKey(key, pageIndex),
-        page,
+        page.json,
       ]),
     ),
   );

@@ -23,10 +23,6 @@ export function serializePage(records) {
   return JSON.stringify({version: FORMAT_VERSION, records});
 }
 
-export function serializePages(records) {
-  return planPages([], records).map(page => page.json);
-}
-
 function parseEnvelope(json) {
   try {
     return envelopeSchema.parse(JSON.parse(json));

@@ -1,0 +1,84 @@
+import {getType} from 'mobx-state-tree';
+import {FORMAT_V1_CLOCK, FORMAT_V1_ROWS} from '../fixtures/format_v1_rows';
+import {
+  createTestStore,
+  getTexts,
+  readStoredRecords,
+  restartProcess,
+} from '../support';
+
+const COLLECTION_KEYS = Object.keys(FORMAT_V1_ROWS).filter(key =>
+  /^\w+$/.test(key),
+);
+
+const openFixture = () =>
+  createTestStore({
+    storageRows: FORMAT_V1_ROWS,
+    phoneState: {clock: FORMAT_V1_CLOCK},
+  });
+
+const getFixtureRecords = key =>
+  readStoredRecords(new Map(Object.entries(FORMAT_V1_ROWS)), key);
+
+const findCollection = (root, key) =>
+  root.collections.find(collection => getType(collection).name === key);
+
+it.each(COLLECTION_KEYS)('opens every record and field of %s', async key => {
+  const {root} = await openFixture();
+
+  const {isDamaged, loadStatus, records} = findCollection(root, key);
+
+  expect({isDamaged, loadStatus, records}).toMatchObject({
+    isDamaged: false,
+    loadStatus: 'ready',
+    records: getFixtureRecords(key),
+  });
+});
+
+it('joins the pages of the notes in order', async () => {
+  const {notes} = await openFixture();
+
+  expect(getTexts(notes.records)).toEqual([
+    'Gate code 4471#',
+    'Line one\r\nשלום 👋🏽',
+    'A lone surrogate: \ud83d',
+    'buy milk',
+  ]);
+});
+
+it('joins the chunks of a draft', async () => {
+  const {notes} = await openFixture();
+
+  expect(notes.cardDrafts.getText('n5')).toBe('A draft in two chunks');
+});
+
+it('resolves the actions of gestures and slots', async () => {
+  const {shortcuts} = await openFixture();
+
+  expect(shortcuts.gestureActions.long_press.appLabel).toBe('Calculator');
+  expect(shortcuts.slots.map(slot => slot.action.type)).toEqual([
+    'contact',
+    'contact',
+    'contact',
+    'stopwatch',
+    'flashlight',
+    'screenshot',
+  ]);
+});
+
+it('continues the running stopwatch', async () => {
+  const {stopwatch} = await openFixture();
+
+  expect(stopwatch.getElapsedMs()).toBe(25_000);
+});
+
+it('keeps every note through a write', async () => {
+  const {notes, phone} = await openFixture();
+  notes.togglePin('n3');
+
+  const restarted = await restartProcess(phone);
+
+  expect(getTexts(restarted.notes.records)).toEqual(
+    getTexts(getFixtureRecords('notes')),
+  );
+});
