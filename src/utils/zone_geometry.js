@@ -17,6 +17,11 @@ const CUTOUT_SIDE_PADDING = 36;
 const CUTOUT_BOTTOM_PADDING = 4;
 const MIN_DETECTED_HEIGHT = 36;
 
+// A zone this much wider than the cutout leaves 24 dp to touch at any offset.
+const MIN_WIDTH_BESIDE_CUTOUT = 48;
+
+const MAX_CUTOUT_EDGE_DISTANCE = 32;
+
 const CAPSULE_HEIGHT = 28;
 const CAPSULE_MAX_WIDTH = 100;
 const CAPSULE_GAP = 6;
@@ -54,25 +59,34 @@ export function getUprightDisplay(display) {
   if (cutouts.length === 0) {
     return {width, height, cutout: null, edge: 'top'};
   }
-  // A corner cutout can touch two edges; it belongs to the shorter one.
+  // A corner cutout is close to two edges; it belongs to the shorter one.
   const edges =
     width > height
       ? ['left', 'right', 'top', 'bottom']
       : ['top', 'bottom', 'left', 'right'];
-  return edges
-    .map(edge => {
-      const turn = OPPOSITE_TURNS[edge];
-      const screen = rotateRectangle(
-        {x: 0, y: 0, width, height},
-        display,
-        turn,
-      );
-      const cutout = rotateRectangle(cutouts[0], display, turn);
-      return {width: screen.width, height: screen.height, cutout, edge};
-    })
-    .reduce((nearest, candidate) =>
-      candidate.cutout.y < nearest.cutout.y ? candidate : nearest,
-    );
+  const candidates = edges.map(edge => {
+    const turn = OPPOSITE_TURNS[edge];
+    const screen = rotateRectangle({x: 0, y: 0, width, height}, display, turn);
+    const cutout = rotateRectangle(cutouts[0], display, turn);
+    return {width: screen.width, height: screen.height, cutout, edge};
+  });
+  return (
+    candidates.find(({cutout}) => cutout.y <= MAX_CUTOUT_EDGE_DISTANCE) ??
+    candidates[0]
+  );
+}
+
+function getMinZoneWidth({cutout}) {
+  const {min, max} = ZONE_RANGES.zoneWidthDp;
+  return cutout
+    ? clamp(Math.ceil(cutout.width) + MIN_WIDTH_BESIDE_CUTOUT, min, max)
+    : min;
+}
+
+/** Returns {min, max} for each zone setting on display. */
+export function getZoneRanges(display) {
+  const min = getMinZoneWidth(getUprightDisplay(display));
+  return {...ZONE_RANGES, zoneWidthDp: {...ZONE_RANGES.zoneWidthDp, min}};
 }
 
 function clampSetting(name, value) {
@@ -104,7 +118,11 @@ export function detectZoneSettings(display) {
 export function getUprightZone(uprightDisplay, zoneSettings) {
   const {cutout} = uprightDisplay;
   const getSetting = name => clampSetting(name, zoneSettings[name]);
-  const width = Math.min(getSetting('zoneWidthDp'), uprightDisplay.width);
+  const width = clamp(
+    getSetting('zoneWidthDp'),
+    getMinZoneWidth(uprightDisplay),
+    uprightDisplay.width,
+  );
   const height = Math.min(getSetting('zoneHeightDp'), uprightDisplay.height);
   const centerX = cutout
     ? cutout.x + cutout.width / 2
@@ -120,22 +138,30 @@ export function getZoneBounds(display, zoneSettings) {
   return rotateRectangle(zone, uprightDisplay, uprightDisplay.edge);
 }
 
-/** Returns {x, y, height, alignment} for a capsule in the status bar. */
+/**
+ * Returns {x, y, height, alignment} for a capsule in the status bar, or below
+ * the cutout when neither side has room.
+ */
 export function getCapsulePosition(display) {
   const {cutout, edge} = getUprightDisplay(display);
-  const row = {
+  const maxX = display.width - CAPSULE_MAX_WIDTH;
+  const centered = {
+    x: maxX / 2,
     y: Math.max((display.statusBarHeight - CAPSULE_HEIGHT) / 2, 0),
     height: CAPSULE_HEIGHT,
+    alignment: 'left',
   };
   if (edge !== 'top') {
-    const x = (display.width - CAPSULE_MAX_WIDTH) / 2;
-    return {...row, x, alignment: 'left'};
+    return centered;
   }
-  const obstacle = cutout ?? getZoneBounds(display, NO_CUTOUT_ZONE);
-  const leftX = obstacle.x - CAPSULE_GAP;
-  const rightX = obstacle.x + obstacle.width + CAPSULE_GAP;
-  const rightSpace = display.width - rightX;
-  return rightSpace >= Math.min(CAPSULE_MAX_WIDTH, leftX)
-    ? {...row, x: rightX, alignment: 'left'}
-    : {...row, x: leftX, alignment: 'right'};
+  const {x, y, width, height} =
+    cutout ?? getZoneBounds(display, NO_CUTOUT_ZONE);
+  if (x + width <= maxX) {
+    return {...centered, x: Math.min(x + width + CAPSULE_GAP, maxX)};
+  }
+  if (x >= CAPSULE_MAX_WIDTH) {
+    const rightEdgeX = Math.max(x - CAPSULE_GAP, CAPSULE_MAX_WIDTH);
+    return {...centered, x: rightEdgeX, alignment: 'right'};
+  }
+  return {...centered, y: y + height + CAPSULE_GAP};
 }

@@ -1,0 +1,277 @@
+import fc from 'fast-check';
+import {CUTOUT_SHAPES, getGeometry} from '../../dev/fakes/phone/geometry';
+import {
+  detectZoneSettings,
+  getCapsulePosition,
+  getZoneBounds,
+  getZoneRanges,
+} from '../../src/utils/zone_geometry';
+import {assertProperty} from '../support/properties';
+
+const MIN_TOUCH_SIZE = 24;
+const CAPSULE_MAX_WIDTH = 100;
+
+function getDisplay(cutoutShape, rotation = 0, screenSize = 'phone') {
+  const {insets, ...geometry} = getGeometry({
+    screenSize,
+    cutoutShape,
+    rotation,
+  });
+  return {...geometry, statusBarHeight: insets.top};
+}
+
+const getDetectedZone = display =>
+  getZoneBounds(display, detectZoneSettings(display));
+
+/** Turns display a quarter turn counterclockwise, turnCount times. */
+function rotateDisplay(display, turnCount) {
+  if (turnCount === 0) {
+    return display;
+  }
+  const cutouts = display.cutouts.map(({x, y, width, height}) => ({
+    x: y,
+    y: display.width - x - width,
+    width: height,
+    height: width,
+  }));
+  return rotateDisplay(
+    {...display, width: display.height, height: display.width, cutouts},
+    turnCount - 1,
+  );
+}
+
+const containsRectangle = (outer, inner) => {
+  const {x = 0, y = 0, width, height} = outer;
+  return (
+    inner.x >= x &&
+    inner.y >= y &&
+    inner.x + inner.width <= x + width &&
+    inner.y + inner.height <= y + height
+  );
+};
+
+const areOverlapping = (first, second) =>
+  first.x < second.x + second.width &&
+  second.x < first.x + first.width &&
+  first.y < second.y + second.height &&
+  second.y < first.y + first.height;
+
+/** Returns how far zone extends beyond cutout, on the side where it does most. */
+const getMaxMargin = (zone, cutout) =>
+  Math.max(
+    cutout.x - zone.x,
+    cutout.y - zone.y,
+    zone.x + zone.width - cutout.x - cutout.width,
+    zone.y + zone.height - cutout.y - cutout.height,
+  );
+
+function getCapsuleBounds(display) {
+  const {x, y, height, alignment} = getCapsulePosition(display);
+  return {
+    x: alignment === 'left' ? x : x - CAPSULE_MAX_WIDTH,
+    y,
+    width: CAPSULE_MAX_WIDTH,
+    height,
+  };
+}
+
+const displayArbitrary = fc
+  .record({
+    width: fc.integer({min: 280, max: 900}),
+    height: fc.integer({min: 600, max: 1400}),
+    statusBarHeight: fc.integer({min: 0, max: 60}),
+    cutout: fc.option(
+      fc.record({
+        x: fc.nat(900),
+        y: fc.nat(20),
+        width: fc.integer({min: 8, max: 220}),
+        height: fc.integer({min: 8, max: 50}),
+      }),
+    ),
+    turnCount: fc.nat(3),
+  })
+  .map(({cutout, turnCount, ...screen}) => {
+    const cutouts = cutout
+      ? [{...cutout, x: cutout.x % (screen.width - cutout.width + 1)}]
+      : [];
+    return rotateDisplay({...screen, cutouts}, turnCount);
+  });
+
+const settingArbitrary = fc.oneof(
+  fc.integer({min: -150, max: 300}),
+  fc.integer(),
+);
+const settingsArbitrary = fc.record({
+  zoneWidthDp: settingArbitrary,
+  zoneHeightDp: settingArbitrary,
+  zoneOffsetDp: settingArbitrary,
+});
+
+describe('the detected zone', () => {
+  it.each([
+    ['none', 0, {x: 120, y: 0, width: 120, height: 24}],
+    ['none', 90, {x: 330, y: 0, width: 120, height: 24}],
+    ['center_hole', 0, {x: 120, y: 0, width: 120, height: 36}],
+    ['center_hole', 270, {x: 744, y: 120, width: 36, height: 120}],
+    ['corner_hole', 0, {x: 0, y: 0, width: 120, height: 36}],
+    ['corner_hole', 90, {x: 0, y: 240, width: 36, height: 120}],
+    ['wide_notch', 0, {x: 64, y: 0, width: 232, height: 36}],
+  ])(
+    'fits the cutout %s at rotation %i',
+    (cutoutShape, rotation, expectedBounds) => {
+      expect(getDetectedZone(getDisplay(cutoutShape, rotation))).toEqual(
+        expectedBounds,
+      );
+    },
+  );
+
+  it.each([0, 90, 270])(
+    'contains each cutout shape at rotation %i',
+    rotation => {
+      const missedShapes = Object.keys(CUTOUT_SHAPES).filter(cutoutShape => {
+        const display = getDisplay(cutoutShape, rotation);
+        return !display.cutouts.every(cutout =>
+          containsRectangle(getDetectedZone(display), cutout),
+        );
+      });
+
+      expect(missedShapes).toEqual([]);
+    },
+  );
+
+  it('lies along the top for a corner hole that is nearer to the side', () => {
+    const display = {
+      width: 360,
+      height: 780,
+      cutouts: [{x: 8, y: 10, width: 24, height: 24}],
+    };
+
+    expect(getDetectedZone(display)).toEqual({
+      x: 0,
+      y: 0,
+      width: 120,
+      height: 38,
+    });
+  });
+
+  it('lies along the long edge that holds the notch of a tablet', () => {
+    const display = {
+      width: 1280,
+      height: 800,
+      cutouts: [{x: 600, y: 0, width: 80, height: 20}],
+    };
+
+    expect(getDetectedZone(display)).toEqual({
+      x: 564,
+      y: 0,
+      width: 152,
+      height: 36,
+    });
+  });
+});
+
+describe('the width range', () => {
+  it.each([
+    ['none', 48],
+    ['center_hole', 72],
+    ['wide_notch', 208],
+  ])('for the cutout %s starts at %i in any rotation', (cutoutShape, min) => {
+    expect(getZoneRanges(getDisplay(cutoutShape, 90)).zoneWidthDp).toEqual({
+      min,
+      max: 280,
+    });
+  });
+});
+
+describe('for any display, cutout, rotation and settings', () => {
+  const assertForZones = checkZone =>
+    assertProperty(
+      fc.property(displayArbitrary, settingsArbitrary, (display, settings) =>
+        checkZone(getZoneBounds(display, settings), display),
+      ),
+      1000,
+    );
+
+  it('keeps the zone on screen', () => {
+    assertForZones((zone, display) => {
+      expect(containsRectangle(display, zone)).toBe(true);
+    });
+  });
+
+  it('keeps the zone at least 48 by 24 dp', () => {
+    assertForZones(({width, height}) => {
+      expect(Math.max(width, height)).toBeGreaterThanOrEqual(
+        2 * MIN_TOUCH_SIZE,
+      );
+      expect(Math.min(width, height)).toBeGreaterThanOrEqual(MIN_TOUCH_SIZE);
+    });
+  });
+
+  it('leaves 24 dp of the zone outside the cutout, which senses no touch', () => {
+    assertForZones((zone, {cutouts}) => {
+      expect(
+        cutouts.filter(cutout => getMaxMargin(zone, cutout) < MIN_TOUCH_SIZE),
+      ).toEqual([]);
+    });
+  });
+});
+
+describe('the capsule', () => {
+  it('sits to the right of a center hole, in the status bar', () => {
+    expect(getCapsulePosition(getDisplay('center_hole'))).toEqual({
+      x: 198,
+      y: 4,
+      height: 28,
+      alignment: 'left',
+    });
+  });
+
+  it('sits to the left of a hole in the right corner', () => {
+    const display = {
+      ...getDisplay('none'),
+      cutouts: [{x: 320, y: 6, width: 24, height: 24}],
+    };
+
+    expect(getCapsulePosition(display)).toMatchObject({
+      x: 314,
+      alignment: 'right',
+    });
+  });
+
+  it('sits beside a wide notch that leaves exactly its width', () => {
+    expect(getCapsulePosition(getDisplay('wide_notch'))).toMatchObject({
+      x: 260,
+      y: 4,
+    });
+  });
+
+  it('sits below a notch that leaves no room on either side', () => {
+    expect(
+      getCapsuleBounds(getDisplay('wide_notch', 0, 'small')),
+    ).toMatchObject({x: 110, y: 36});
+  });
+
+  it('never covers the cutout', () => {
+    assertProperty(
+      fc.property(displayArbitrary, display => {
+        const capsule = getCapsuleBounds(display);
+
+        expect(
+          display.cutouts.filter(cutout => areOverlapping(cutout, capsule)),
+        ).toEqual([]);
+      }),
+      1000,
+    );
+  });
+
+  it('stays on screen at its full width', () => {
+    assertProperty(
+      fc.property(displayArbitrary, display => {
+        expect(containsRectangle(display, getCapsuleBounds(display))).toBe(
+          true,
+        );
+      }),
+      1000,
+    );
+  });
+});
