@@ -91,6 +91,11 @@ export const CaptureStore = createSingleRecordModel('lastCopy', lastCopySchema)
     }
 
     return {
+      // A copy made in this process is newer than the one that is read later.
+      mergeStoredRecords(storedRecords) {
+        return self.records.length > 0 ? self.records : storedRecords;
+      },
+
       copyText(text, confirmation) {
         clipboard.writeText(text);
         root.toasts.showSuccess(confirmation);
@@ -106,7 +111,7 @@ export const CaptureStore = createSingleRecordModel('lastCopy', lastCopySchema)
         yield loadCollections();
         const clip = prepareClip(copy.text);
         const isSkipped =
-          !root.settings.record.clipCaptureEnabled ||
+          !self.isActive ||
           clip === null ||
           self.isHandledCopy(clip.hash, copy.copiedAt);
         if (isSkipped) {

@@ -35,8 +35,9 @@ export const CardsStore = types
 
     /** Closes the card for a dismiss reason of the overlay service. */
     dismissCard(reason) {
+      const wasOpen = self.current !== null;
       self.closeCard();
-      if (reason in DISMISS_MESSAGES) {
+      if (wasOpen && reason in DISMISS_MESSAGES) {
         getRoot(self).toasts.showError(DISMISS_MESSAGES[reason]);
       }
     },

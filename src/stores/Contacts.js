@@ -47,6 +47,7 @@ export const ContactsStore = types
   .actions(self => {
     const {contacts} = getEnv(self);
     const {settings, system} = getRoot(self);
+    let isChooserOpen = false;
 
     /** Shows the system dialog only the first time that access is needed. */
     async function obtainAccess() {
@@ -67,13 +68,14 @@ export const ContactsStore = types
 
     return {
       loadContacts: flow(function* () {
+        isChooserOpen = true;
         self.status = 'loading';
         try {
-          if (yield obtainAccess()) {
-            self.contacts = groupByContact(yield contacts.listContacts());
-            self.status = 'ready';
-          } else {
-            self.status = 'denied';
+          const hasAccess = yield obtainAccess();
+          const rows = hasAccess ? yield contacts.listContacts() : [];
+          if (isChooserOpen) {
+            self.contacts = groupByContact(rows);
+            self.status = hasAccess ? 'ready' : 'denied';
           }
         } catch {
           self.status = 'failed';
@@ -86,6 +88,7 @@ export const ContactsStore = types
 
       /** The address book stays in memory only while the chooser is open. */
       clearContacts() {
+        isChooserOpen = false;
         self.contacts = [];
         self.status = 'loading';
       },

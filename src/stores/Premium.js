@@ -28,7 +28,9 @@ export const PremiumStore = createSingleRecordModel(
     },
     /** False while the free tier stands in for an entitlement that could not be read. */
     get isTierKnown() {
-      return self.records.length > 0 || (self.isReady && !self.isDamaged);
+      return self.records.length > 0
+        ? self.record.verifiedAt !== null
+        : self.isReady && !self.isDamaged;
     },
   }))
   .actions(self => {
@@ -50,6 +52,12 @@ export const PremiumStore = createSingleRecordModel(
       // A result from the store is newer than an entitlement that is read later.
       mergeStoredRecords(storedRecords) {
         return self.records.length > 0 ? self.records : storedRecords;
+      },
+
+      // A damaged entitlement becomes one without verifiedAt, since an empty
+      // collection would read as the free tier and let clips be evicted.
+      rewriteRecords() {
+        return self.writeRecords([self.record]);
       },
 
       /** Only 'purchased' and 'not_owned' change the entitlement. */

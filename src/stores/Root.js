@@ -99,14 +99,17 @@ export const RootStore = types
     },
 
     retryFailedReads() {
-      return loadAll(self.collections);
+      return Promise.all([
+        loadAll(self.startupCollections),
+        self.loadDeferredData(),
+      ]);
     },
 
     /** Rewrites damaged collections, which moves the damage to recovery keys. */
     acknowledgeDamage() {
       self.collections
         .filter(collection => collection.isDamaged)
-        .forEach(collection => collection.writeRecords(collection.records));
+        .forEach(collection => collection.rewriteRecords());
     },
 
     /** Opens the app from a card. routes is an array of {name, params}. */

@@ -139,7 +139,7 @@ export const StopwatchStore = createSingleRecordModel(
       resetTime() {
         const previousRecord = self.record;
         getRoot(self).toasts.showUndo('Stopwatch reset', () =>
-          self.updateRecord(previousRecord),
+          self.updateRecord(alignRecord(previousRecord)),
         );
         self.updateRecord(IDLE_RECORD);
       },

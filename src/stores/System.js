@@ -79,8 +79,9 @@ export const SystemStore = types
         self.display = state;
       },
 
+      /** After a rejection, the initial state stays until the next event. */
       load() {
-        return Promise.all([
+        return Promise.allSettled([
           permissions.getStatus().then(self.setPermissions),
           display.getState().then(self.setDisplay),
         ]);

@@ -1,6 +1,7 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 
 const WRITE_FAILED_MESSAGE = 'Couldn’t save. Your phone may be out of space.';
+const UNREADABLE_MESSAGE = 'Couldn’t save. Some saved data didn’t open.';
 
 /**
  * Returns a model for the records stored under key. Records are plain immutable
@@ -45,6 +46,9 @@ export function createCollectionModel(key, recordSchema) {
         if (self.isReady) {
           self.isDamaged = result.isDamaged;
           self.records = self.mergeStoredRecords(result.records);
+          if (self.hasUnwrittenChanges) {
+            self.rewriteRecords();
+          }
         }
       });
 
@@ -58,10 +62,19 @@ export function createCollectionModel(key, recordSchema) {
           return pendingRead;
         },
 
-        /** Holds records at once, and resolves with whether they were stored. */
+        /**
+         * Holds records at once, and resolves with whether they were stored.
+         * Until a read succeeds, they wait for mergeStoredRecords.
+         */
         writeRecords: flow(function* (records) {
           self.records = records;
           self.hasUnwrittenChanges = true;
+          if (!self.isReady) {
+            if (self.isUnreadable) {
+              getRoot(self).toasts.showError(UNREADABLE_MESSAGE);
+            }
+            return false;
+          }
           const isWritten = yield database.writeCollection(key, records);
           if (isWritten) {
             self.isDamaged = false;
@@ -71,6 +84,10 @@ export function createCollectionModel(key, recordSchema) {
           }
           return isWritten;
         }),
+
+        rewriteRecords() {
+          return self.writeRecords(self.records);
+        },
       };
     });
 }

@@ -4,6 +4,9 @@ import {createCollectionModel} from './Collection';
 
 const textSearch = createSearch(record => record.text);
 
+// A clip that is copied again moves to the end, and gets a new lastUsedAt.
+const getPositionKey = record => `${record.id}/${record.lastUsedAt}`;
+
 /** Returns a searchable collection of {id, text, pinned} records. */
 export function createTextListModel(key, recordSchema) {
   return createCollectionModel(key, recordSchema)
@@ -65,10 +68,13 @@ export function createTextListModel(key, recordSchema) {
        */
       restoreRecords(removedRecords, previousRecords) {
         const previousIndexes = new Map(
-          previousRecords.map((record, index) => [record.id, index]),
+          previousRecords.map((record, index) => [
+            getPositionKey(record),
+            index,
+          ]),
         );
         const getPreviousIndex = record =>
-          previousIndexes.get(record.id) ?? previousRecords.length;
+          previousIndexes.get(getPositionKey(record)) ?? previousRecords.length;
         const restoredRecords = self.selectRestorableRecords(removedRecords);
         self.writeRecords(
           [...self.records, ...restoredRecords].sort(

@@ -1,0 +1,84 @@
+import fc from 'fast-check';
+import {
+  assertProperty,
+  BRIM_IN_FRONT,
+  buildClips,
+  copyInOtherApp,
+  createTestStore,
+  getStoredRecords,
+  getTexts,
+  LONG_TEST_TIMEOUT_MS,
+  setPurchaseStatus,
+} from '../support';
+
+jest.setTimeout(LONG_TEST_TIMEOUT_MS);
+
+describe('over any captures, pins, deletions and tier changes', () => {
+  const CLIP_LIMIT = 4;
+  const getClipId = (clips, index) => clips.records[index % clips.count].id;
+
+  const EDITS = {
+    capture: ({phone}, index) => copyInOtherApp(phone, `Clip ${index}`),
+    pin: ({clips}, index) => clips.togglePin(getClipId(clips, index)),
+    remove: ({clips}, index) => clips.deleteClip(getClipId(clips, index)),
+    undo: ({toasts}) => toasts.runUndo(),
+    setTier: ({phone}, index) =>
+      setPurchaseStatus(phone, index % 2 ? 'purchased' : 'not_owned'),
+  };
+  const editsArbitrary = fc.array(
+    fc.tuple(
+      fc.constantFrom('capture', 'capture', ...Object.keys(EDITS)),
+      fc.nat(9),
+    ),
+    {minLength: 10, maxLength: 30},
+  );
+
+  /** Calls checkCapture(storedClips, previousClips, isPremium) after each capture. */
+  function assertAfterCaptures(checkCapture) {
+    const property = fc.asyncProperty(editsArbitrary, async edits => {
+      const store = await createTestStore({
+        clips: buildClips(CLIP_LIMIT),
+        settings: {clipCaptureEnabled: true},
+        remoteLimits: {freeClipLimit: CLIP_LIMIT},
+        phoneState: BRIM_IN_FRONT,
+      });
+      for (const [name, index] of edits) {
+        const previousClips = store.clips.records;
+        const editName = previousClips.length === 0 ? 'capture' : name;
+        await EDITS[editName](store, index);
+        if (editName === 'capture') {
+          checkCapture(
+            getStoredRecords(store.phone, 'clips'),
+            previousClips,
+            store.premium.isActive,
+          );
+        }
+      }
+    });
+    return assertProperty(property, 30);
+  }
+
+  it('stores no text twice', () =>
+    assertAfterCaptures(storedClips => {
+      expect(new Set(getTexts(storedClips)).size).toBe(storedClips.length);
+    }));
+
+  it('evicts no pinned item', () =>
+    assertAfterCaptures((storedClips, previousClips) => {
+      const getPinnedTexts = clips =>
+        getTexts(clips.filter(clip => clip.pinned)).sort();
+      expect(getPinnedTexts(storedClips)).toEqual(
+        getPinnedTexts(previousClips),
+      );
+    }));
+
+  it('is within the limit after a capture that adds an item', () =>
+    assertAfterCaptures((storedClips, previousClips, isPremium) => {
+      const isAdded = !getTexts(previousClips).includes(
+        storedClips.at(-1).text,
+      );
+      if (isAdded && !isPremium) {
+        expect(storedClips.length).toBeLessThanOrEqual(CLIP_LIMIT);
+      }
+    }));
+});
