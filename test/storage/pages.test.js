@@ -69,3 +69,13 @@ it('keeps every page within MAX_PAGE_LENGTH, with the records in order', () => {
     50,
   );
 });
+
+it('keeps each page of three-byte characters under 1 MB', () => {
+  const records = Array.from({length: 80}, () => ({text: '語'.repeat(5000)}));
+
+  const byteCounts = planPages([], records).map(page =>
+    Buffer.byteLength(page.json),
+  );
+
+  expect(Math.max(...byteCounts)).toBeLessThan(1_000_000);
+});
