@@ -1,0 +1,119 @@
+import {screen} from '@testing-library/react-native';
+import {PACKAGES} from '../../dev/fakes';
+import {buildClips, buildLaunchAction} from '../../dev/sample_data';
+import {
+  layOutCard,
+  openCard,
+  pressButton,
+  renderApp,
+  runAndSettle,
+} from '../screens/render_app';
+
+const MISSING_APP = buildLaunchAction({
+  packageName: 'org.gone',
+  label: 'Radio',
+});
+
+const renderOverLauncher = options =>
+  renderApp({phoneState: {foregroundApp: PACKAGES.launcher}, ...options});
+
+describe('on Android', () => {
+  it.each([
+    ['quick note', 'quick_note', 'Open list'],
+    ['panel', 'panel', 'Flashlight'],
+    ['clipboard', 'clipboard', /^Clip 1/],
+    ['App not found', MISSING_APP, 'Reassign'],
+  ])('the %s card mounts', async (_, action, buttonName) => {
+    const {phone} = await renderOverLauncher({
+      gestures: {tap: action},
+      slots: ['flashlight'],
+      clips: buildClips(1),
+    });
+
+    await openCard(phone, 'tap');
+
+    expect(screen.getByRole('button', {name: buttonName})).toBeOnTheScreen();
+  });
+
+  it('the stopwatch card mounts', async () => {
+    const {phone} = await renderOverLauncher({gestures: {tap: 'stopwatch'}});
+    await runAndSettle(() => phone.performGesture('tap'));
+
+    await runAndSettle(phone.pressCapsule);
+    await layOutCard();
+
+    expect(screen.getByRole('button', {name: 'Pause'})).toBeOnTheScreen();
+  });
+});
+
+describe('an error in a card', () => {
+  const gestures = {
+    tap: 'clipboard',
+    double_tap: 'quick_note',
+    long_press: 'flashlight',
+  };
+
+  function throwError() {
+    throw new Error('Simulated service failure.');
+  }
+
+  async function expectRecovery(phone) {
+    expect(phone.windows.card).toBeNull();
+    expect(phone.logs.toasts).toEqual(['Couldn’t open the card']);
+    await runAndSettle(() => phone.performGesture('long_press'));
+    expect(phone.state.torch).toBe('on');
+  }
+
+  // React logs each error that a boundary catches.
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+  });
+
+  afterEach(() => {
+    console.error.mockRestore();
+  });
+
+  it('during rendering closes it and leaves gestures working', async () => {
+    const {phone, services} = await renderOverLauncher({gestures});
+    jest.spyOn(services.clock, 'getWallTimeMs').mockImplementation(throwError);
+
+    await openCard(phone, 'tap');
+
+    await expectRecovery(phone);
+  });
+
+  it('in a press handler closes it and leaves gestures working', async () => {
+    const {phone, services} = await renderOverLauncher({gestures});
+    jest.spyOn(services.overlay, 'openActivity').mockImplementation(throwError);
+    await openCard(phone, 'double_tap');
+
+    await pressButton('Open list');
+
+    await expectRecovery(phone);
+  });
+});
+
+describe('the quick note card above a keyboard', () => {
+  const HEIGHT_ABOVE_KEYBOARD = 400;
+
+  async function openQuickNote(fontScale) {
+    const {phone} = await renderOverLauncher({
+      gestures: {tap: 'quick_note'},
+      fontScale,
+    });
+    await openCard(phone, 'tap', HEIGHT_ABOVE_KEYBOARD);
+  }
+
+  it('has its header at 100% font scale', async () => {
+    await openQuickNote(1);
+
+    expect(screen.getByText('Quick note')).toBeOnTheScreen();
+  });
+
+  it('drops its header and keeps its buttons at 200% font scale', async () => {
+    await openQuickNote(2);
+
+    expect(screen.queryByText('Quick note')).toBeNull();
+    expect(screen.getByRole('button', {name: 'Save'})).toBeOnTheScreen();
+  });
+});
