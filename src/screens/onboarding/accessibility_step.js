@@ -11,7 +11,7 @@ import {SettingsSwitchHero, StatusRow, StepLayout} from './step_layout';
 
 const DISCLOSURE = [
   'Brim uses Android’s accessibility service to sense gestures around the camera and run your shortcuts.',
-  'If you turn on clipboard history, it also sees the open app, the selected field and what you tap, to save text you copy and skip passwords. Nothing leaves your phone.',
+  'If you turn on clipboard history, it also sees which window opens, which field you select and the text you tap, to notice copies and skip passwords. It keeps only copied text and its app. Nothing leaves your phone.',
 ];
 
 const RESTRICTED_STEPS = [
