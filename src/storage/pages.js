@@ -52,21 +52,26 @@ export function parsePage(json, recordSchema) {
   return {records, isDamaged, isNewerVersion};
 }
 
+/** Returns the index in records of the first record of page that remains, or -1. */
+function findPageStart(page, records, fromIndex) {
+  const firstRecord = page.find(record => records.includes(record, fromIndex));
+  return records.indexOf(firstRecord, fromIndex);
+}
+
 /** Keeps each stored record on its page; a new record follows its neighbour. */
 function groupByStoredPage(storedPages, records) {
-  const pageIndexes = new Map();
-  storedPages.forEach((page, pageIndex) => {
-    page.forEach(record => pageIndexes.set(record, pageIndex));
-  });
-  const groups = [[]];
-  for (const record of records) {
-    const storedIndex = pageIndexes.get(record) ?? 0;
-    while (groups.length <= storedIndex) {
-      groups.push([]);
+  const startIndexes = [0];
+  for (const page of storedPages.slice(1)) {
+    const startIndex = findPageStart(page, records, startIndexes.at(-1));
+    if (startIndex !== -1) {
+      startIndexes.push(startIndex);
     }
-    groups[groups.length - 1].push(record);
   }
-  return groups.filter(group => group.length > 0);
+  return startIndexes
+    .map((startIndex, index) =>
+      records.slice(startIndex, startIndexes[index + 1]),
+    )
+    .filter(group => group.length > 0);
 }
 
 function splitRecords(records) {

@@ -36,35 +36,44 @@ export function normalizeSearchText(text) {
     .replace(REPLACED_PATTERN, character => REPLACEMENTS[character]);
 }
 
+/** Returns compute with its results cached for as long as their keys live. */
+function memoizeByObject(compute) {
+  const results = new WeakMap();
+  return key => {
+    if (!results.has(key)) {
+      results.set(key, compute(key));
+    }
+    return results.get(key);
+  };
+}
+
 /**
- * Returns a search over immutable items that normalizes getText(item) once per
- * item.
+ * Returns a search over immutable arrays of immutable items, which normalizes
+ * getText(item) once per item.
  */
 export function createSearch(getText) {
-  const normalizedTexts = new WeakMap();
-
-  function indexItem(item) {
-    const text = normalizeSearchText(getText(item));
-    normalizedTexts.set(item, text);
-    return text;
-  }
-
-  function filterByWord(items, word) {
-    return items.filter(item =>
-      (normalizedTexts.get(item) ?? indexItem(item)).includes(word),
-    );
-  }
+  const getSearchText = memoizeByObject(item =>
+    normalizeSearchText(getText(item)),
+  );
+  const getSearchTexts = memoizeByObject(items => items.map(getSearchText));
 
   return {
     /** Normalizes items ahead of the first keystroke. */
-    indexItems(items) {
-      items.filter(item => !normalizedTexts.has(item)).forEach(indexItem);
-    },
+    indexItems: getSearchTexts,
 
     /** Returns the items that contain every word of query, in any order. */
     filterItems(items, query) {
-      const words = normalizeSearchText(query).match(/\S+/g) ?? [];
-      return words.reduce(filterByWord, items);
+      const [firstWord, ...otherWords] =
+        normalizeSearchText(query).match(/\S+/g) ?? [];
+      if (firstWord === undefined) {
+        return items;
+      }
+      const texts = getSearchTexts(items);
+      return items.filter(
+        (_, index) =>
+          texts[index].includes(firstWord) &&
+          otherWords.every(word => texts[index].includes(word)),
+      );
     },
   };
 }

@@ -33,7 +33,8 @@ export function createTextListModel(key, recordSchema) {
     }))
     .actions(self => ({
       prepareSearch() {
-        textSearch.indexItems(self.records);
+        textSearch.indexItems(self.pinnedRecords);
+        textSearch.indexItems(self.unpinnedRecords);
       },
 
       replaceRecord(id, changes) {
