@@ -28,9 +28,11 @@ export const PremiumStore = createSingleRecordModel(
     },
     /** False while the free tier stands in for an entitlement that could not be read. */
     get isTierKnown() {
-      return self.records.length > 0
-        ? self.record.verifiedAt !== null
-        : self.isReady && !self.isDamaged;
+      const isTrusted =
+        self.records.length > 0
+          ? self.record.verifiedAt !== null
+          : !self.isDamaged;
+      return self.isReady && isTrusted;
     },
   }))
   .actions(self => {

@@ -14,7 +14,7 @@ const COLLECTION_KEYS = Object.keys(FORMAT_V1_ROWS).filter(key =>
 const openFixture = () =>
   createTestStore({
     storageRows: FORMAT_V1_ROWS,
-    phoneState: {clock: FORMAT_V1_CLOCK},
+    phoneState: {clock: FORMAT_V1_CLOCK, isAirplaneMode: true},
   });
 
 const getFixtureRecords = key =>

@@ -105,7 +105,10 @@ describe('the free limit', () => {
       'while the entitlement is unreadable',
       {phoneState: {failsStorageReads: ['entitlement']}},
     ],
-    ['while the entitlement is damaged', {storageRows: {entitlement: '{'}}],
+    [
+      'while the entitlement is damaged and the store is unreachable',
+      {storageRows: {entitlement: '{'}, phoneState: {isAirplaneMode: true}},
+    ],
     [
       'while the limits are unreadable',
       {phoneState: {failsStorageReads: ['remoteLimits']}},
@@ -122,6 +125,7 @@ describe('the free limit', () => {
   it('evicts nothing after a damaged entitlement is acknowledged offline', async () => {
     const {phone, root} = await createClipsStore(buildClips(40), {
       storageRows: {entitlement: '{'},
+      phoneState: {isAirplaneMode: true},
     });
     root.acknowledgeDamage();
     const {clips} = await restartProcess(phone);
@@ -134,7 +138,9 @@ describe('the free limit', () => {
   it('applies again once the store confirms the free tier', async () => {
     const {clips, phone} = await createClipsStore(buildClips(40), {
       storageRows: {entitlement: '{'},
+      phoneState: {isAirplaneMode: true},
     });
+    phone.update({isAirplaneMode: false});
     await setPurchaseStatus(phone, 'not_owned');
 
     await copyInOtherApp(phone, 'new');

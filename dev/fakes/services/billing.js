@@ -65,11 +65,14 @@ export function createFakeBilling(phone, runtime) {
       return queryPurchase(phone.state);
     },
 
-    onChange: listener =>
-      runtime.addListener('purchaseChange', () => {
+    onChange(listener) {
+      const unsubscribe = runtime.addListener('purchaseChange', () => {
         if (!phone.state.isStoreStalled) {
           listener(queryPurchase(phone.state));
         }
-      }),
+      });
+      runtime.emit('purchaseChange');
+      return unsubscribe;
+    },
   };
 }

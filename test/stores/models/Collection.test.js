@@ -77,6 +77,7 @@ describe.each(STORAGE_KEYS)('the key %s', key => {
   it('is copied to a recovery key when its damage is acknowledged', async () => {
     const {phone, root} = await createTestStore({
       storageRows: {[key]: '{"version":1,"rec'},
+      phoneState: {isAirplaneMode: true},
     });
     expect(root.hasDamagedData).toBe(true);
 
