@@ -37,15 +37,17 @@ export const CaptureStore = createSingleRecordModel('lastCopy', lastCopySchema)
         settings.record.clipCaptureEnabled && system.serviceState === 'running'
       );
     },
-    /** Without a timestamp (copiedAt 0), the same text counts as the same copy. */
+    /** copiedAt is 0 on phones that record no timestamp. */
     isHandledCopy(hash, copiedAt) {
       const lastCopy = self.record;
-      const toleranceMs = lastCopy.isOwnCopy ? OWN_COPY_TOLERANCE_MS : 0;
-      return (
-        hash === lastCopy.hash &&
-        (copiedAt === 0 ||
-          Math.abs(copiedAt - lastCopy.copiedAt) <= toleranceMs)
-      );
+      if (hash !== lastCopy.hash) {
+        return false;
+      }
+      if (!lastCopy.isOwnCopy) {
+        return copiedAt === lastCopy.copiedAt;
+      }
+      const timeMs = copiedAt || getEnv(self).clock.getWallTimeMs();
+      return Math.abs(timeMs - lastCopy.copiedAt) <= OWN_COPY_TOLERANCE_MS;
     },
   }))
   .actions(self => {
