@@ -1,6 +1,6 @@
 import {clamp} from './math';
 
-export const ZONE_RANGES = {
+const ZONE_RANGES = {
   zoneWidthDp: {min: 48, max: 280},
   zoneHeightDp: {min: 24, max: 64},
   zoneOffsetDp: {min: -120, max: 120},

@@ -26,9 +26,6 @@ export function SwipeableClipCell({onCopy, onDelete, ...props}) {
   const swipeable = useRef(null);
   // The press that begins a swipe can also end as a tap.
   const isSwiping = useRef(false);
-  const setSwiping = value => () => {
-    isSwiping.current = value;
-  };
 
   // A recycled cell must not inherit the offset of a deleted clip.
   useLayoutEffect(() => swipeable.current.reset(), [props.clip.id]);
@@ -39,15 +36,16 @@ export function SwipeableClipCell({onCopy, onDelete, ...props}) {
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={() => <DeleteAction />}
-      onSwipeableOpenStartDrag={setSwiping(true)}
-      onSwipeableClose={setSwiping(false)}
-      onSwipeableOpen={() => {
-        isSwiping.current = false;
-        onDelete();
+      onSwipeableOpenStartDrag={() => {
+        isSwiping.current = true;
       }}
+      onSwipeableOpen={onDelete}
       containerStyle={tw`mb-2.5`}>
       <ClipCell
         style={tw`mx-4 rounded-[20px] bg-surface`}
+        onPressIn={() => {
+          isSwiping.current = false;
+        }}
         onPress={() => isSwiping.current || onCopy()}
         {...getAccessibilityActionProps([
           {name: 'delete', label: 'Delete', onAction: onDelete},

@@ -7,7 +7,7 @@ import {Surface} from '../../components/layout/surface';
 import {NotchIllustration} from '../../components/notch/notch_illustration';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
-import {ZONE_RANGES} from '../../utils/zone_geometry';
+import {getZoneRanges} from '../../utils/zone_geometry';
 
 const SLIDER_LABELS = {
   zoneWidthDp: 'Width',
@@ -41,7 +41,7 @@ export const ZoneSection = observer(function ZoneSection() {
             key={name}
             label={label}
             unit="dp"
-            {...ZONE_RANGES[name]}
+            {...getZoneRanges(system.display)[name]}
             value={settings.zoneSettings[name]}
             onChange={value => settings.previewZone({[name]: value})}
             onCommit={value => settings.saveZone({[name]: value})}
