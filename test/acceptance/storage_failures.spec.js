@@ -35,7 +35,7 @@ test('Retry on Home recovers from a start with unreadable storage', async ({
     gestures: {tap: 'notifications'},
     failsStorageReads: true,
   });
-  await expect(phone.getText('Couldn’t open some saved data')).toBeVisible();
+  await expect(phone.getText('Some data didn’t open')).toBeVisible();
   await phone.update({failsStorageReads: false});
 
   await phone.pressControls('Retry');
