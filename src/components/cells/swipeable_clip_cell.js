@@ -27,6 +27,12 @@ export function SwipeableClipCell({onCopy, onDelete, ...props}) {
   // The press that begins a swipe can also end as a tap.
   const isSwiping = useRef(false);
 
+  // This sees each touch begin, and leaves the touch to the cell.
+  function resetSwipeFlag() {
+    isSwiping.current = false;
+    return false;
+  }
+
   // A recycled cell must not inherit the offset of a deleted clip.
   useLayoutEffect(() => swipeable.current.reset(), [props.clip.id]);
 
@@ -41,17 +47,17 @@ export function SwipeableClipCell({onCopy, onDelete, ...props}) {
       }}
       onSwipeableOpen={onDelete}
       containerStyle={tw`mb-2.5`}>
-      <ClipCell
-        style={tw`mx-4 rounded-[20px] bg-surface`}
-        onPressIn={() => {
-          isSwiping.current = false;
-        }}
-        onPress={() => isSwiping.current || onCopy()}
-        {...getAccessibilityActionProps([
-          {name: 'delete', label: 'Delete', onAction: onDelete},
-        ])}
-        {...props}
-      />
+      <View onStartShouldSetResponderCapture={resetSwipeFlag}>
+        <ClipCell
+          style={tw`mx-4 rounded-[20px] bg-surface`}
+
+          onPress={() => isSwiping.current || onCopy()}
+          {...getAccessibilityActionProps([
+            {name: 'delete', label: 'Delete', onAction: onDelete},
+          ])}
+          {...props}
+        />
+      </View>
     </Swipeable>
   );
 }
