@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {useLayoutEffect, useRef} from 'react';
+import {memo, useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import {useTheme} from '../../theme/theme_context';
@@ -8,7 +8,7 @@ import {ClipCell} from './clip_cell';
 
 const DELETE_DISTANCE = 72;
 
-function DeleteAction() {
+const DeleteAction = memo(function DeleteAction() {
   const {colors, tw} = useTheme();
   return (
     <View aria-hidden style={tw`flex-1 items-end justify-center pr-6`}>
@@ -18,7 +18,7 @@ function DeleteAction() {
       </View>
     </View>
   );
-}
+});
 
 /** A ClipCell that a swipe to the left deletes. It spans the screen's padding. */
 export function SwipeableClipCell({onCopy, onDelete, ...props}) {
@@ -34,7 +34,11 @@ export function SwipeableClipCell({onCopy, onDelete, ...props}) {
   }
 
   // A recycled cell must not inherit the offset of a deleted clip.
-  useLayoutEffect(() => swipeable.current.reset(), [props.clip.id]);
+  useLayoutEffect(() => {
+    if (isSwiping.current) {
+      swipeable.current.reset();
+    }
+  }, [props.clip.id]);
 
   return (
     <Swipeable

@@ -20,6 +20,7 @@ export const MAX_CLIP_LENGTH = 10_000;
 
 const id = z.string().min(1);
 const integer = z.number().int();
+const timestamp = z.number();
 const optionalText = z.string().nullable().default(null);
 const optionalInteger = integer.nullable().default(null);
 const flag = z.boolean().default(false);
@@ -58,8 +59,8 @@ export const noteSchema = z.object({
   id,
   text: z.string().min(1).max(MAX_NOTE_LENGTH),
   pinned: z.boolean(),
-  createdAt: integer,
-  updatedAt: integer,
+  createdAt: timestamp,
+  updatedAt: timestamp,
 });
 
 export const draftChunkSchema = z.object({noteId: id, text: z.string()});
@@ -71,8 +72,8 @@ export const clipSchema = z.object({
   pinned: z.boolean(),
   isTruncated: flag,
   sourcePackage: z.string().nullable(),
-  capturedAt: integer,
-  lastUsedAt: integer,
+  capturedAt: timestamp,
+  lastUsedAt: timestamp,
 });
 
 export const lastCopySchema = z.object({
