@@ -13,6 +13,7 @@ export function Badge({label, icon: Icon, tint = 'neutral', style}) {
       ]}>
       {Icon && <Icon size={14} color={color} />}
       <Text
+        maxFontSizeMultiplier={1.5}
         style={[tw`shrink text-caption font-medium leading-[18px]`, {color}]}>
         {label}
       </Text>

@@ -1,6 +1,8 @@
-import {Text, View} from 'react-native';
+import {Text, useWindowDimensions, View} from 'react-native';
 import {useTheme} from '../../theme/theme_context';
 import {Button} from '../controls/button';
+
+const MAX_INLINE_FONT_SCALE = 1.25;
 
 /** An inline message. action, when given, is the props of a Button. */
 export function Notice({
@@ -13,6 +15,8 @@ export function Notice({
   children,
 }) {
   const {tints, tw} = useTheme();
+  const isActionInline =
+    useWindowDimensions().fontScale <= MAX_INLINE_FONT_SCALE;
   return (
     <View
       role="status"
@@ -30,7 +34,7 @@ export function Notice({
             <Text style={tw`text-secondary text-textMuted`}>{message}</Text>
           )}
         </View>
-        {action && (
+        {action && isActionInline && (
           <Button
             variant="link"
             style={tw`-my-1 -mr-2 max-w-[40%]`}
@@ -38,7 +42,10 @@ export function Notice({
           />
         )}
       </View>
-      {children}
+      {action && !isActionInline && (
+        <Button variant="link" style={tw`-mb-2 -mr-2 self-end`} {...action} />
+      )}
+      {children}{' '}
     </View>
   );
 }

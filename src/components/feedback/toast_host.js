@@ -25,7 +25,7 @@ function Toast({toast, onUndo, onTimeout}) {
     <Animated.View
       role="alert"
       style={[
-        tw`mx-4 min-h-11 max-w-[480px] flex-row items-center gap-2.5 self-center rounded-3xl bg-surfaceMuted px-4.5`,
+        tw`mx-4 min-h-11 max-w-[480px] flex-row items-center gap-2.5 self-center rounded-3xl border border-surfaceRaised bg-surfaceMuted px-4.5`,
         {
           boxShadow: `0 6px 16px ${colors.shadow}`,
           opacity: progress,

@@ -19,6 +19,7 @@ function Header({title, trailing}) {
       <Text
         role="heading"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.25}
         style={tw`flex-1 text-title font-medium text-text`}>
         {title}
       </Text>

@@ -51,7 +51,7 @@ export const NoteError = observer(function NoteError({
         aria-live="polite"
         numberOfLines={2}
         style={[
-          tw`text-secondary font-medium`,
+          tw`shrink text-secondary font-medium`,
           {color: tints[description.tint].icon},
           style,
         ]}>

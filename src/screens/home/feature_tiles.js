@@ -6,7 +6,7 @@ import Palette from 'lucide-react-native/icons/palette';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Timer from 'lucide-react-native/icons/timer';
 import {observer} from 'mobx-react-lite';
-import {Text, View} from 'react-native';
+import {Text, useWindowDimensions, View} from 'react-native';
 import {Touchable} from '../../components/controls/touchable';
 import {useIsScreenInView} from '../../components/hooks/screen_focus';
 import {IconTile} from '../../components/icons/icon_tile';
@@ -17,14 +17,20 @@ import {useTheme} from '../../theme/theme_context';
 import {formatShortDuration, formatUsage} from '../../utils/format';
 
 const TICK_INTERVAL_MS = 500;
+// With a large font, the tiles take one column rather than break a word.
+const MIN_TILE_WIDTH = 115;
 
 function Tile({screen, title = screen, summary, icon, tint}) {
   const {tw} = useTheme();
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   return (
     <Touchable
       onPress={() => navigation.navigate(screen)}
-      style={tw`grow basis-2/5 rounded-[20px] bg-surface p-3.5`}>
+      style={[
+        tw`grow basis-2/5 rounded-[20px] bg-surface p-3.5`,
+        {minWidth: MIN_TILE_WIDTH * fontScale},
+      ]}>
       <IconTile icon={icon} tint={tint} size={36} />
       <Text style={tw`mt-1 text-row font-medium text-text`}>{title}</Text>
       <Text style={tw`text-secondary tabular-nums text-textMuted`}>
