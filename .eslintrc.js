@@ -99,6 +99,7 @@ module.exports = {
       files: ['src/**', './index.js'],
       rules: {
         'no-console': 'error',
+        'react-native/no-raw-text': 'error',
         'no-restricted-globals': ['error', ...missingGlobals],
         'no-restricted-properties': ['error', ...missingHermesProperties],
         'no-restricted-imports': [

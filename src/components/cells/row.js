@@ -30,7 +30,7 @@ export function Row({
       {...props}>
       {leading}
       <View style={tw`flex-1`}>
-        <Text numberOfLines={2} style={tw`text-row font-medium text-text`}>
+        <Text numberOfLines={3} style={tw`text-row font-medium text-text`}>
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -45,7 +45,7 @@ export function Notice({
       {action && !isActionInline && (
         <Button variant="link" style={tw`-mb-2 -mr-2 self-end`} {...action} />
       )}
-      {children}{' '}
+      {children}
     </View>
   );
 }
