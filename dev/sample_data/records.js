@@ -1,18 +1,10 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
+import {GESTURES} from '../../src/stores/models/schemas';
 import {FAKE_PRODUCT, FAKE_PURCHASE_TOKEN} from '../fakes/services/billing';
 
 const MINUTE_MS = 60000;
 const DEFAULT_TIME_MS = new Date(2027, 0, 1, 12).getTime();
-
-const GESTURES = [
-  'tap',
-  'double_tap',
-  'long_press',
-  'swipe_down',
-  'swipe_left',
-  'swipe_right',
-];
 
 export const buildNote = ({
   id,

@@ -1,7 +1,8 @@
 import {compareStructural, reaction} from 'mobx';
 import {getCapsuleStyle} from '../theme/capsule_styles';
 import {ACCENTS} from '../theme/tokens';
-import {getCapsulePosition, getZoneBounds} from '../utils/zone_geometry';
+import {getCapsulePosition} from '../utils/capsule_geometry';
+import {getZoneBounds} from '../utils/zone_geometry';
 
 function getZoneOptions({settings, shortcuts, system}) {
   const isNeeded =

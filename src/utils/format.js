@@ -2,12 +2,17 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const RECENT_HOUR_COUNT = 6;
 
-// Creating an Intl formatter takes milliseconds, so each is created once, on
-// first use.
+// Creating an Intl formatter takes milliseconds, so it is reused until the time
+// zone, which it captures, changes.
 function createDateFormatter(options) {
   let format;
+  let formatOffset;
   return date => {
-    format ??= new Intl.DateTimeFormat(undefined, options);
+    const offset = new Date().getTimezoneOffset();
+    if (offset !== formatOffset) {
+      format = new Intl.DateTimeFormat(undefined, options);
+      formatOffset = offset;
+    }
     return format.format(date);
   };
 }

@@ -25,7 +25,7 @@ const REPLACED_PATTERN = new RegExp(
 );
 
 /** Removes case and accents. Upper case also unifies ß with ss and ς with σ. */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   if (ASCII_PATTERN.test(text)) {
     return text.toUpperCase();
   }

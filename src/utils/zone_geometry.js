@@ -22,11 +22,7 @@ const MIN_WIDTH_BESIDE_CUTOUT = 48;
 
 const MAX_CUTOUT_EDGE_DISTANCE = 32;
 
-const CAPSULE_HEIGHT = 28;
-const CAPSULE_MAX_WIDTH = 100;
-const CAPSULE_GAP = 6;
-
-const OPPOSITE_TURNS = {
+const INVERSE_ROTATIONS = {
   top: 'top',
   left: 'right',
   right: 'left',
@@ -65,9 +61,13 @@ export function getUprightDisplay(display) {
       ? ['left', 'right', 'top', 'bottom']
       : ['top', 'bottom', 'left', 'right'];
   const candidates = edges.map(edge => {
-    const turn = OPPOSITE_TURNS[edge];
-    const screen = rotateRectangle({x: 0, y: 0, width, height}, display, turn);
-    const cutout = rotateRectangle(cutouts[0], display, turn);
+    const rotation = INVERSE_ROTATIONS[edge];
+    const screen = rotateRectangle(
+      {x: 0, y: 0, width, height},
+      display,
+      rotation,
+    );
+    const cutout = rotateRectangle(cutouts[0], display, rotation);
     return {width: screen.width, height: screen.height, cutout, edge};
   });
   return (
@@ -136,32 +136,4 @@ export function getZoneBounds(display, zoneSettings) {
   const uprightDisplay = getUprightDisplay(display);
   const zone = getUprightZone(uprightDisplay, zoneSettings);
   return rotateRectangle(zone, uprightDisplay, uprightDisplay.edge);
-}
-
-/**
- * Returns {x, y, height, alignment} for a capsule in the status bar, or below
- * the cutout when neither side has room.
- */
-export function getCapsulePosition(display) {
-  const {cutout, edge} = getUprightDisplay(display);
-  const maxX = display.width - CAPSULE_MAX_WIDTH;
-  const centered = {
-    x: maxX / 2,
-    y: Math.max((display.statusBarHeight - CAPSULE_HEIGHT) / 2, 0),
-    height: CAPSULE_HEIGHT,
-    alignment: 'left',
-  };
-  if (edge !== 'top') {
-    return centered;
-  }
-  const {x, y, width, height} =
-    cutout ?? getZoneBounds(display, NO_CUTOUT_ZONE);
-  if (x + width <= maxX) {
-    return {...centered, x: Math.min(x + width + CAPSULE_GAP, maxX)};
-  }
-  if (x >= CAPSULE_MAX_WIDTH) {
-    const rightEdgeX = Math.max(x - CAPSULE_GAP, CAPSULE_MAX_WIDTH);
-    return {...centered, x: rightEdgeX, alignment: 'right'};
-  }
-  return {...centered, y: y + height + CAPSULE_GAP};
 }

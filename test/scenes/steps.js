@@ -16,27 +16,15 @@ export function withSampleData({settings, ...collections} = {}, options = {}) {
 /** Returns a step that presses the controls whose names start with labels. */
 export const pressControls =
   (...labels) =>
-  async phone => {
-    for (const label of labels) {
-      const name = new RegExp(`^${label}`);
-      await phone.app
-        .getByRole('button', {name})
-        .or(phone.app.getByRole('radio', {name}))
-        .last()
-        .click();
-    }
-  };
+  phone =>
+    phone.pressControls(...labels);
 
 export const typeText = text => phone =>
   phone.app.getByRole('textbox').last().fill(text);
 
 export const updatePhone = changes => phone => phone.update(changes);
 
-export const openCard = gesture => async phone => {
-  await phone.pressHome();
-  await phone.performGesture(gesture);
-  await phone.card.getByRole('dialog').waitFor();
-};
+export const openCard = gesture => phone => phone.openCard(gesture);
 
 export const typeInCard = text => phone =>
   phone.card.getByRole('textbox').fill(text);

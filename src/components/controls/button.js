@@ -8,6 +8,7 @@ function getVariantColors(variant, colors) {
     secondary: [colors.surfaceMuted, colors.text],
     quiet: ['transparent', colors.textMuted],
     link: ['transparent', colors.accentText],
+    danger: [colors.danger, colors.onDanger],
     onDanger: [colors.onDanger, colors.danger],
   };
   return variants[variant];

@@ -5,6 +5,7 @@ export function IconButton({
   icon: Icon,
   label,
   color,
+  isFilled = false,
   size = 22,
   style,
   ...props
@@ -15,7 +16,11 @@ export function IconButton({
       aria-label={label}
       style={[tw`h-12 w-12 items-center justify-center rounded-full`, style]}
       {...props}>
-      <Icon size={size} color={color ?? colors.text} />
+      <Icon
+        size={size}
+        color={color ?? colors.text}
+        fill={isFilled ? color : 'none'}
+      />
     </Touchable>
   );
 }

@@ -3,10 +3,10 @@ import {Text, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useTheme} from '../../theme/theme_context';
 import {clamp} from '../../utils/math';
-import {getAccessibilityActionProps} from './touchable';
+import {getAccessibilityActionProps} from './accessibility_actions';
 
 const THUMB_SIZE = 20;
-const ACTIVATION_DISTANCE = 4;
+const ACTIVATION_DISTANCE = 8;
 const ACCESSIBILITY_STEP = 4;
 
 /** Calls onChange while the thumb moves, and onCommit once on release. */
@@ -30,12 +30,14 @@ export function Slider({label, value, min, max, unit, onChange, onCommit}) {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    // A slanted scroll of the screen must not move the thumb.
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(moveThumb)
     .onUpdate(moveThumb)
     .onEnd(() => onCommit(draggedValue.current));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .maxDistance(ACTIVATION_DISTANCE * 2)
+    .maxDistance(ACTIVATION_DISTANCE)
     .onStart(({x}) => onCommit(getValueAt(x)));
 
   return (

@@ -13,20 +13,11 @@ export function Touchable({style, onPress, onLongPress, ...props}) {
       style={({pressed}) => [
         tw`overflow-hidden`,
         style,
-        pressed && tw`opacity-80`,
+        pressed && tw`opacity-90`,
       ]}
       onPress={guardHandler(onPress)}
       onLongPress={guardHandler(onLongPress)}
       {...props}
     />
   );
-}
-
-/** Returns the props for TalkBack actions, from [{name, label, onAction}]. */
-export function getAccessibilityActionProps(actions) {
-  return {
-    accessibilityActions: actions.map(({name, label}) => ({name, label})),
-    onAccessibilityAction: ({nativeEvent}) =>
-      actions.find(({name}) => name === nativeEvent.actionName)?.onAction(),
-  };
 }

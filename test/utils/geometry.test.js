@@ -2,10 +2,10 @@ import fc from 'fast-check';
 import {CUTOUT_SHAPES, getGeometry} from '../../dev/fakes/phone/geometry';
 import {
   detectZoneSettings,
-  getCapsulePosition,
   getZoneBounds,
   getZoneRanges,
 } from '../../src/utils/zone_geometry';
+import {getCapsulePosition} from '../../src/utils/capsule_geometry';
 import {assertProperty} from '../support/properties';
 
 const MIN_TOUCH_SIZE = 24;
