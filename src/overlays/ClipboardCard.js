@@ -3,7 +3,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Search from 'lucide-react-native/icons/search';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {ClipCell} from '../components/cells/clip_cell';
 import {ClipsEmptyState} from '../components/clips/clips_empty_state';
 import {Button} from '../components/controls/button';
@@ -20,6 +20,8 @@ import {CardHeader, SwipeUpArea} from './card_frame';
 const INITIAL_ROW_COUNT = 5;
 // The last visible row is cut, which shows that the list scrolls.
 const MAX_LIST_HEIGHT = 294;
+// Above a landscape keyboard, search results take the space of the footer.
+const MIN_HEIGHT_WITH_FOOTER = 280;
 
 const ClipRows = observer(function ClipRows({query}) {
   const {tw} = useTheme();
@@ -57,11 +59,12 @@ const ClipRows = observer(function ClipRows({query}) {
   );
 });
 
-export const ClipboardCard = observer(function ClipboardCard() {
+export const ClipboardCard = observer(function ClipboardCard({maxHeight}) {
   const {colors, tw} = useTheme();
   const {capture, clips} = useStore();
   // null until the user opens the search field.
   const [query, setQuery] = useState(null);
+  const hasFooter = query === null || maxHeight >= MIN_HEIGHT_WITH_FOOTER;
   return (
     <>
       {query === null ? (
@@ -93,15 +96,19 @@ export const ClipboardCard = observer(function ClipboardCard() {
         isCompact>
         <ClipRows query={query ?? ''} />
       </StorageGate>
-      <SwipeUpArea>
-        <Button
-          variant="secondary"
-          icon={ClipboardPaste}
-          label="Save current clipboard"
-          onPress={() => capture.saveCurrentClipboard()}
-          style={tw`mx-4 mt-2`}
-        />
-      </SwipeUpArea>
+      {hasFooter ? (
+        <SwipeUpArea>
+          <Button
+            variant="secondary"
+            icon={ClipboardPaste}
+            label="Save current clipboard"
+            onPress={() => capture.saveCurrentClipboard()}
+            style={tw`mx-4 mt-2`}
+          />
+        </SwipeUpArea>
+      ) : (
+        <View style={tw`h-2`} />
+      )}
     </>
   );
 });

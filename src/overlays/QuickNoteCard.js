@@ -25,13 +25,30 @@ const QuickNoteForm = observer(function QuickNoteForm({maxHeight}) {
   const root = useStore();
   const {cards, limits, notes, toasts} = root;
   const {fontScale} = useWindowDimensions();
-  const [noteId] = useState(() => notes.cardDrafts.noteIds[0] ?? nanoid());
+  const [noteId, setNoteId] = useState(
+    () => notes.cardDrafts.noteIds[0] ?? nanoid(),
+  );
+  // After a failed save, the draft's note is already listed.
+  const [listedNoteId] = useState(() => notes.findRecord(noteId)?.id);
   const form = useNoteForm({
     source: 'card',
     noteId,
     onSaved: () =>
       cards.closeCardAndRun(() => toasts.showSuccess('Note saved')),
   });
+
+  // New text in a reopened card starts a new note, and never replaces a listed one.
+  function changeText(text) {
+    if (noteId === listedNoteId) {
+      const newNoteId = nanoid();
+      form.discardDraft();
+      notes.cardDrafts.setText(newNoteId, text);
+      setNoteId(newNoteId);
+    } else {
+      form.setText(text);
+    }
+  }
+
   const isCompact =
     maxHeight <
     (form.errorCode ? FULL_HEIGHT_WITH_ERROR : FULL_HEIGHT) * fontScale;
@@ -53,7 +70,8 @@ const QuickNoteForm = observer(function QuickNoteForm({maxHeight}) {
           isCompact && 'pt-2.5',
         )}>
         <NoteInput
-          form={form}
+          text={form.text}
+          onChangeText={changeText}
           style={tw.style(
             'max-h-60 shrink',
             isCompact ? 'min-h-7' : 'min-h-24',

@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react-lite';
-import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ErrorBoundary} from '../components/error_boundary';
@@ -11,9 +11,11 @@ import {Screen} from '../components/layout/screen';
 import {useStore} from '../components/store_context';
 import {ThemeProvider, useTheme} from '../theme/theme_context';
 import {Navigator} from './Navigator';
+import {useKeyboardHeight} from './use_keyboard_height';
 
 // A toast sits above the floating button of the Notes list.
-const TOAST_BOTTOM_MARGIN = 88;
+const FLOATING_BUTTON_SPACE = 72;
+const TOAST_MARGIN = 16;
 
 function renderErrorScreen(resetError) {
   return (
@@ -33,25 +35,28 @@ const AppContent = observer(function AppContent() {
   const {scheme, tw} = useTheme();
   const {isStarted} = useStore();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
-    <GestureHandlerRootView style={tw`flex-1 bg-background`}>
+    <GestureHandlerRootView
+      style={[tw`flex-1 bg-background`, {paddingBottom: keyboardHeight}]}>
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       <ErrorBoundary renderFallback={renderErrorScreen}>
         {isStarted && <Navigator />}
       </ErrorBoundary>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={tw`pointer-events-box-none absolute inset-0 justify-end`}>
-        <View
-          style={[
-            tw`pointer-events-box-none`,
-            {marginBottom: insets.bottom + TOAST_BOTTOM_MARGIN},
-          ]}>
-          <ToastHost hostName="app" />
-        </View>
-      </KeyboardAvoidingView>
+      <View
+        style={[
+          tw`pointer-events-box-none absolute inset-x-0`,
+          {
+            bottom:
+              insets.bottom +
+              (keyboardHeight || FLOATING_BUTTON_SPACE) +
+              TOAST_MARGIN,
+          },
+        ]}>
+        <ToastHost hostName="app" />
+      </View>
     </GestureHandlerRootView>
   );
 });

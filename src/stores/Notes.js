@@ -5,7 +5,7 @@ import {MAX_NOTE_LENGTH, noteSchema} from './models/schemas';
 import {createTextListModel} from './models/TextList';
 
 /** Returns 'empty_text', 'text_too_long', or null when text can be saved. */
-export function validateNoteText(text) {
+function validateNoteText(text) {
   if (isBlank(text)) {
     return 'empty_text';
   }
@@ -23,7 +23,7 @@ export const NotesStore = createTextListModel('notes', noteSchema)
     getDrafts(source) {
       return source === 'card' ? self.cardDrafts : self.editorDrafts;
     },
-    /** Every draft that holds text, as {source, noteId, text}. */
+    /** Every draft with text that its note lacks, as {source, noteId, text}. */
     get unsavedDrafts() {
       return ['card', 'editor']
         .flatMap(source => {
@@ -34,7 +34,10 @@ export const NotesStore = createTextListModel('notes', noteSchema)
             text: drafts.getText(noteId),
           }));
         })
-        .filter(draft => !isBlank(draft.text));
+        .filter(
+          ({noteId, text}) =>
+            !isBlank(text) && text !== self.findRecord(noteId)?.text,
+        );
     },
     get hasUnsavedDrafts() {
       return self.unsavedDrafts.length > 0;

@@ -9,7 +9,7 @@ import {
   panelSlotSchema,
 } from './models/schemas';
 
-export const SUGGESTED_ACTION_TYPES = {
+const SUGGESTED_ACTION_TYPES = {
   tap: 'panel',
   double_tap: 'quick_note',
   long_press: 'flashlight',

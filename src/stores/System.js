@@ -3,7 +3,7 @@ import {getEnv, getRoot, types} from 'mobx-state-tree';
 /** Mirrors the permissions and the display state that Android reports. */
 export const SystemStore = types
   .model('System', {
-    accessibilityVisit: types.optional(
+    accessibilitySettingsState: types.optional(
       types.enumeration(['none', 'opened', 'returned']),
       'none',
     ),
@@ -40,23 +40,28 @@ export const SystemStore = types
     },
     get wasAccessibilityRefused() {
       return (
-        self.accessibilityVisit === 'returned' &&
+        self.accessibilitySettingsState === 'returned' &&
         self.accessibilityStatus === 'missing'
       );
     },
     /** 'running', 'needs_permission' or 'paused'. */
     get serviceState() {
-      if (!getRoot(self).settings.record.serviceEnabled) {
+      const {settings} = getRoot(self);
+      // Settings that could not be read may say that Brim is off.
+      if (!settings.isReady || !settings.record.serviceEnabled) {
         return 'paused';
       }
       return self.hasAllPermissions ? 'running' : 'needs_permission';
     },
+    get isHiddenByRotation() {
+      const {width, height} = self.display;
+      return getRoot(self).settings.record.hidesInLandscape && width > height;
+    },
     get canShowWindows() {
-      const {width, height, isLocked} = self.display;
-      const isHiddenByRotation =
-        getRoot(self).settings.record.hidesInLandscape && width > height;
       return (
-        self.serviceState === 'running' && !isLocked && !isHiddenByRotation
+        self.serviceState === 'running' &&
+        !self.display.isLocked &&
+        !self.isHiddenByRotation
       );
     },
   }))
@@ -66,15 +71,15 @@ export const SystemStore = types
       setPermissions(status) {
         self.permissions = status;
         if (status.isServiceConnected) {
-          self.accessibilityVisit = 'none';
+          self.accessibilitySettingsState = 'none';
         }
       },
 
       setDisplay(state) {
         const hasReturned =
           state.isActivityVisible && !self.display.isActivityVisible;
-        if (hasReturned && self.accessibilityVisit === 'opened') {
-          self.accessibilityVisit = 'returned';
+        if (hasReturned && self.accessibilitySettingsState === 'opened') {
+          self.accessibilitySettingsState = 'returned';
         }
         self.display = state;
       },
@@ -89,8 +94,8 @@ export const SystemStore = types
 
       /** Call this only after the user accepted the disclosure. */
       openAccessibilitySettings() {
-        if (self.accessibilityVisit === 'none') {
-          self.accessibilityVisit = 'opened';
+        if (self.accessibilitySettingsState === 'none') {
+          self.accessibilitySettingsState = 'opened';
         }
         permissions.openAccessibilitySettings();
       },

@@ -92,7 +92,7 @@ test('check 5: a tapped note can be pasted in another app', async ({phone}) => {
 
 test('check 6: text copied twice is listed once', async ({phone}) => {
   await phone.start();
-  await phone.pressControls('Clipboard', 'Turn on capture');
+  await phone.pressControls('Clipboard', 'Start saving copies');
 
   await phone.copyInTextPad('abc');
   await phone.copyInTextPad('abc');

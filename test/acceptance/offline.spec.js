@@ -52,7 +52,7 @@ test('check 12: every feature works in airplane mode', async ({phone}) => {
 
   await test.step('clipboard history', async () => {
     await phone.openCard('swipe_left');
-    await phone.getCardButton('Turn on capture').click();
+    await phone.getCardButton('Start saving copies').click();
     await phone.pressBack();
     await phone.copyInTextPad('first');
     await phone.copyInTextPad('second');

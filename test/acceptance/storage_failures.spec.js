@@ -72,3 +72,45 @@ test('damaged data is reported until it is acknowledged', async ({phone}) => {
 
   await expect(notice).toBeHidden();
 });
+
+test('a paused Brim stays paused while its settings cannot be read', async ({
+  phone,
+}) => {
+  await phone.start({
+    gestures: {tap: 'notifications'},
+    collections: {settings: {serviceEnabled: false}},
+    failsStorageReads: ['settings'],
+  });
+
+  await expect(phone.getText('Paused')).toBeVisible();
+  await expect(phone.zone).toBeHidden();
+});
+
+test.describe('a card reopened after a failed Save', () => {
+  test.beforeEach(async ({phone}) => {
+    await phone.start({
+      gestures: {tap: 'quick_note'},
+      failsStorageWrites: true,
+    });
+    await phone.openCard('tap');
+    await phone.card.getByRole('textbox').fill('buy milk');
+    await phone.getCardButton('Save').click();
+    await expect(phone.card).toContainText('Couldn’t save this note');
+    await phone.pressBack();
+    await phone.update({failsStorageWrites: false});
+    await phone.openCard('tap');
+  });
+
+  test('saves the same text once', async ({phone}) => {
+    await phone.getCardButton('Save').click();
+
+    await phone.expectStored('notes', 'text', ['buy milk']);
+  });
+
+  test('saves other text without replacing the first note', async ({phone}) => {
+    await phone.card.getByRole('textbox').fill('call mom');
+    await phone.getCardButton('Save').click();
+
+    await phone.expectStored('notes', 'text', ['buy milk', 'call mom']);
+  });
+});

@@ -6,7 +6,7 @@ import {
   openCard,
   pressButton,
   renderApp,
-  runAndSettle,
+  runAndFlush,
 } from '../screens/render_app';
 
 const MISSING_APP = buildLaunchAction({
@@ -37,9 +37,9 @@ describe('on Android', () => {
 
   it('the stopwatch card mounts', async () => {
     const {phone} = await renderOverLauncher({gestures: {tap: 'stopwatch'}});
-    await runAndSettle(() => phone.performGesture('tap'));
+    await runAndFlush(() => phone.performGesture('tap'));
 
-    await runAndSettle(phone.pressCapsule);
+    await runAndFlush(phone.pressCapsule);
     await layOutCard();
 
     expect(screen.getByRole('button', {name: 'Pause'})).toBeOnTheScreen();
@@ -60,7 +60,7 @@ describe('an error in a card', () => {
   async function expectRecovery(phone) {
     expect(phone.windows.card).toBeNull();
     expect(phone.logs.toasts).toEqual(['Couldn’t open the card']);
-    await runAndSettle(() => phone.performGesture('long_press'));
+    await runAndFlush(() => phone.performGesture('long_press'));
     expect(phone.state.torch).toBe('on');
   }
 

@@ -28,14 +28,14 @@ afterEach(() => {
 });
 
 /** Runs action, then lets its promises and animations finish. */
-export async function runAndSettle(action) {
+export async function runAndFlush(action) {
   await act(async () => action());
   await act(() => jest.advanceTimersByTimeAsync(ANIMATION_DURATION_MS));
 }
 
 /** Reports size to the nearest ancestor of element that measures itself. */
 export function reportLayout(element, size) {
-  return runAndSettle(() =>
+  return runAndFlush(() =>
     fireEvent(element, 'layout', {
       nativeEvent: {layout: {x: 0, y: 0, ...size}},
     }),
@@ -43,7 +43,7 @@ export function reportLayout(element, size) {
 }
 
 export const pressButton = name =>
-  runAndSettle(() => fireEvent.press(screen.getByRole('button', {name})));
+  runAndFlush(() => fireEvent.press(screen.getByRole('button', {name})));
 
 /**
  * Renders the Activity and the card window over one store, as on Android.
@@ -68,14 +68,14 @@ export async function renderApp({fontScale = 1, phoneState, ...options} = {}) {
       </View>
     </StoreContext>,
   );
-  await runAndSettle(() => {});
+  await runAndFlush(() => {});
   return {phone, root, services};
 }
 
 /** Renders the app with the screen called name above Home. */
 export async function renderScreen(name, {params, ...options} = {}) {
   const app = await renderApp(options);
-  await runAndSettle(() => app.root.openScreens([{name, params}]));
+  await runAndFlush(() => app.root.openScreens([{name, params}]));
   return app;
 }
 
@@ -88,6 +88,6 @@ export function layOutCard(height = WINDOW_SIZE.height) {
 }
 
 export async function openCard(phone, gesture, height) {
-  await runAndSettle(() => phone.performGesture(gesture));
+  await runAndFlush(() => phone.performGesture(gesture));
   await layOutCard(height);
 }

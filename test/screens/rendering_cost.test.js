@@ -7,7 +7,7 @@ import {
   pressButton,
   renderApp,
   renderScreen,
-  runAndSettle,
+  runAndFlush,
 } from './render_app';
 
 const findHostElements = (predicate = () => true) =>
@@ -37,7 +37,7 @@ describe('a draft keystroke', () => {
 
   async function expectNoListRender() {
     const textField = screen.getByLabelText('Note text');
-    await runAndSettle(() => fireEvent.changeText(textField, 'a'));
+    await runAndFlush(() => fireEvent.changeText(textField, 'a'));
     const isInList = element => hasAncestor(element, FlashList);
 
     const elements = await findRerenderedElements(() =>
@@ -89,11 +89,11 @@ describe('a running stopwatch', () => {
     'leaves no timer and writes nothing once %s gives way to the capsule',
     async (_, render) => {
       const {phone} = await render({gestures: {tap: 'stopwatch'}});
-      await runAndSettle(() => phone.performGesture('tap'));
+      await runAndFlush(() => phone.performGesture('tap'));
       expect(jest.getTimerCount()).toBeGreaterThan(0);
       const writeCount = phone.logs.storageWrites.length;
 
-      await runAndSettle(phone.pressHome);
+      await runAndFlush(phone.pressHome);
 
       expect(phone.windows.capsule).toMatchObject({isRunning: true});
       expect(jest.getTimerCount()).toBe(0);

@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildClips, buildNotes} from '../../dev/sample_data';
 import {SlotGridEditor} from '../../src/components/panel/slot_grid_editor';
-import {renderScreen, reportLayout, runAndSettle} from './render_app';
+import {renderScreen, reportLayout, runAndFlush} from './render_app';
 
 const getButton = name => screen.getByRole('button', {name});
 
@@ -10,7 +10,7 @@ function runAccessibilityAction(element, label) {
   const {name: actionName} = element.props.accessibilityActions.find(
     action => (action.label ?? action.name) === label,
   );
-  return runAndSettle(() =>
+  return runAndFlush(() =>
     fireEvent(element, 'accessibilityAction', {nativeEvent: {actionName}}),
   );
 }

@@ -39,6 +39,7 @@ export const ClipCell = observer(function ClipCell({
       <IconButton
         icon={Pin}
         size={18}
+        isFilled={clip.pinned}
         label={clip.pinned ? 'Unpin' : 'Pin'}
         color={clip.pinned ? colors.accentText : colors.outline}
         onPress={onTogglePin}

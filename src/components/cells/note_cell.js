@@ -32,7 +32,9 @@ export function NoteCell({
           style={tw`flex-1 text-row font-medium text-text`}>
           {title}
         </Text>
-        {isPinned && <Pin size={16} color={colors.accentText} />}
+        {isPinned && (
+          <Pin size={16} color={colors.accentText} fill={colors.accentText} />
+        )}
       </View>
       {body !== '' && (
         <Text

@@ -3,7 +3,7 @@ import {memo, useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import {useTheme} from '../../theme/theme_context';
-import {getAccessibilityActionProps} from '../controls/touchable';
+import {getAccessibilityActionProps} from '../controls/accessibility_actions';
 import {ClipCell} from './clip_cell';
 
 const DELETE_DISTANCE = 72;

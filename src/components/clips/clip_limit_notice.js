@@ -6,7 +6,7 @@ import {Notice} from '../feedback/notice';
 import {useStore} from '../store_context';
 
 /** Says what the next copy does to a history that exceeds the free limit. */
-export const ClipLimitNotice = observer(function ClipLimitNotice({style}) {
+export const ClipLimitNotice = observer(function ClipLimitNotice() {
   const {clips, limits, premium} = useStore();
   const navigation = useNavigation();
   if (!clips.isOverLimit) {
@@ -27,7 +27,6 @@ export const ClipLimitNotice = observer(function ClipLimitNotice({style}) {
       title={`Over the limit of ${limits.clipLimit}`}
       message={message}
       action={{label: 'Restore', onPress: restorePremium}}
-      style={style}
     />
   );
 });

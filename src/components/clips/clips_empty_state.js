@@ -4,19 +4,25 @@ import {EmptyState} from '../feedback/empty_state';
 import {useStore} from '../store_context';
 
 export const ClipsEmptyState = observer(function ClipsEmptyState({isCompact}) {
-  const {settings} = useStore();
+  const {capture, settings} = useStore();
   const content = settings.record.clipCaptureEnabled
     ? {
         title: 'Nothing copied yet',
         message:
-          'Copy text in any app and it shows up here. If Android hides a copy from Brim, use Save current clipboard.',
+          'Copy text in any app and it shows up here. If Android hides a copy from Brim, save it yourself.',
+        // The card always has this button.
+        action: !isCompact && {
+          label: 'Save current clipboard',
+          variant: 'secondary',
+          onPress: () => capture.saveCurrentClipboard(),
+        },
       }
     : {
         title: 'Keep what you copy',
         message:
           'Brim notices when you tap Copy and saves the text on this phone. It skips passwords and anything marked sensitive.',
         action: {
-          label: 'Turn on capture',
+          label: 'Start saving copies',
           onPress: () => settings.updateRecord({clipCaptureEnabled: true}),
         },
       };

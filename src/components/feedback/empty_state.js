@@ -62,7 +62,7 @@ export function LoadingState() {
       <ActivityIndicator
         size="large"
         color={colors.accent}
-        aria-label="Loading"
+        accessibilityLabel="Loading"
       />
     </View>
   );

@@ -1,9 +1,9 @@
 import Svg, {Circle, Rect} from 'react-native-svg';
 import {FIXED_COLORS, SCHEME_COLORS} from '../../theme/tokens';
 
-export function Logo({size = 32}) {
+export function Logo() {
   return (
-    <Svg width={size} height={size} viewBox="0 0 32 32" aria-hidden>
+    <Svg width={32} height={32} viewBox="0 0 32 32" aria-hidden>
       <Rect width="32" height="32" rx="9" fill={FIXED_COLORS.brand} />
       <Rect
         x="5"

@@ -33,10 +33,10 @@ function Glow() {
   );
 }
 
-function HeroSurface({hasGlow, style, children}) {
+function HeroSurface({hasGlow, children}) {
   const {tw} = useTheme();
   return (
-    <View style={[tw`overflow-hidden rounded-3xl bg-overlaySurface`, style]}>
+    <View style={tw`overflow-hidden rounded-3xl bg-overlaySurface`}>
       {hasGlow && <Glow />}
       {children}
     </View>

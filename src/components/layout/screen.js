@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import {KeyboardAvoidingView, ScrollView, Text, View} from 'react-native';
+import {ScrollView, Text, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../theme/theme_context';
 import {IconButton} from '../controls/icon_button';
@@ -28,15 +28,12 @@ function Header({title, trailing}) {
   );
 }
 
-/** A centered column clear of the status bar, side cutouts and the keyboard. */
+/** A centered column clear of the status bar and side cutouts. */
 export function Screen({title, trailing, children}) {
   const {tw} = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      // The keyboard covers the home bar, for which the content is already padded.
-      keyboardVerticalOffset={-insets.bottom}
+    <View
       style={[
         tw`flex-1 bg-background`,
         {
@@ -49,7 +46,7 @@ export function Screen({title, trailing, children}) {
         {title && <Header title={title} trailing={trailing} />}
         {children}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

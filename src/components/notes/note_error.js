@@ -48,7 +48,7 @@ export const NoteError = observer(function NoteError({
   if (isCompact) {
     return (
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         numberOfLines={2}
         style={[
           tw`shrink text-secondary font-medium`,

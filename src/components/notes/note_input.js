@@ -6,10 +6,10 @@ import {TextField} from '../controls/text_field';
 
 const COUNTER_START_LENGTH = 4500;
 
-/** The text field of a useNoteForm form. It has no maxLength, which would cut a paste. */
-export function NoteInput({form, style}) {
+/** The text field of a note. It has no maxLength, which would cut a paste. */
+export function NoteInput({text, onChangeText, style}) {
   const {tw} = useTheme();
-  const {length} = form.text;
+  const {length} = text;
   return (
     <>
       <TextField
@@ -18,8 +18,8 @@ export function NoteInput({form, style}) {
         aria-label="Note text"
         placeholder="Write a note…"
         textAlignVertical="top"
-        value={form.text}
-        onChangeText={form.setText}
+        value={text}
+        onChangeText={onChangeText}
         style={[tw`text-input`, style]}
       />
       {length >= COUNTER_START_LENGTH && (

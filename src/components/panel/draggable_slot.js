@@ -5,7 +5,7 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useTheme} from '../../theme/theme_context';
 import {describeAction} from '../actions/action_types';
 import {IconButton} from '../controls/icon_button';
-import {getAccessibilityActionProps} from '../controls/touchable';
+import {getAccessibilityActionProps} from '../controls/accessibility_actions';
 import {useAnimatedNumber} from '../hooks/use_animated_number';
 import {animateTo} from '../motion';
 import {SLOT_ICON_SIZE, SlotTile} from './slot_tile';

@@ -1,7 +1,7 @@
 import {clamp} from '../../utils/math';
 
 export const GRID_PADDING = 8;
-export const CELL_HEIGHT = 90;
+const CELL_HEIGHT = 90;
 
 // From this width, 16 slots take two rows, which fit a phone in landscape.
 const WIDE_GRID_WIDTH = 480;

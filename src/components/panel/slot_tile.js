@@ -20,7 +20,7 @@ export function GridTile({caption, style, children, ...props}) {
       <Text
         numberOfLines={1}
         maxFontSizeMultiplier={1.25}
-        style={tw`max-w-full text-caption text-text`}>
+        style={tw`max-w-full px-px text-caption tracking-tight text-text`}>
         {caption}
       </Text>
     </Touchable>

@@ -1,11 +1,7 @@
-import {useEffect, useRef} from 'react';
-import {Text, useWindowDimensions, View} from 'react-native';
-import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Text} from 'react-native';
 import {useTheme} from '../../theme/theme_context';
 import {Touchable} from '../controls/touchable';
-
-const MAX_HEIGHT_FRACTION = 0.8;
+import {Sheet} from './sheet';
 
 function Option({option: {label, icon: Icon, isDestructive}, onPress}) {
   const {colors, tw} = useTheme();
@@ -20,73 +16,19 @@ function Option({option: {label, icon: Icon, isDestructive}, onPress}) {
   );
 }
 
-/**
- * A bottom sheet that opens when mounted. options is an array of
- * {label, icon, isDestructive, onSelect}. onSelect runs after onClose, because
- * the sheet's window would keep the keyboard from a screen opened beneath it.
- */
-export function OptionsSheet({title, message, options, onClose, children}) {
-  const {tw} = useTheme();
-  const insets = useSafeAreaInsets();
-  const {height} = useWindowDimensions();
-  const sheet = useRef(null);
-  const selectedOption = useRef(null);
-
-  useEffect(() => {
-    sheet.current.show();
-  }, []);
-
-  function selectOption(option) {
-    selectedOption.current = option;
-    sheet.current.hide();
-  }
-
-  function finishSelection() {
-    const option = selectedOption.current;
-    selectedOption.current = null;
-    onClose();
-    option?.onSelect?.();
-  }
-
-  return (
-    <ActionSheet
-      ref={sheet}
-      gestureEnabled
-      keyboardHandlerEnabled={false}
-      defaultOverlayOpacity={0.5}
-      backdropProps={{role: 'button', 'aria-label': 'Close'}}
-      onClose={finishSelection}
-      indicatorStyle={tw`mb-2 mt-2.5 h-1 w-9 bg-outline opacity-60`}
-      containerStyle={tw`max-w-[600px] self-center rounded-t-[28px] bg-surface`}>
-      <ScrollView
-        style={{maxHeight: height * MAX_HEIGHT_FRACTION}}
-        contentContainerStyle={{paddingBottom: insets.bottom + 8}}>
-        <View style={tw`gap-1 px-6 pb-2 pt-2`}>
-          {title && (
-            <Text
-              role="heading"
-              numberOfLines={2}
-              style={tw`text-title font-medium text-text`}>
-              {title}
-            </Text>
-          )}
-          {message && (
-            <Text
-              numberOfLines={title ? undefined : 1}
-              style={tw`text-[14px] leading-5 text-textMuted`}>
-              {message}
-            </Text>
-          )}
-        </View>
-        {children}
-        {options.map(option => (
-          <Option
-            key={option.label}
-            option={option}
-            onPress={() => selectOption(option)}
-          />
-        ))}
-      </ScrollView>
-    </ActionSheet>
+/** A Sheet of children and options, an array of {label, icon, isDestructive, onSelect}. */
+export function OptionsSheet({options, children, ...props}) {
+  const renderContent = closeAndRun => (
+    <>
+      {children}
+      {options.map(option => (
+        <Option
+          key={option.label}
+          option={option}
+          onPress={() => closeAndRun(option.onSelect)}
+        />
+      ))}
+    </>
   );
+  return <Sheet renderContent={renderContent} {...props} />;
 }

@@ -8,7 +8,7 @@ import {Screen, ScrollContent} from '../../components/layout/screen';
 import {Surface} from '../../components/layout/surface';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
-import {AccentPicker, CapsuleStylePicker} from './premium_styles';
+import {AccentPicker, CapsuleStylePicker} from './premium_pickers';
 import {ZoneSection} from './zone_section';
 
 const HAPTIC_OPTIONS = ['Off', 'Light', 'Medium', 'Strong'].map(

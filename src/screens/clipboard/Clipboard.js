@@ -47,12 +47,14 @@ export const ClipboardScreen = observer(function ClipboardScreen() {
   const {capture, clips, limits} = useStore();
   const headerControls = clips.isReady && (
     <>
-      <IconButton
-        icon={ClipboardPaste}
-        label="Save current clipboard"
-        color={colors.textMuted}
-        onPress={() => capture.saveCurrentClipboard()}
-      />
+      {clips.count > 0 && (
+        <IconButton
+          icon={ClipboardPaste}
+          label="Save current clipboard"
+          color={colors.textMuted}
+          onPress={() => capture.saveCurrentClipboard()}
+        />
+      )}
       <Badge
         label={formatUsage(clips.count, limits.clipLimit, 'item')}
         tint={clips.isOverLimit ? 'orange' : 'neutral'}

@@ -1,5 +1,3 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {View} from 'react-native';
@@ -11,7 +9,7 @@ import {useNowMs} from '../../components/hooks/use_now_ms';
 import {useContentPadding} from '../../components/layout/screen';
 import {SectionHeader} from '../../components/layout/section_header';
 import {SectionedList} from '../../components/lists/sectioned_list';
-import {OptionsSheet} from '../../components/sheets/options_sheet';
+import {PromptSheet} from '../../components/sheets/prompt_sheet';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
 import {formatCount} from '../../utils/format';
@@ -73,18 +71,13 @@ export const ClipList = observer(function ClipList({header}) {
         contentContainerStyle={{paddingBottom}}
       />
       {isConfirmingClear && (
-        <OptionsSheet
+        <PromptSheet
           title="Clear unpinned items?"
           message="Pinned items stay."
-          options={[
-            {
-              label: `Clear ${formatCount(clips.unpinnedRecords.length, 'item')}`,
-              icon: Trash2,
-              isDestructive: true,
-              onSelect: () => clips.clearUnpinned(),
-            },
-            {label: 'Cancel', icon: X},
-          ]}
+          confirmLabel={`Clear ${formatCount(clips.unpinnedRecords.length, 'item')}`}
+          cancelLabel="Cancel"
+          isDestructive
+          onConfirm={() => clips.clearUnpinned()}
           onClose={() => setIsConfirmingClear(false)}
         />
       )}

@@ -23,7 +23,7 @@ import {GESTURES} from '../../stores/models/schemas';
 
 const ZoneHero = observer(function ZoneHero() {
   const {shortcuts, system} = useStore();
-  const isRunning = system.serviceState === 'running';
+  const isZoneShown = system.canShowWindows;
   const gesture = useDemoGesture(
     shortcuts.assignedGestures,
     useIsScreenInView(),
@@ -39,9 +39,13 @@ const ZoneHero = observer(function ZoneHero() {
     <HeroCard>
       <NotchIllustration
         height={108}
-        isZoneActive={isRunning}
-        demoGesture={isRunning && gesture}
-        caption={captions[system.serviceState]}
+        isZoneActive={isZoneShown}
+        demoGesture={isZoneShown && gesture}
+        caption={
+          system.isHiddenByRotation
+            ? 'Hidden in landscape'
+            : captions[system.serviceState]
+        }
       />
     </HeroCard>
   );

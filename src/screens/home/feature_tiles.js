@@ -74,7 +74,7 @@ export const FeatureTiles = observer(function FeatureTiles() {
   const isClipboardUnused =
     clips.count === 0 && !settings.record.clipCaptureEnabled;
   const clipUsage = isClipboardUnused
-    ? 'Capture is off'
+    ? 'Not saving yet'
     : formatUsage(clips.count, limits.clipLimit, 'item');
   return (
     <View style={tw`flex-row flex-wrap gap-2.5`}>

@@ -19,21 +19,31 @@ const SERVICE_STATES = {
     label: 'Running',
     icon: CircleCheck,
     tint: 'green',
-    message: 'Your notch is ready',
   },
   needs_permission: {
     label: 'Needs permission',
     icon: TriangleAlert,
     tint: 'orange',
-    message: 'Your shortcuts are saved',
   },
   paused: {
     label: 'Paused',
     icon: CirclePause,
     tint: 'neutral',
-    message: 'Switch on to use your notch',
   },
 };
+
+function describeService({serviceState, isHiddenByRotation}, hasGestures) {
+  if (serviceState === 'paused') {
+    return 'Switch on to use your notch';
+  }
+  if (serviceState === 'needs_permission') {
+    return hasGestures ? 'Your shortcuts are saved' : 'Finish setup to start';
+  }
+  if (isHiddenByRotation) {
+    return 'Hidden in landscape';
+  }
+  return hasGestures ? 'Your notch is ready' : 'No gestures yet';
+}
 
 const GestureDemo = observer(function GestureDemo() {
   const {shortcuts, system} = useStore();
@@ -55,17 +65,18 @@ const GestureDemo = observer(function GestureDemo() {
 
 const ServiceStatus = observer(function ServiceStatus() {
   const {tw} = useTheme();
-  const {settings, system} = useStore();
-  const {message, ...badgeProps} = SERVICE_STATES[system.serviceState];
+  const {settings, shortcuts, system} = useStore();
   return (
     <View style={tw`flex-row items-center gap-3 py-3 pl-4.5 pr-3.5`}>
       <View aria-live="polite" style={tw`flex-1 items-start gap-1.5`}>
-        <Badge {...badgeProps} />
-        <Text style={tw`pl-0.5 text-secondary text-textMuted`}>{message}</Text>
+        <Badge {...SERVICE_STATES[system.serviceState]} />
+        <Text style={tw`pl-0.5 text-secondary text-textMuted`}>
+          {describeService(system, shortcuts.assignedGestures.length > 0)}
+        </Text>
       </View>
       <Toggle
         label="Brim on or off"
-        isOn={settings.record.serviceEnabled}
+        isOn={system.serviceState !== 'paused'}
         onChange={serviceEnabled => settings.updateRecord({serviceEnabled})}
       />
     </View>

@@ -66,7 +66,11 @@ export const NoteEditorScreen = observer(function NoteEditorScreen({
             'flex-1 rounded-[20px] bg-noteSurface px-4',
             isShortWindow ? 'py-2' : 'py-4',
           )}>
-          <NoteInput form={form} style={tw`flex-1`} />
+          <NoteInput
+            text={form.text}
+            onChangeText={form.setText}
+            style={tw`flex-1`}
+          />
         </View>
       </View>
       {blockedAction && (

@@ -39,7 +39,14 @@ export const NotesScreen = observer(function NotesScreen({navigation}) {
             message={
               gesture
                 ? `Tap + to write one, or ${GESTURE_TYPES[gesture].label.toLowerCase()} on the notch in any app.`
-                : 'Tap + to write one, or give Quick note a gesture to write from any app.'
+                : 'Tap + to write one. With a gesture, you can also write over any app.'
+            }
+            action={
+              !gesture && {
+                label: 'Choose a gesture',
+                variant: 'secondary',
+                onPress: () => navigation.navigate('Gestures'),
+              }
             }
           />
         )}

@@ -4,10 +4,10 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, Text} from 'react-native';
 import {NoteCell} from '../../components/cells/note_cell';
 import {SearchField} from '../../components/controls/search_field';
-import {getAccessibilityActionProps} from '../../components/controls/touchable';
+import {getAccessibilityActionProps} from '../../components/controls/accessibility_actions';
 import {NoResultsState} from '../../components/feedback/empty_state';
 import {useIsScreenInView} from '../../components/hooks/screen_focus';
 import {useNowMs} from '../../components/hooks/use_now_ms';
@@ -22,6 +22,8 @@ import {getTitleAndBody} from '../../utils/text';
 import {DraftCells} from './draft_cells';
 
 const FLOATING_BUTTON_SPACE = 72;
+// Shorter than the default, since the sheet library adds 300 ms on Android.
+const MENU_PRESS_DURATION_MS = 350;
 
 /** onEdit receives {source, noteId}. */
 export const NoteList = observer(function NoteList({onEdit}) {
@@ -65,6 +67,7 @@ export const NoteList = observer(function NoteList({onEdit}) {
       isPinned={note.pinned}
       accessibilityHint="Copies this note"
       onPress={() => notes.copyNote(note.id)}
+      delayLongPress={MENU_PRESS_DURATION_MS}
       onLongPress={() => openMenu(note)}
       {...getAccessibilityActionProps(
         getMenuOptions(note).map(({label, onSelect}) => ({
@@ -98,6 +101,13 @@ export const NoteList = observer(function NoteList({onEdit}) {
           renderRecord={renderNote}
           ListHeaderComponent={
             isSearching ? null : <DraftCells onEdit={onEdit} />
+          }
+          ListFooterComponent={
+            notes.count > 0 ? (
+              <Text style={tw`py-2 text-center text-secondary text-textMuted`}>
+                Tap to copy. Hold to edit, pin or delete.
+              </Text>
+            ) : null
           }
           contentContainerStyle={contentPadding}
         />

@@ -100,7 +100,7 @@ export const AccessibilityStep = observer(function AccessibilityStep({
         icon={Accessibility}
         tint="blue"
         title="Accessibility"
-        isGood={isGranted}
+        isSatisfied={isGranted}
         statusLabel={isStopped ? 'Stopped' : undefined}
       />
     </StepLayout>

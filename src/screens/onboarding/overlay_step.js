@@ -30,7 +30,7 @@ export const OverlayStep = observer(function OverlayStep({
         icon={Layers}
         tint="violet"
         title="Display over other apps"
-        isGood={isGranted}
+        isSatisfied={isGranted}
       />
     </StepLayout>
   );

@@ -38,8 +38,8 @@ export function StatusRow({
   icon,
   tint,
   title,
-  isGood,
-  statusLabel = isGood ? 'Granted' : 'Missing',
+  isSatisfied,
+  statusLabel = isSatisfied ? 'Granted' : 'Missing',
 }) {
   return (
     <Group>
@@ -50,8 +50,8 @@ export function StatusRow({
         trailing={
           <Badge
             label={statusLabel}
-            icon={isGood ? CircleCheck : TriangleAlert}
-            tint={isGood ? 'green' : 'orange'}
+            icon={isSatisfied ? CircleCheck : TriangleAlert}
+            tint={isSatisfied ? 'green' : 'orange'}
           />
         }
       />

@@ -54,7 +54,7 @@ export const ZoneStep = observer(function ZoneStep({pageIndicator, onNext}) {
         icon={Smartphone}
         tint="orange"
         title="Notch zone"
-        isGood
+        isSatisfied
         statusLabel={hasCutout ? 'Camera found' : 'Top center'}
       />
     </StepLayout>

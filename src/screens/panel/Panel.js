@@ -1,6 +1,5 @@
 import Crown from 'lucide-react-native/icons/crown';
 import Pointer from 'lucide-react-native/icons/pointer';
-import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {Text} from 'react-native';
@@ -13,7 +12,7 @@ import {IconTile} from '../../components/icons/icon_tile';
 import {Group} from '../../components/layout/group';
 import {Screen, ScrollContent} from '../../components/layout/screen';
 import {SlotGridEditor} from '../../components/panel/slot_grid_editor';
-import {OptionsSheet} from '../../components/sheets/options_sheet';
+import {PromptSheet} from '../../components/sheets/prompt_sheet';
 import {useStore} from '../../components/store_context';
 import {PREMIUM_SLOT_LIMIT} from '../../stores/Root';
 import {ThemeProvider, useTheme} from '../../theme/theme_context';
@@ -93,13 +92,12 @@ export const PanelScreen = observer(function PanelScreen({navigation}) {
         </ScrollContent>
       </StorageGate>
       {isPromptOpen && (
-        <OptionsSheet
+        <PromptSheet
           title={`All ${slotLimit} free slots are used`}
           message={`Remove a shortcut, or get room for ${PREMIUM_SLOT_LIMIT} with Premium.`}
-          options={[
-            {label: 'Upgrade', icon: Crown, onSelect: openPremium},
-            {label: 'Not now', icon: X},
-          ]}
+          confirmLabel="Upgrade"
+          cancelLabel="Not now"
+          onConfirm={openPremium}
           onClose={() => setIsPromptOpen(false)}
         />
       )}

@@ -35,7 +35,7 @@ function Headline({isActive}) {
         Room for everything
       </Text>
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         style={tw.style(
           'text-center text-body',
           isActive ? 'font-medium text-accentText' : 'text-textMuted',

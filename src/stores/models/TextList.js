@@ -88,10 +88,10 @@ export function createTextListModel(key, recordSchema) {
     .views(self => ({
       /** Returns the removedRecords that would not become duplicates. */
       selectRestorableRecords(removedRecords) {
-        const identify = record => record.hash ?? record.id;
-        const identities = new Set(self.records.map(identify));
+        const getIdentity = record => record.hash ?? record.id;
+        const identities = new Set(self.records.map(getIdentity));
         return removedRecords.filter(
-          record => !identities.has(identify(record)),
+          record => !identities.has(getIdentity(record)),
         );
       },
     }));

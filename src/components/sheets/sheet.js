@@ -1,0 +1,75 @@
+import {useEffect, useRef} from 'react';
+import {Text, useWindowDimensions, View} from 'react-native';
+import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useTheme} from '../../theme/theme_context';
+
+const MAX_WIDTH = 600;
+const MAX_HEIGHT_FRACTION = 0.8;
+
+/**
+ * A bottom sheet that opens when mounted. renderContent receives closeAndRun,
+ * whose optional callback runs after onClose: the sheet's window would keep the
+ * keyboard from a screen opened beneath it.
+ */
+export function Sheet({title, message, renderContent, onClose}) {
+  const {tw} = useTheme();
+  const insets = useSafeAreaInsets();
+  const {width, height} = useWindowDimensions();
+  const sheet = useRef(null);
+  const pendingCallback = useRef(null);
+
+  useEffect(() => {
+    sheet.current.show();
+  }, []);
+
+  function closeAndRun(callback) {
+    pendingCallback.current = callback;
+    sheet.current.hide();
+  }
+
+  function finishClosing() {
+    const callback = pendingCallback.current;
+    pendingCallback.current = null;
+    onClose();
+    callback?.();
+  }
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      gestureEnabled
+      keyboardHandlerEnabled={false}
+      defaultOverlayOpacity={0.5}
+      backdropProps={{accessibilityRole: 'button', accessibilityLabel: 'Close'}}
+      onClose={finishClosing}
+      indicatorStyle={tw`mb-2 mt-2.5 h-1 w-9 bg-outline opacity-60`}
+      containerStyle={{
+        ...tw`rounded-t-[28px] bg-surface`,
+        width: Math.min(width, MAX_WIDTH),
+      }}>
+      <ScrollView
+        style={{maxHeight: height * MAX_HEIGHT_FRACTION}}
+        contentContainerStyle={{paddingBottom: insets.bottom + 8}}>
+        <View style={tw`gap-1 px-6 py-2`}>
+          {title && (
+            <Text
+              role="heading"
+              numberOfLines={2}
+              style={tw`text-title font-medium text-text`}>
+              {title}
+            </Text>
+          )}
+          {message && (
+            <Text
+              numberOfLines={title ? undefined : 1}
+              style={tw`text-[14px] leading-5 text-textMuted`}>
+              {message}
+            </Text>
+          )}
+        </View>
+        {renderContent(closeAndRun)}
+      </ScrollView>
+    </ActionSheet>
+  );
+}
