@@ -1,6 +1,7 @@
 import {buildNotes, expect, test} from './support';
 
 const CAPTURE_ON = {clipCaptureEnabled: true};
+const SERVER_LIMITS = {freeNoteLimit: 2, freeClipLimit: 3, freePanelSlots: 4};
 
 test('check 12: every feature works in airplane mode', async ({phone}) => {
   test.slow();
@@ -84,11 +85,7 @@ test('check 12: every feature works in airplane mode', async ({phone}) => {
 test('check 12: the default limits apply offline without a cache', async ({
   phone,
 }) => {
-  await phone.mockLimits({
-    freeNoteLimit: 2,
-    freeClipLimit: 3,
-    freePanelSlots: 4,
-  });
+  await phone.mockLimits(SERVER_LIMITS);
 
   await phone.start({
     isAirplaneMode: true,
@@ -103,11 +100,7 @@ test('check 12: the default limits apply offline without a cache', async ({
 test('check 12: the cached limits apply offline after a reboot', async ({
   phone,
 }) => {
-  await phone.mockLimits({
-    freeNoteLimit: 2,
-    freeClipLimit: 3,
-    freePanelSlots: 4,
-  });
+  await phone.mockLimits(SERVER_LIMITS);
   await phone.start({
     collections: {notes: buildNotes(2), settings: CAPTURE_ON},
   });

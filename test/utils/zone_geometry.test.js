@@ -1,60 +1,21 @@
 import fc from 'fast-check';
-import {CUTOUT_SHAPES, getGeometry} from '../../dev/fakes/phone/geometry';
+import {CUTOUT_SHAPES} from '../../dev/fakes/phone/geometry';
 import {
   detectZoneSettings,
   getZoneBounds,
   getZoneRanges,
 } from '../../src/utils/zone_geometry';
-import {getCapsulePosition} from '../../src/utils/capsule_geometry';
+import {
+  containsRectangle,
+  displayArbitrary,
+  getDisplay,
+} from '../support/displays';
 import {assertProperty} from '../support/properties';
 
 const MIN_TOUCH_SIZE = 24;
-const CAPSULE_MAX_WIDTH = 100;
-
-function getDisplay(cutoutShape, rotation = 0, screenSize = 'phone') {
-  const {insets, ...geometry} = getGeometry({
-    screenSize,
-    cutoutShape,
-    rotation,
-  });
-  return {...geometry, statusBarHeight: insets.top};
-}
 
 const getDetectedZone = display =>
   getZoneBounds(display, detectZoneSettings(display));
-
-/** Turns display a quarter turn counterclockwise, turnCount times. */
-function rotateDisplay(display, turnCount) {
-  if (turnCount === 0) {
-    return display;
-  }
-  const cutouts = display.cutouts.map(({x, y, width, height}) => ({
-    x: y,
-    y: display.width - x - width,
-    width: height,
-    height: width,
-  }));
-  return rotateDisplay(
-    {...display, width: display.height, height: display.width, cutouts},
-    turnCount - 1,
-  );
-}
-
-const containsRectangle = (outer, inner) => {
-  const {x = 0, y = 0, width, height} = outer;
-  return (
-    inner.x >= x &&
-    inner.y >= y &&
-    inner.x + inner.width <= x + width &&
-    inner.y + inner.height <= y + height
-  );
-};
-
-const areOverlapping = (first, second) =>
-  first.x < second.x + second.width &&
-  second.x < first.x + first.width &&
-  first.y < second.y + second.height &&
-  second.y < first.y + first.height;
 
 /** Returns how far zone extends beyond cutout, on the side where it does most. */
 const getMaxMargin = (zone, cutout) =>
@@ -64,38 +25,6 @@ const getMaxMargin = (zone, cutout) =>
     zone.x + zone.width - cutout.x - cutout.width,
     zone.y + zone.height - cutout.y - cutout.height,
   );
-
-function getCapsuleBounds(display) {
-  const {x, y, height, alignment} = getCapsulePosition(display);
-  return {
-    x: alignment === 'left' ? x : x - CAPSULE_MAX_WIDTH,
-    y,
-    width: CAPSULE_MAX_WIDTH,
-    height,
-  };
-}
-
-const displayArbitrary = fc
-  .record({
-    width: fc.integer({min: 280, max: 900}),
-    height: fc.integer({min: 600, max: 1400}),
-    statusBarHeight: fc.integer({min: 0, max: 60}),
-    cutout: fc.option(
-      fc.record({
-        x: fc.nat(900),
-        y: fc.nat(20),
-        width: fc.integer({min: 8, max: 220}),
-        height: fc.integer({min: 8, max: 50}),
-      }),
-    ),
-    turnCount: fc.nat(3),
-  })
-  .map(({cutout, turnCount, ...screen}) => {
-    const cutouts = cutout
-      ? [{...cutout, x: cutout.x % (screen.width - cutout.width + 1)}]
-      : [];
-    return rotateDisplay({...screen, cutouts}, turnCount);
-  });
 
 const settingArbitrary = fc.oneof(
   fc.integer({min: -150, max: 300}),
@@ -213,65 +142,5 @@ describe('for any display, cutout, rotation and settings', () => {
         cutouts.filter(cutout => getMaxMargin(zone, cutout) < MIN_TOUCH_SIZE),
       ).toEqual([]);
     });
-  });
-});
-
-describe('the capsule', () => {
-  it('sits to the right of a center hole, in the status bar', () => {
-    expect(getCapsulePosition(getDisplay('center_hole'))).toEqual({
-      x: 198,
-      y: 4,
-      height: 28,
-      alignment: 'left',
-    });
-  });
-
-  it('sits to the left of a hole in the right corner', () => {
-    const display = {
-      ...getDisplay('none'),
-      cutouts: [{x: 320, y: 6, width: 24, height: 24}],
-    };
-
-    expect(getCapsulePosition(display)).toMatchObject({
-      x: 314,
-      alignment: 'right',
-    });
-  });
-
-  it('sits beside a wide notch that leaves exactly its width', () => {
-    expect(getCapsulePosition(getDisplay('wide_notch'))).toMatchObject({
-      x: 260,
-      y: 4,
-    });
-  });
-
-  it('sits below a notch that leaves no room on either side', () => {
-    expect(
-      getCapsuleBounds(getDisplay('wide_notch', 0, 'small')),
-    ).toMatchObject({x: 110, y: 36});
-  });
-
-  it('never covers the cutout', () => {
-    assertProperty(
-      fc.property(displayArbitrary, display => {
-        const capsule = getCapsuleBounds(display);
-
-        expect(
-          display.cutouts.filter(cutout => areOverlapping(cutout, capsule)),
-        ).toEqual([]);
-      }),
-      1000,
-    );
-  });
-
-  it('stays on screen at its full width', () => {
-    assertProperty(
-      fc.property(displayArbitrary, display => {
-        expect(containsRectangle(display, getCapsuleBounds(display))).toBe(
-          true,
-        );
-      }),
-      1000,
-    );
   });
 });
