@@ -2,6 +2,7 @@ import {createFakeApps} from './services/apps';
 import {createFakeBilling} from './services/billing';
 import {createFakeClipboard} from './services/clipboard';
 import {createFakeClock} from './services/clock';
+import {createFakeConfig} from './services/config';
 import {createFakeContacts} from './services/contacts';
 import {createFakeDevice} from './services/device';
 import {createFakeDisplay} from './services/display';
@@ -23,6 +24,7 @@ export function createFakeServices(phone) {
   return {
     storage: createService(createFakeStorage),
     clock: createFakeClock(phone, runtime),
+    config: createService(createFakeConfig),
     permissions: createService(createFakePermissions),
     display: createService(createFakeDisplay),
     notch: createService(createFakeNotch),

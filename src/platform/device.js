@@ -5,6 +5,8 @@ export function createDeviceService() {
   return {
     toggleFlashlight: () => BrimDevice.toggleFlashlight(),
     takeScreenshot: () => BrimDevice.takeScreenshot(),
+    performGlobalAction: action => BrimDevice.performGlobalAction(action),
+    sendMediaKey: key => BrimDevice.sendMediaKey(key),
     openNotifications: () => BrimDevice.openNotifications(),
   };
 }

@@ -2,6 +2,7 @@ import {createAppsService} from './apps';
 import {createBillingService} from './billing';
 import {createClipboardService} from './clipboard';
 import {createClockService} from './clock';
+import {createConfigService} from './config';
 import {createContactsService} from './contacts';
 import {createDeviceService} from './device';
 import {createDisplayService} from './display';
@@ -16,6 +17,7 @@ export function createAndroidServices() {
   return {
     storage: createStorageService(),
     clock: createClockService(),
+    config: createConfigService(),
     permissions: createPermissionsService(),
     display: createDisplayService(),
     notch: createNotchService(),

@@ -11,5 +11,8 @@ export function createPermissionsService() {
       BrimPermissions.openAccessibilitySettings(),
     openOverlaySettings: () => BrimPermissions.openOverlaySettings(),
     openAppSettings: () => BrimPermissions.openAppSettings(),
+    openBatterySettings: () => BrimPermissions.openBatterySettings(),
+    disableAccessibilityService: () =>
+      BrimPermissions.disableAccessibilityService(),
   };
 }

@@ -6,6 +6,7 @@ import {
 import {createFakeServices, createPhone} from '../../dev/fakes';
 import {createAndroidServices} from '../../src/platform';
 import {EVENTS} from '../../src/platform/events';
+import {GLOBAL_ACTIONS, MEDIA_KEYS} from '../../src/utils/device_commands';
 import {getKotlinText, kotlinModules, listMatches} from './android_sources';
 
 // The native halves of these libraries do not exist under Jest.
@@ -37,6 +38,8 @@ const SAMPLE_ARGUMENTS = {
   getApp: 'org.example.calculator',
   launchApp: 'org.example.calculator',
   openContact: {},
+  performGlobalAction: GLOBAL_ACTIONS.back,
+  sendMediaKey: MEDIA_KEYS.playPause,
   writeText: 'abc',
   setCaptureEnabled: true,
 };
@@ -47,7 +50,11 @@ const formatSignature = (moduleName, methodName, types) =>
   `${moduleName}.${methodName}(${types.join(', ')})`;
 
 /** Returns a stand-in for a Kotlin module that records a call to any method. */
-function createRecordingModule({name, constantNames}) {
+function createRecordingModule({name, className}) {
+  const constantNames = listMatches(
+    getKotlinText(className),
+    /"(\w+)" to BuildConfig/g,
+  );
   const constants = Object.fromEntries(constantNames.map(key => [key, '']));
   const createRecorder =
     methodName =>
@@ -142,6 +149,31 @@ it('has the same services and methods as the fakes', () => {
   expect(listMethodNames(createAndroidServices())).toEqual(
     listMethodNames(createFakeServices(createPhone())),
   );
+});
+
+it.each([
+  ['GlobalAction', GLOBAL_ACTIONS],
+  ['MediaKey', MEDIA_KEYS],
+])('has the same ids as %s.kt', (fileName, ids) => {
+  expect(Object.values(ids)).toEqual(
+    listMatches(getKotlinText(fileName), /^ +[A-Z_]+\("(\w+)",/gm),
+  );
+});
+
+it('reports a build setting that is empty as null', () => {
+  expect(createAndroidServices().config.getBuildInfo()).toMatchObject({
+    publisherContact: null,
+    privacyPolicyUrl: null,
+  });
+});
+
+it('reads each field of the build information from a Kotlin constant', () => {
+  const constants = NativeModules.BrimConfig.getConstants();
+  Object.keys(constants).forEach(name => (constants[name] = name));
+
+  const buildInfo = createAndroidServices().config.getBuildInfo();
+
+  expect(Object.values(buildInfo)).toEqual(Object.keys(buildInfo));
 });
 
 it('tells Kotlin whether any gesture listener remains', () => {

@@ -10,11 +10,13 @@ export const DEFAULT_STATE = {
   isDarkMode: false,
   isLocked: false,
   isShadeOpen: false,
+  shadePage: 'notifications', // Or 'quick_settings'.
   isAirplaneMode: false,
 
   isAccessibilityEnabled: true,
   isServiceCrashed: false, // Enabled in Settings, but not connected.
   canDrawOverlays: true,
+  isBatteryOptimized: true,
   canReadContacts: false,
   contactsDenialCount: 0,
   contactsDialogAnswer: 'prompt', // 'allow' or 'deny' answers without waiting.
@@ -29,13 +31,21 @@ export const DEFAULT_STATE = {
 
   apps: SAMPLE_APPS,
   contacts: SAMPLE_CONTACTS,
+  hasBrowser: true,
   blocksLaunches: false,
   screenshotCount: 0,
   torch: 'off', // 'on', 'off', 'busy' or 'missing'.
+  media: {isPlaying: false, trackNumber: 1}, // null without a media session.
   clip: null, // {text, isSensitive, copiedAt}; text is null for an image.
   recordsClipTimestamps: true,
 
+  // Build settings.
+  publisherContact: null,
+  privacyPolicyUrl: null,
+
   purchaseStatus: 'not_owned', // 'pending' or 'purchased'.
+  // Unless it is null, queries report this status instead of purchaseStatus.
+  staleCacheStatus: null,
   // The status with which buy() resolves; 'prompt' waits for the purchase
   // dialog, and 'unavailable' also fails getProduct() and restore().
   storeOutcome: 'purchased',

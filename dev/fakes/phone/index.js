@@ -40,6 +40,8 @@ export function createPhone({storageRows = {}, clock, ...initialState} = {}) {
     runtime: createRuntime(),
     logs: {
       launches: [], // {packageName, intent} for each app that Brim opened.
+      globalActions: [], // The actions that Android accepted.
+      mediaKeys: [],
       vibrations: [], // Haptic levels.
       screenshots: [], // {foregroundApp}
       toasts: [], // Messages.

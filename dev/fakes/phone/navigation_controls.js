@@ -58,6 +58,20 @@ export function createNavigationControls(phone) {
       }
     },
 
+    /** A second press returns to the app that was in front. */
+    pressRecents() {
+      if (phone.state.foregroundApp === PACKAGES.recents) {
+        phone.leaveApp();
+      } else if (!phone.state.isLocked) {
+        phone.dismissCard('left');
+        phone.openApp(PACKAGES.recents);
+        dismissDialog();
+      }
+    },
+
+    openShade: (shadePage = 'notifications') =>
+      phone.update({isShadeOpen: true, shadePage}),
+
     pressBack() {
       const {state, runtime} = phone;
       if (state.isLocked) {

@@ -78,6 +78,9 @@ export function createUserControls(phone) {
       phone.runtime.emit('purchaseChange');
     },
 
+    /** Play sends no update for a declined payment; the next query shows it. */
+    declinePendingPayment: () => phone.update({purchaseStatus: 'not_owned'}),
+
     advanceTime: durationMs => phone.clock.advance(durationMs),
 
     setSystemTime(wallTimeMs) {

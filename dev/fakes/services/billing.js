@@ -17,7 +17,11 @@ const createResult = status =>
     : {status};
 
 const queryPurchase = state =>
-  createResult(isStoreAvailable(state) ? state.purchaseStatus : 'unavailable');
+  createResult(
+    isStoreAvailable(state)
+      ? (state.staleCacheStatus ?? state.purchaseStatus)
+      : 'unavailable',
+  );
 
 export function createFakeBilling(phone, runtime) {
   const waitForStore = () =>
@@ -55,9 +59,11 @@ export function createFakeBilling(phone, runtime) {
       if (!isStoreAvailable(state) || !isActivityResumed(state)) {
         return createResult('unavailable');
       }
+      // The purchase sheet asks Play's server, which also refreshes the cache.
+      phone.update({staleCacheStatus: null});
       return state.purchaseStatus === 'not_owned'
         ? createResult(await runPurchaseFlow())
-        : queryPurchase(state);
+        : queryPurchase(phone.state);
     },
 
     async restore() {

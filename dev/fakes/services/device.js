@@ -1,5 +1,23 @@
+import {GLOBAL_ACTIONS, MEDIA_KEYS} from '../../../src/utils/device_commands';
 import {isServiceConnected} from '../phone/selectors';
 import {waitForState} from './helpers';
+
+// As on Android, Back goes to the window with focus, which can be a card.
+const GLOBAL_ACTION_EFFECTS = {
+  [GLOBAL_ACTIONS.back]: phone => phone.pressBack(),
+  [GLOBAL_ACTIONS.lockScreen]: phone => phone.lock(),
+  [GLOBAL_ACTIONS.notifications]: phone => phone.openShade(),
+  [GLOBAL_ACTIONS.quickSettings]: phone => phone.openShade('quick_settings'),
+  [GLOBAL_ACTIONS.recents]: phone => phone.pressRecents(),
+};
+
+const MEDIA_KEY_PATCHES = {
+  [MEDIA_KEYS.playPause]: media => ({isPlaying: !media.isPlaying}),
+  [MEDIA_KEYS.nextTrack]: media => ({trackNumber: media.trackNumber + 1}),
+  [MEDIA_KEYS.previousTrack]: media => ({
+    trackNumber: Math.max(1, media.trackNumber - 1),
+  }),
+};
 
 export function createFakeDevice(phone, runtime) {
   return {
@@ -21,11 +39,28 @@ export function createFakeDevice(phone, runtime) {
       return true;
     },
 
+    async performGlobalAction(action) {
+      if (!isServiceConnected(phone.state)) {
+        return false;
+      }
+      GLOBAL_ACTION_EFFECTS[action](phone);
+      phone.logs.globalActions.push(action);
+      return true;
+    },
+
+    async sendMediaKey(key) {
+      const {media} = phone.state;
+      if (media !== null) {
+        phone.update({media: {...media, ...MEDIA_KEY_PATCHES[key](media)}});
+      }
+      phone.logs.mediaKeys.push(key);
+    },
+
     async openNotifications() {
       if (!isServiceConnected(phone.state)) {
         return false;
       }
-      phone.update({isShadeOpen: true});
+      phone.openShade();
       return true;
     },
   };

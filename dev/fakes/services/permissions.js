@@ -23,5 +23,14 @@ export function createFakePermissions(phone, runtime) {
     openAccessibilitySettings: () => openPage('accessibility'),
     openOverlaySettings: () => openPage('overlay'),
     openAppSettings: () => openPage('app'),
+    openBatterySettings: () => openPage('battery'),
+
+    async disableAccessibilityService() {
+      if (!isServiceConnected(phone.state)) {
+        return false;
+      }
+      phone.update({isAccessibilityEnabled: false});
+      return true;
+    },
   };
 }

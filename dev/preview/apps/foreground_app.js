@@ -1,9 +1,11 @@
 import {PACKAGES} from '../../fakes';
 import {usePhone} from '../phone_context';
 import {AppPage} from './app_page';
+import {Browser} from './browser';
 import {Calculator} from './calculator';
 import {ContactView, Dialer, Messages} from './contact_apps';
 import {Launcher} from './launcher';
+import {Recents} from './recents';
 import {Settings} from './settings';
 import {TextPad} from './text_pad';
 
@@ -27,6 +29,8 @@ function SampleApp() {
 const APP_COMPONENTS = {
   [PACKAGES.brim]: Splash,
   [PACKAGES.launcher]: Launcher,
+  [PACKAGES.recents]: Recents,
+  [PACKAGES.browser]: Browser,
   [PACKAGES.settings]: Settings,
   [PACKAGES.calculator]: Calculator,
   [PACKAGES.textPad]: TextPad,

@@ -7,20 +7,26 @@ const PAGES = {
     title: 'Accessibility',
     label: 'Use Brim',
     field: 'isAccessibilityEnabled',
-    setGrant: (phone, isOn) =>
+    setValue: (phone, isOn) =>
       phone.update({isAccessibilityEnabled: isOn, isServiceCrashed: false}),
   },
   overlay: {
     title: 'Display over other apps',
     label: 'Allow display over other apps',
     field: 'canDrawOverlays',
-    setGrant: (phone, isOn) => phone.update({canDrawOverlays: isOn}),
+    setValue: (phone, isOn) => phone.update({canDrawOverlays: isOn}),
+  },
+  battery: {
+    title: 'Battery optimization',
+    label: 'Optimize Brim',
+    field: 'isBatteryOptimized',
+    setValue: (phone, isOn) => phone.update({isBatteryOptimized: isOn}),
   },
   app: {
     title: 'App info',
     label: 'Allow contacts',
     field: 'canReadContacts',
-    setGrant: (phone, isOn) =>
+    setValue: (phone, isOn) =>
       isOn
         ? phone.update({canReadContacts: true})
         : phone.revokeContactsPermission(),
@@ -34,12 +40,12 @@ export function Settings() {
   return (
     <AppPage title={page?.title ?? 'Settings'}>
       {(page ? [page] : Object.values(PAGES)).map(
-        ({label, field, setGrant}) => (
+        ({label, field, setValue}) => (
           <Switch
             key={field}
             label={label}
             isOn={phone.state[field]}
-            onChange={isOn => setGrant(phone, isOn)}
+            onChange={isOn => setValue(phone, isOn)}
           />
         ),
       )}

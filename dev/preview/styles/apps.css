@@ -42,6 +42,8 @@
 
 .app-page .switch-row,
 .shade .switch-row,
+.media-row,
+.app-page .recent-app,
 .app-page textarea,
 .app-page input[type='password'] {
   flex: none;
@@ -50,6 +52,23 @@
   outline: none;
   background: var(--surface);
   font-size: 16px;
+}
+
+.recent-app {
+  display: flex;
+  align-items: center;
+  gap: 14px;
+}
+
+.recent-app img {
+  width: 36px;
+  height: 36px;
+}
+
+.media-status {
+  display: flex;
+  align-items: center;
+  gap: 1px;
 }
 
 .app-page textarea {
@@ -73,6 +92,7 @@
   margin: auto;
   color: var(--text-muted);
   text-align: center;
+  overflow-wrap: anywhere;
 }
 
 .app-summary strong {

@@ -1,5 +1,6 @@
 import BatteryFull from 'lucide-react-native/icons/battery-full';
 import Flashlight from 'lucide-react-native/icons/flashlight';
+import Music from 'lucide-react-native/icons/music';
 import Plane from 'lucide-react-native/icons/plane';
 import Wifi from 'lucide-react-native/icons/wifi';
 import {joinClassNames} from '../layout';
@@ -17,6 +18,15 @@ export function StatusBar() {
       <time>
         <TimeText />
       </time>
+      {state.media?.isPlaying && (
+        <span
+          className="media-status"
+          role="img"
+          aria-label={`Playing track ${state.media.trackNumber}`}>
+          <Music size={13} color="currentColor" />
+          {state.media.trackNumber}
+        </span>
+      )}
       {state.torch === 'on' && <Flashlight size={14} color="currentColor" />}
       <NetworkIcon size={15} color="currentColor" />
       <BatteryFull size={18} color="currentColor" />
