@@ -3,9 +3,14 @@ import {
   SafeAreaFrameContext,
   SafeAreaInsetsContext,
 } from 'react-native-safe-area-context';
+import {KeyboardEventsContext} from '../../src/screens/use_keyboard_height';
 import {getGeometry} from '../fakes/phone/geometry';
+import {keyboardEvents} from './keyboard';
 
-/** Returns a replacement for SafeAreaProvider that reads phone's geometry. */
+/**
+ * Returns a replacement for SafeAreaProvider that provides the insets of phone:
+ * its system bars, its cutout and its keyboard.
+ */
 export function createInsetsProvider(phone) {
   const {runtime} = phone;
   const subscribe = listener => runtime.addListener('stateChange', listener);
@@ -28,7 +33,9 @@ export function createInsetsProvider(phone) {
     return (
       <SafeAreaFrameContext value={metrics.frame}>
         <SafeAreaInsetsContext value={metrics.insets}>
-          {children}
+          <KeyboardEventsContext value={keyboardEvents}>
+            {children}
+          </KeyboardEventsContext>
         </SafeAreaInsetsContext>
       </SafeAreaFrameContext>
     );

@@ -42,5 +42,33 @@ textarea {
 
 .card-window {
   z-index: 10000;
-  background: rgb(0 0 0 / 30%);
+  background: rgb(0 0 0 / 40%);
+}
+
+.keyboard {
+  position: fixed;
+  inset: auto 0 0;
+  z-index: 10001;
+  height: var(--keyboard-height);
+  background: light-dark(#dfe2e8, #20242b);
+  cursor: pointer;
+}
+
+.keyboard div {
+  display: flex;
+  gap: 5px;
+  box-sizing: border-box;
+  height: 25%;
+  padding: 8px 5px 0;
+}
+
+.keyboard span {
+  flex: 1;
+  border-radius: 6px;
+  background: light-dark(#f6f7f9, #363c46);
+}
+
+/* The space bar. */
+.keyboard div:last-child span:nth-child(3) {
+  flex: 4;
 }

@@ -1,6 +1,7 @@
 import {AppRegistry} from 'react-native';
 import {getGeometry} from '../fakes/phone/geometry';
 import {isActivityVisible} from '../fakes/phone/selectors';
+import {attachKeyboard, hideKeyboard} from './keyboard';
 
 /** Runs a fresh root of componentName for each window id other than null. */
 function createSurface({componentName, className, parentElement}) {
@@ -24,7 +25,7 @@ function createSurface({componentName, className, parentElement}) {
   };
 }
 
-/** Keeps the Activity and the card window in step with phone.state. */
+/** Keeps the Activity, the card window and the keyboard in step with phone.state. */
 export function attachWindows(phone) {
   // Modals render into the body, so the body is the Activity and the card
   // window is its sibling.
@@ -39,6 +40,8 @@ export function attachWindows(phone) {
     className: 'card-window',
     parentElement: documentElement,
   });
+  const syncKeyboard = attachKeyboard(phone);
+  let neededKeyboard = false;
 
   function syncWindows() {
     const {state} = phone;
@@ -50,8 +53,15 @@ export function attachWindows(phone) {
     const cardElement = syncCard(state.card?.id ?? null);
     if (cardElement) {
       const {top, right, bottom, left} = getGeometry(state).insets;
-      cardElement.style.padding = `${top}px ${right}px ${bottom}px ${left}px`;
+      cardElement.style.padding = `${top}px ${right}px calc(${bottom}px + var(--keyboard-height)) ${left}px`;
     }
+
+    const needsKeyboard = state.card?.needsKeyboard ?? false;
+    if (neededKeyboard && !needsKeyboard) {
+      hideKeyboard();
+    }
+    neededKeyboard = needsKeyboard;
+    syncKeyboard();
   }
 
   // React cannot unmount a root during a commit, in which an effect can call a

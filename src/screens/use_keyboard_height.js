@@ -1,6 +1,9 @@
-import {useEffect, useState} from 'react';
+import {createContext, useContext, useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useStore} from '../components/store_context';
+
+/** The source of keyboardDidShow and keyboardDidHide. */
+export const KeyboardEventsContext = createContext(Keyboard);
 
 /**
  * Returns the height of the Activity's keyboard above the home bar.
@@ -9,17 +12,18 @@ import {useStore} from '../components/store_context';
  */
 export function useKeyboardHeight() {
   const {cards, system} = useStore();
+  const keyboardEvents = useContext(KeyboardEventsContext);
   const [height, setHeight] = useState(0);
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', ({endCoordinates}) => {
+      keyboardEvents.addListener('keyboardDidShow', ({endCoordinates}) => {
         if (system.display.isActivityVisible && !cards.current) {
           setHeight(endCoordinates.height);
         }
       }),
-      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+      keyboardEvents.addListener('keyboardDidHide', () => setHeight(0)),
     ];
     return () => subscriptions.forEach(subscription => subscription.remove());
-  }, [cards, system]);
+  }, [cards, keyboardEvents, system]);
   return height;
 }

@@ -16,6 +16,8 @@ export const CUTOUT_SHAPES = {
 const STATUS_BAR_HEIGHT = 24;
 const CUTOUT_INSET = 36;
 const HOME_BAR_HEIGHT = 24;
+const MAX_KEYBOARD_HEIGHT = 286;
+const KEYBOARD_HEIGHT_RATIOS = {portrait: 0.4, landscape: 0.5};
 
 function rotateRectangle({x, y, width, height}, portraitSize, rotation) {
   const rotatedSize = {width: height, height: width};
@@ -48,4 +50,12 @@ export function getGeometry({screenSize, cutoutShape, rotation}) {
       left: rotation === 90 ? cutoutInset : 0,
     },
   };
+}
+
+/** Returns the height of the keyboard above the home bar. */
+export function getKeyboardHeight(state) {
+  const orientation = state.rotation === 0 ? 'portrait' : 'landscape';
+  const height =
+    getGeometry(state).height * KEYBOARD_HEIGHT_RATIOS[orientation];
+  return Math.min(Math.round(height), MAX_KEYBOARD_HEIGHT);
 }
