@@ -6,6 +6,8 @@ export function createOverlayService() {
   return {
     showCard: ({needsKeyboard}) => BrimOverlay.showCard(Boolean(needsKeyboard)),
     hideCard: () => BrimOverlay.hideCard(),
+    addCardBackListener: listener =>
+      addNativeListener(EVENTS.cardBack, listener),
     addCardDismissListener: listener =>
       addNativeListener(EVENTS.cardDismiss, listener),
     showCapsule: options => BrimOverlay.showCapsule(options),
@@ -13,6 +15,7 @@ export function createOverlayService() {
     addCapsulePressListener: listener =>
       addNativeListener(EVENTS.capsulePress, listener),
     showToast: message => BrimOverlay.showToast(message),
+    hideToast: () => BrimOverlay.hideToast(),
     openActivity: () => BrimOverlay.openActivity(),
   };
 }

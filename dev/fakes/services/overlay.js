@@ -5,14 +5,25 @@ import {launchPackage} from './helpers';
 export function createFakeOverlay(phone, runtime) {
   let windowCount = 0;
   const createWindowId = () => ++windowCount;
+  const removeDefaultBackListener = runtime.addListener('cardBack', () =>
+    phone.dismissCard('back'),
+  );
 
   return {
     // phone.update dismisses a card that Android would refuse.
     showCard({needsKeyboard}) {
-      const id = phone.state.card?.id ?? createWindowId();
-      phone.update({card: {id, needsKeyboard}});
+      const {card} = phone.state;
+      phone.update(
+        card
+          ? {card: {...card, needsKeyboard}}
+          : {card: {id: createWindowId(), needsKeyboard}, isShadeOpen: false},
+      );
     },
     hideCard: () => phone.update({card: null}),
+    addCardBackListener(listener) {
+      removeDefaultBackListener();
+      return runtime.addListener('cardBack', listener);
+    },
     addCardDismissListener: listener =>
       runtime.addListener('cardDismiss', listener),
 
@@ -28,6 +39,7 @@ export function createFakeOverlay(phone, runtime) {
         phone.update({toast: {id: createWindowId(), message}});
       }
     },
+    hideToast: () => phone.update({toast: null}),
     openActivity: () => launchPackage(phone, PACKAGES.brim),
   };
 }
