@@ -8,6 +8,7 @@ export function createClipboardService() {
     writeText: text => Clipboard.setString(text),
     getClipDescription: () => BrimClipboard.getClipDescription(),
     readText: () => Clipboard.getString(),
+    resetLastCopy: () => BrimClipboard.resetLastCopy(),
     setCaptureEnabled: isEnabled => BrimClipboard.setCaptureEnabled(isEnabled),
     addCopyListener: listener => addNativeListener(EVENTS.copy, listener),
   };

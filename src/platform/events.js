@@ -3,6 +3,7 @@ import {DeviceEventEmitter} from 'react-native';
 /** The events that EventEmitter.kt lists. */
 export const EVENTS = {
   capsulePress: 'brimCapsulePress',
+  cardBack: 'brimCardBack',
   cardDismiss: 'brimCardDismiss',
   copy: 'brimCopy',
   displayState: 'brimDisplayState',

@@ -32,12 +32,14 @@ export const DEFAULT_STATE = {
   apps: SAMPLE_APPS,
   contacts: SAMPLE_CONTACTS,
   hasBrowser: true,
-  blocksLaunches: false,
+  failsLaunches: false, // startActivity throws.
+  blocksLaunches: false, // A launch from the background silently does nothing.
   screenshotCount: 0,
   torch: 'off', // 'on', 'off', 'busy' or 'missing'.
   media: {isPlaying: false, trackNumber: 1}, // null without a media session.
   clip: null, // {text, isSensitive, copiedAt}; text is null for an image.
   recordsClipTimestamps: true,
+  failsClipboardReads: false,
 
   // Build settings.
   publisherContact: null,
@@ -46,6 +48,7 @@ export const DEFAULT_STATE = {
   purchaseStatus: 'not_owned', // 'pending' or 'purchased'.
   // Unless it is null, queries report this status instead of purchaseStatus.
   staleCacheStatus: null,
+  hasUnsettledPurchase: false, // Kotlin's stored flag, for the query on unlock.
   // The status with which buy() resolves; 'prompt' waits for the purchase
   // dialog, and 'unavailable' also fails getProduct() and restore().
   storeOutcome: 'purchased',

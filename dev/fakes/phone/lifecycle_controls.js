@@ -47,7 +47,7 @@ export function createLifecycleControls(phone) {
 
     /** Destroys the Activity and leaves the process running. */
     closeFromRecents() {
-      phone.dismissCard('left');
+      phone.dismissCard('system_action');
       phone.update(getStateWithoutActivity());
     },
 
@@ -79,6 +79,7 @@ export function createLifecycleControls(phone) {
         canDrawOverlays: false,
         canReadContacts: false,
         contactsDenialCount: 0,
+        hasUnsettledPurchase: false,
       });
     },
 

@@ -52,7 +52,7 @@ export function createNavigationControls(phone) {
 
     pressHome() {
       if (!phone.state.isLocked) {
-        phone.dismissCard('left');
+        phone.dismissCard('system_action');
         showLauncher();
         dismissDialog();
       }
@@ -63,7 +63,7 @@ export function createNavigationControls(phone) {
       if (phone.state.foregroundApp === PACKAGES.recents) {
         phone.leaveApp();
       } else if (!phone.state.isLocked) {
-        phone.dismissCard('left');
+        phone.dismissCard('system_action');
         phone.openApp(PACKAGES.recents);
         dismissDialog();
       }
@@ -80,7 +80,7 @@ export function createNavigationControls(phone) {
       if (state.isShadeOpen) {
         phone.update({isShadeOpen: false});
       } else if (state.card !== null) {
-        phone.dismissCard('back');
+        runtime.emit('cardBack');
       } else if (state.dialog !== null) {
         dismissDialog();
       } else if (

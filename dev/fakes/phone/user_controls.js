@@ -1,8 +1,6 @@
 import {PACKAGES} from './packages';
 import {isServiceConnected} from './selectors';
 
-const MAX_COPY_EVENT_LENGTH = 20000;
-
 export function createUserControls(phone) {
   function setClip(text, isSensitive) {
     const copiedAt = phone.state.recordsClipTimestamps
@@ -36,23 +34,20 @@ export function createUserControls(phone) {
     },
 
     /** isDetected is false for a copy that sends no accessibility event. */
-    copyText(
-      text,
-      {
-        sourcePackage = PACKAGES.textPad,
-        isSensitive = false,
-        isDetected = true,
-      } = {},
-    ) {
+    copyText(text, {isSensitive = false, isDetected = true, ...trigger} = {}) {
       setClip(text, isSensitive);
-      const {state} = phone;
-      const isObserved = state.isCaptureEnabled && isServiceConnected(state);
-      if (isObserved && isDetected && !isSensitive) {
-        phone.runtime.emit('copy', {
-          text: text.trimStart().slice(0, MAX_COPY_EVENT_LENGTH),
-          sourcePackage,
-          copiedAt: state.clip.copiedAt,
-        });
+      if (isDetected) {
+        phone.clickCopyButton(trigger);
+      }
+    },
+
+    /** Sends the event of a control labelled Copy, without changing the clip. */
+    clickCopyButton({
+      sourcePackage = PACKAGES.textPad,
+      isFromPasswordField = false,
+    } = {}) {
+      if (phone.state.isCaptureEnabled && isServiceConnected(phone.state)) {
+        phone.runtime.emit('copyClick', {sourcePackage, isFromPasswordField});
       }
     },
 
@@ -72,10 +67,13 @@ export function createUserControls(phone) {
       }
     },
 
-    /** Changes the purchase outside buy(), as a refund or a late payment does. */
+    /**
+     * Changes the purchase outside buy(), as a refund or a late payment does.
+     * Without a connection to Play, Brim learns of it from its next query.
+     */
     setPurchaseStatus(purchaseStatus) {
       phone.update({purchaseStatus});
-      phone.runtime.emit('purchaseChange');
+      phone.runtime.emit('storeUpdate');
     },
 
     /** Play sends no update for a declined payment; the next query shows it. */

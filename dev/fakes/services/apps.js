@@ -20,7 +20,7 @@ export function createFakeApps(phone) {
       if (!findApp(packageName)) {
         return 'not_found';
       }
-      if (phone.state.blocksLaunches) {
+      if (phone.state.failsLaunches) {
         return 'failed';
       }
       launchPackage(phone, packageName);

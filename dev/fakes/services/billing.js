@@ -1,11 +1,22 @@
-import {didActivityResume, isActivityResumed} from '../phone/selectors';
+import {
+  didActivityResume,
+  isActivityResumed,
+  isActivityVisible,
+} from '../phone/selectors';
 import {promptDialog, waitForState} from './helpers';
 
 export const FAKE_PRODUCT = {productId: 'brim_premium', price: '$3.99'};
 export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 
+const IDLE_TIMEOUT_MS = 60000;
+
 const isStoreAvailable = state =>
   !state.isAirplaneMode && state.storeOutcome !== 'unavailable';
+
+const getQueryStatus = state =>
+  isStoreAvailable(state)
+    ? (state.staleCacheStatus ?? state.purchaseStatus)
+    : 'unavailable';
 
 const createResult = status =>
   status === 'purchased'
@@ -16,16 +27,37 @@ const createResult = status =>
       }
     : {status};
 
-const queryPurchase = state =>
-  createResult(
-    isStoreAvailable(state)
-      ? (state.staleCacheStatus ?? state.purchaseStatus)
-      : 'unavailable',
-  );
-
 export function createFakeBilling(phone, runtime) {
-  const waitForStore = () =>
-    waitForState(phone, runtime, state => !state.isStoreStalled);
+  let lastRequestAtMs = -Infinity;
+
+  const isConnected = () =>
+    isActivityVisible(phone.state) ||
+    phone.clock.getElapsedRealtimeMs() - lastRequestAtMs < IDLE_TIMEOUT_MS;
+
+  function connectToStore() {
+    lastRequestAtMs = phone.clock.getElapsedRealtimeMs();
+    return waitForState(phone, runtime, state => !state.isStoreStalled);
+  }
+
+  function processStatus(status) {
+    const {state} = phone;
+    const isSettled =
+      status === 'purchased' ||
+      (status === 'not_owned' && isActivityVisible(state));
+    if (status === 'pending' || (isSettled && state.hasUnsettledPurchase)) {
+      phone.update({hasUnsettledPurchase: !isSettled});
+    }
+    return createResult(status);
+  }
+
+  const queryPurchase = () => processStatus(getQueryStatus(phone.state));
+
+  function refreshPurchase() {
+    connectToStore();
+    if (!phone.state.isStoreStalled) {
+      runtime.emit('purchaseChange', queryPurchase());
+    }
+  }
 
   async function runPurchaseFlow() {
     const {storeOutcome, purchaseStatus} = phone.state;
@@ -42,19 +74,29 @@ export function createFakeBilling(phone, runtime) {
   }
 
   runtime.addListener('stateChange', ({state, previousState}) => {
-    if (didActivityResume(state, previousState)) {
-      runtime.emit('purchaseChange');
+    const didUnlock = previousState.isLocked && !state.isLocked;
+    if (
+      didActivityResume(state, previousState) ||
+      (didUnlock && state.hasUnsettledPurchase)
+    ) {
+      refreshPurchase();
+    }
+  });
+
+  runtime.addListener('storeUpdate', () => {
+    if (isConnected() && isStoreAvailable(phone.state)) {
+      refreshPurchase();
     }
   });
 
   return {
     async getProduct() {
-      await waitForStore();
+      await connectToStore();
       return isStoreAvailable(phone.state) ? {...FAKE_PRODUCT} : null;
     },
 
     async buy() {
-      await waitForStore();
+      await connectToStore();
       const {state} = phone;
       if (!isStoreAvailable(state) || !isActivityResumed(state)) {
         return createResult('unavailable');
@@ -62,22 +104,18 @@ export function createFakeBilling(phone, runtime) {
       // The purchase sheet asks Play's server, which also refreshes the cache.
       phone.update({staleCacheStatus: null});
       return state.purchaseStatus === 'not_owned'
-        ? createResult(await runPurchaseFlow())
-        : queryPurchase(phone.state);
+        ? processStatus(await runPurchaseFlow())
+        : queryPurchase();
     },
 
     async restore() {
-      await waitForStore();
-      return queryPurchase(phone.state);
+      await connectToStore();
+      return queryPurchase();
     },
 
     onChange(listener) {
-      const unsubscribe = runtime.addListener('purchaseChange', () => {
-        if (!phone.state.isStoreStalled) {
-          listener(queryPurchase(phone.state));
-        }
-      });
-      runtime.emit('purchaseChange');
+      const unsubscribe = runtime.addListener('purchaseChange', listener);
+      refreshPurchase();
       return unsubscribe;
     },
   };

@@ -1,8 +1,6 @@
 import {GLOBAL_ACTIONS, MEDIA_KEYS} from '../../../src/utils/device_commands';
 import {isServiceConnected} from '../phone/selectors';
-import {waitForState} from './helpers';
 
-// As on Android, Back goes to the window with focus, which can be a card.
 const GLOBAL_ACTION_EFFECTS = {
   [GLOBAL_ACTIONS.back]: phone => phone.pressBack(),
   [GLOBAL_ACTIONS.lockScreen]: phone => phone.lock(),
@@ -19,7 +17,7 @@ const MEDIA_KEY_PATCHES = {
   }),
 };
 
-export function createFakeDevice(phone, runtime) {
+export function createFakeDevice(phone) {
   return {
     async toggleFlashlight() {
       const {torch} = phone.state;
@@ -33,7 +31,7 @@ export function createFakeDevice(phone, runtime) {
       if (!isServiceConnected(phone.state)) {
         return false;
       }
-      await waitForState(phone, runtime, state => state.card === null);
+      phone.dismissCard('system_action');
       phone.logs.screenshots.push({foregroundApp: phone.state.foregroundApp});
       phone.update({screenshotCount: phone.state.screenshotCount + 1});
       return true;
@@ -43,6 +41,7 @@ export function createFakeDevice(phone, runtime) {
       if (!isServiceConnected(phone.state)) {
         return false;
       }
+      phone.dismissCard('system_action');
       GLOBAL_ACTION_EFFECTS[action](phone);
       phone.logs.globalActions.push(action);
       return true;

@@ -1,3 +1,5 @@
+import {isActivityVisible} from '../phone/selectors';
+
 /** Calls listener when selectValue(state) changes, or isForced returns true. */
 export function addSelectorListener(runtime, selectValue, listener, isForced) {
   return runtime.addListener('stateChange', ({state, previousState}) => {
@@ -35,7 +37,11 @@ export function promptDialog(phone, runtime, dialog) {
   });
 }
 
+/** Android does not tell the caller that it blocked a background launch. */
 export function launchPackage(phone, packageName, intent = null) {
+  if (phone.state.blocksLaunches && !isActivityVisible(phone.state)) {
+    return;
+  }
   phone.logs.launches.push({packageName, intent});
   phone.openApp(packageName, intent);
 }

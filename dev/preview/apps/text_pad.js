@@ -37,6 +37,11 @@ export function TextPad() {
           onClick={() => phone.copyText(password, {isSensitive: true})}>
           Copy password
         </button>
+        <button
+          disabled={!password}
+          onClick={() => phone.copyText(password, {isFromPasswordField: true})}>
+          Copy unmarked
+        </button>
       </div>
     </AppPage>
   );

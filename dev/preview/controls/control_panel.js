@@ -106,6 +106,11 @@ export function ControlPanel() {
       <Group title="Failures">
         <FieldSwitch label="Storage reads fail" field="failsStorageReads" />
         <FieldSwitch label="Storage writes fail" field="failsStorageWrites" />
+        <FieldSwitch label="Clipboard reads fail" field="failsClipboardReads" />
+        <FieldSwitch
+          label="Background launches blocked"
+          field="blocksLaunches"
+        />
         <FieldSwitch
           label="Accessibility service crashed"
           field="isServiceCrashed"

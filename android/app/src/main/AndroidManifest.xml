@@ -27,11 +27,12 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         tools:replace="android:supportsRtl">
 
+        <!-- With singleTask, returning from a bank's app through the launcher would close the purchase sheet. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
-            android:launchMode="singleTask"
+            android:launchMode="singleTop"
             android:theme="@style/SplashTheme"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>
