@@ -57,6 +57,10 @@ const timerGlobals = ['setTimeout', 'setInterval', 'requestAnimationFrame'].map(
   }),
 );
 
+const storageWrites = ['updateRecord', 'replaceRecord', 'writeRecords'].map(
+  property => ({property, message: 'Views call a named action of the store.'}),
+);
+
 const oversizedImports = [
   {name: 'zod', message: 'Import zod/v3, which is a fifth of the size.'},
   {
@@ -106,6 +110,16 @@ module.exports = {
           'error',
           ...oversizedImports,
           ...deviceImports,
+        ],
+      },
+    },
+    {
+      files: ['src/screens/**', 'src/overlays/**', 'src/components/**'],
+      rules: {
+        'no-restricted-properties': [
+          'error',
+          ...missingHermesProperties,
+          ...storageWrites,
         ],
       },
     },

@@ -35,5 +35,8 @@ export function createFakeServices(phone) {
     clipboard: createService(createFakeClipboard),
     billing: createService(createFakeBilling),
     fetchLimits: null,
+    logFailure: operation => {
+      phone.logs.failures.push(operation);
+    },
   };
 }

@@ -1,6 +1,6 @@
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
-import {GESTURES} from '../../src/stores/models/schemas';
+import {GESTURES} from '../../src/stores/schemas/shortcuts';
 import {FAKE_PRODUCT, FAKE_PURCHASE_TOKEN} from '../fakes/services/billing';
 
 const MINUTE_MS = 60000;

@@ -1,14 +1,19 @@
+import {getEnv} from 'mobx-state-tree';
 import {Component, useState} from 'react';
+import {StoreContext} from './store_context';
 
 /** Keeps an error from ending the process, which also hosts the service. */
 export class ErrorBoundary extends Component {
+  static contextType = StoreContext;
+
   state = {hasError: false};
 
   static getDerivedStateFromError() {
     return {hasError: true};
   }
 
-  componentDidCatch() {
+  componentDidCatch(error) {
+    getEnv(this.context).logFailure('render', error);
     this.props.onError?.();
   }
 

@@ -6,6 +6,7 @@ import {ErrorBoundary} from '../components/error_boundary';
 import {ToastHost} from '../components/feedback/toast_host';
 import {useCardScheme} from '../components/hooks/color_schemes';
 import {useStore} from '../components/store_context';
+import {TOAST_HOSTS} from '../stores/Toasts';
 import {ThemeProvider, useTheme} from '../theme/theme_context';
 import {AppNotFoundCard} from './AppNotFoundCard';
 import {CardFrame} from './card_frame';
@@ -53,7 +54,7 @@ const CardWindow = observer(function CardWindow() {
           </CardFrame>
         )}
         <View style={tw`pointer-events-box-none absolute inset-x-0 bottom-16`}>
-          <ToastHost hostName="card" />
+          <ToastHost hostName={TOAST_HOSTS.card} />
         </View>
       </View>
     </GestureHandlerRootView>
@@ -62,10 +63,12 @@ const CardWindow = observer(function CardWindow() {
 
 /** The content of the card window, which already avoids the bars and keyboard. */
 export const CardRoot = observer(function CardRoot() {
-  const {cards, settings} = useStore();
+  const root = useStore();
   return (
-    <ThemeProvider scheme={useCardScheme()} accentName={settings.accentName}>
-      <ErrorBoundary onError={() => cards.dismissCard('failed')}>
+    <ThemeProvider
+      scheme={useCardScheme()}
+      accentName={root.settings.accentName}>
+      <ErrorBoundary onError={() => root.dismissCard('failed')}>
         <CardWindow />
       </ErrorBoundary>
     </ThemeProvider>

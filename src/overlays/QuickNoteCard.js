@@ -1,8 +1,6 @@
 import List from 'lucide-react-native/icons/list';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import {observer} from 'mobx-react-lite';
-import {nanoid} from 'nanoid/non-secure';
-import {useEffect, useState} from 'react';
 import {Text, useWindowDimensions, View} from 'react-native';
 import {Button} from '../components/controls/button';
 import {LoadingState} from '../components/feedback/empty_state';
@@ -11,6 +9,7 @@ import {NoteInput} from '../components/notes/note_input';
 import {SaveNoteButton} from '../components/notes/save_note_button';
 import {useNoteForm} from '../components/notes/use_note_form';
 import {useStore} from '../components/store_context';
+import {SAVE_OUTCOMES} from '../stores/Notes';
 import {useTheme} from '../theme/theme_context';
 import {formatUsage} from '../utils/format';
 import {CardHeader} from './card_frame';
@@ -25,29 +24,12 @@ const QuickNoteForm = observer(function QuickNoteForm({maxHeight}) {
   const root = useStore();
   const {cards, limits, notes, toasts} = root;
   const {fontScale} = useWindowDimensions();
-  const [noteId, setNoteId] = useState(
-    () => notes.cardDrafts.noteIds[0] ?? nanoid(),
-  );
-  // After a failed save, the draft's note is already listed.
-  const [listedNoteId] = useState(() => notes.findRecord(noteId)?.id);
+  const noteId = notes.quickNoteId;
   const form = useNoteForm({
-    source: 'card',
     noteId,
     onSaved: () =>
       cards.closeCardAndRun(() => toasts.showSuccess('Note saved')),
   });
-
-  // New text in a reopened card starts a new note, and never replaces a listed one.
-  function changeText(text) {
-    if (noteId === listedNoteId) {
-      const newNoteId = nanoid();
-      form.discardDraft();
-      notes.cardDrafts.setText(newNoteId, text);
-      setNoteId(newNoteId);
-    } else {
-      form.setText(text);
-    }
-  }
 
   const isCompact =
     maxHeight <
@@ -71,7 +53,7 @@ const QuickNoteForm = observer(function QuickNoteForm({maxHeight}) {
         )}>
         <NoteInput
           text={form.text}
-          onChangeText={changeText}
+          onChangeText={form.setText}
           style={tw.style(
             'max-h-60 shrink',
             isCompact ? 'min-h-7' : 'min-h-24',
@@ -95,11 +77,21 @@ const QuickNoteForm = observer(function QuickNoteForm({maxHeight}) {
           onPress={() => root.openScreens([{name: 'Notes'}])}
           style={tw`mr-auto`}
         />
-        <Button
-          variant="quiet"
-          label="Cancel"
-          onPress={() => cards.closeCardAndRun(form.discardDraft)}
-        />
+        {form.errorCode === SAVE_OUTCOMES.limitReached ? (
+          <Button
+            variant="quiet"
+            label="Not now"
+            onPress={() => cards.closeCard()}
+          />
+        ) : (
+          <Button
+            variant="quiet"
+            label="Cancel"
+            onPress={() =>
+              cards.closeCardAndRun(() => notes.cancelQuickNote(noteId))
+            }
+          />
+        )}
         <SaveNoteButton
           form={form}
           onUpgrade={() => root.openScreens([{name: 'Premium'}])}
@@ -110,10 +102,6 @@ const QuickNoteForm = observer(function QuickNoteForm({maxHeight}) {
 });
 
 export const QuickNoteCard = observer(function QuickNoteCard(props) {
-  const {cardDrafts} = useStore().notes;
-  // This also retries a read that failed at start-up.
-  useEffect(() => {
-    cardDrafts.load();
-  }, [cardDrafts]);
-  return cardDrafts.isLoading ? <LoadingState /> : <QuickNoteForm {...props} />;
+  const {drafts} = useStore().notes;
+  return drafts.isLoading ? <LoadingState /> : <QuickNoteForm {...props} />;
 });

@@ -13,11 +13,11 @@ const CLOSE_DISTANCE = 20;
 /** The surface of a card, which grows out of the zone. */
 export const CardFrame = observer(function CardFrame({label, width, children}) {
   const {colors, tw} = useTheme();
-  const {settings, system} = useStore();
+  const {system, zone} = useStore();
   const progress = useAnimatedNumber(1, 0);
-  const zone = getZoneBounds(system.display, settings.zoneSettings);
+  const bounds = getZoneBounds(system.display, zone.dimensions);
   const originPercent = Math.round(
-    (100 * (zone.x + zone.width / 2)) / system.display.width,
+    (100 * (bounds.x + bounds.width / 2)) / system.display.width,
   );
   return (
     <Animated.View

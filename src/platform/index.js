@@ -7,6 +7,7 @@ import {createContactsService} from './contacts';
 import {createDeviceService} from './device';
 import {createDisplayService} from './display';
 import {createLimitsService} from './limits';
+import {logFailure} from './log';
 import {createNotchService} from './notch';
 import {createOverlayService} from './overlay';
 import {createPermissionsService} from './permissions';
@@ -28,5 +29,6 @@ export function createAndroidServices() {
     clipboard: createClipboardService(),
     billing: createBillingService(),
     fetchLimits: createLimitsService(),
+    logFailure,
   };
 }

@@ -9,6 +9,7 @@ import {ToastHost} from '../components/feedback/toast_host';
 import {useSystemScheme} from '../components/hooks/color_schemes';
 import {Screen} from '../components/layout/screen';
 import {useStore} from '../components/store_context';
+import {TOAST_HOSTS} from '../stores/Toasts';
 import {ThemeProvider, useTheme} from '../theme/theme_context';
 import {Navigator} from './Navigator';
 import {useKeyboardHeight} from './use_keyboard_height';
@@ -55,7 +56,7 @@ const AppContent = observer(function AppContent() {
               TOAST_MARGIN,
           },
         ]}>
-        <ToastHost hostName="app" />
+        <ToastHost hostName={TOAST_HOSTS.app} />
       </View>
     </GestureHandlerRootView>
   );

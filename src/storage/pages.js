@@ -1,6 +1,4 @@
-import {z} from 'zod/v3';
-
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
 
 // Android cannot read a SQLite row over about 2 MB (1 MB on some phones), so
 // JSON longer than MAX_PAGE_LENGTH UTF-16 units continues in numbered keys.
@@ -10,11 +8,6 @@ export const MAX_PAGE_LENGTH = 250_000;
 // later page.
 const SPLIT_PAGE_LENGTH = 225_000;
 
-const envelopeSchema = z.object({
-  version: z.number().int().positive(),
-  records: z.unknown(),
-});
-
 export function getPageKey(key, pageIndex) {
   return pageIndex === 0 ? key : `${key}.${pageIndex}`;
 }
@@ -23,55 +16,46 @@ export function serializePage(records) {
   return JSON.stringify({version: FORMAT_VERSION, records});
 }
 
-function parseEnvelope(json) {
-  try {
-    return envelopeSchema.parse(JSON.parse(json));
-  } catch {
-    return null;
-  }
+/**
+ * Returns, for each stored page, the index in records of its first remaining
+ * record, or -1 when none remains.
+ */
+function findPageStarts(storedPages, records) {
+  // Most writes keep the first record of every page, and never build this set.
+  let recordSet = null;
+  let previousStart = 0;
+  return storedPages.map((page, pageIndex) => {
+    if (pageIndex === 0) {
+      return 0;
+    }
+    let start = recordSet ? -1 : records.indexOf(page[0], previousStart);
+    if (start === -1 && page.length > 0) {
+      recordSet ??= new Set(records);
+      const firstRecord = page.find(record => recordSet.has(record));
+      start = firstRecord ? records.indexOf(firstRecord, previousStart) : -1;
+    }
+    previousStart = Math.max(start, previousStart);
+    return start;
+  });
 }
 
 /**
- * Returns {records, isDamaged, isNewerVersion}. records holds the entries that
- * satisfy recordSchema; isDamaged is true when anything else was present.
+ * Keeps each stored record on its page; a new record follows its neighbour. An
+ * emptied page stays unless it is the last, so that later pages keep their keys.
  */
-export function parsePage(json, recordSchema) {
-  const envelope = parseEnvelope(json);
-  const isNewerVersion = envelope !== null && envelope.version > FORMAT_VERSION;
-  if (isNewerVersion || !Array.isArray(envelope?.records)) {
-    return {records: [], isDamaged: !isNewerVersion, isNewerVersion};
-  }
-  const records = [];
-  for (const entry of envelope.records) {
-    const result = recordSchema.safeParse(entry);
-    if (result.success) {
-      records.push(result.data);
-    }
-  }
-  const isDamaged = records.length < envelope.records.length;
-  return {records, isDamaged, isNewerVersion};
-}
-
-/** Returns the index in records of the first record of page that remains, or -1. */
-function findPageStart(page, records, fromIndex) {
-  const firstRecord = page.find(record => records.includes(record, fromIndex));
-  return records.indexOf(firstRecord, fromIndex);
-}
-
-/** Keeps each stored record on its page; a new record follows its neighbour. */
 function groupByStoredPage(storedPages, records) {
-  const startIndexes = [0];
-  for (const page of storedPages.slice(1)) {
-    const startIndex = findPageStart(page, records, startIndexes.at(-1));
-    if (startIndex !== -1) {
-      startIndexes.push(startIndex);
+  const starts =
+    storedPages.length > 0 ? findPageStarts(storedPages, records) : [0];
+  const groups = [];
+  let endIndex = records.length;
+  for (const start of starts.toReversed()) {
+    const startIndex = start === -1 ? endIndex : start;
+    if (groups.length > 0 || startIndex < endIndex) {
+      groups.push(records.slice(startIndex, endIndex));
     }
+    endIndex = startIndex;
   }
-  return startIndexes
-    .map((startIndex, index) =>
-      records.slice(startIndex, startIndexes[index + 1]),
-    )
-    .filter(group => group.length > 0);
+  return groups.reverse();
 }
 
 function splitRecords(records) {

@@ -43,7 +43,7 @@ export const AppsStore = types
     },
   }))
   .actions(self => {
-    const {apps} = getEnv(self);
+    const {apps, logFailure} = getEnv(self);
     const requestedPackages = new Set();
 
     return {
@@ -54,7 +54,8 @@ export const AppsStore = types
         try {
           self.installedApps = prepareApps(yield apps.listApps());
           self.listStatus = 'ready';
-        } catch {
+        } catch (error) {
+          logFailure('listApps', error);
           self.listStatus = 'failed';
         }
       }),
@@ -66,7 +67,8 @@ export const AppsStore = types
         requestedPackages.add(packageName);
         try {
           self.setAppInfo(packageName, yield apps.getApp(packageName));
-        } catch {
+        } catch (error) {
+          logFailure('getApp', error);
           requestedPackages.delete(packageName);
         }
       }),

@@ -1,10 +1,5 @@
-import {flow, getEnv, getRoot} from 'mobx-state-tree';
-import {hashText, isBlank, truncateText} from '../utils/text';
-import {createSingleRecordModel} from './models/Collection';
-import {lastCopySchema, MAX_CLIP_LENGTH} from './models/schemas';
-
-// Android timestamps a clip slightly after writeText returns.
-const OWN_COPY_TOLERANCE_MS = 1000;
+import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import {prepareClip} from './Copying';
 
 const FAILURE_MESSAGES = {
   all_pinned: 'Not saved: every item is pinned. Unpin one to make room.',
@@ -13,60 +8,42 @@ const FAILURE_MESSAGES = {
 
 const MANUAL_SAVE_MESSAGES = {
   ...FAILURE_MESSAGES,
+  clipboard_failed: 'Couldn’t read your clipboard. Try again.',
   empty: 'Your clipboard is empty',
   not_text: 'Only text can be saved, not images or files',
   sensitive: 'Not saved: this copy is marked as sensitive',
 };
 
-/** Returns {text, hash, isTruncated} for rawText, or null when it is blank. */
-function prepareClip(rawText) {
-  const trimmedText = rawText.trim();
-  const text = truncateText(trimmedText, MAX_CLIP_LENGTH).trimEnd();
-  if (isBlank(text)) {
-    return null;
-  }
-  return {text, hash: hashText(text), isTruncated: text !== trimmedText};
-}
-
-/** Moves text between the system clipboard and Brim. Stores the last copy seen. */
-export const CaptureStore = createSingleRecordModel('lastCopy', lastCopySchema)
+/** Saves text from the system clipboard to the history. */
+export const CaptureStore = types
+  .model('Capture')
   .views(self => ({
     get isActive() {
-      const {settings, system} = getRoot(self);
-      return (
-        settings.record.clipCaptureEnabled && system.serviceState === 'running'
-      );
-    },
-    /** copiedAt is 0 on phones that record no timestamp. */
-    isHandledCopy(hash, copiedAt) {
-      const lastCopy = self.record;
-      if (hash !== lastCopy.hash) {
-        return false;
-      }
-      if (!lastCopy.isOwnCopy) {
-        return copiedAt === lastCopy.copiedAt;
-      }
-      const timeMs = copiedAt || getEnv(self).clock.getWallTimeMs();
-      return Math.abs(timeMs - lastCopy.copiedAt) <= OWN_COPY_TOLERANCE_MS;
+      const {service, settings} = getRoot(self);
+      return settings.record.clipCaptureEnabled && service.isRunning;
     },
   }))
   .actions(self => {
-    const {clipboard, clock} = getEnv(self);
+    const {clipboard, logFailure} = getEnv(self);
     const root = getRoot(self);
+    let lastCopy = null;
 
     const loadCollections = () =>
       Promise.all([
-        self.load(),
-        root.settings.load(),
-        root.clips.load(),
+        root.settings.loadRecords(),
+        root.clips.loadRecords(),
         root.loadLimits(),
       ]);
+
+    const isHandledCopy = (hash, copiedAt) =>
+      root.copying.isOwnCopy(hash, copiedAt) ||
+      (hash === lastCopy?.hash && copiedAt === lastCopy.copiedAt);
 
     async function storeClip(clip, {sourcePackage, copiedAt}) {
       if (!root.clips.isReady) {
         return 'read_failed';
       }
-      self.updateRecord({hash: clip.hash, copiedAt, isOwnCopy: false});
+      lastCopy = {hash: clip.hash, copiedAt};
       return root.clips.addClip({...clip, sourcePackage});
     }
 
@@ -93,21 +70,6 @@ export const CaptureStore = createSingleRecordModel('lastCopy', lastCopySchema)
     }
 
     return {
-      // A copy made in this process is newer than the one that is read later.
-      mergeStoredRecords(storedRecords) {
-        return self.records.length > 0 ? self.records : storedRecords;
-      },
-
-      copyText(text, confirmation) {
-        clipboard.writeText(text);
-        root.toasts.showSuccess(confirmation);
-        self.updateRecord({
-          hash: prepareClip(text)?.hash ?? null,
-          copiedAt: clock.getWallTimeMs(),
-          isOwnCopy: true,
-        });
-      },
-
       /** Handles a {text, sourcePackage, copiedAt} event of the clipboard service. */
       captureCopy: flow(function* (copy) {
         yield loadCollections();
@@ -115,7 +77,7 @@ export const CaptureStore = createSingleRecordModel('lastCopy', lastCopySchema)
         const isSkipped =
           !self.isActive ||
           clip === null ||
-          self.isHandledCopy(clip.hash, copy.copiedAt);
+          isHandledCopy(clip.hash, copy.copiedAt);
         if (isSkipped) {
           return;
         }
@@ -126,7 +88,10 @@ export const CaptureStore = createSingleRecordModel('lastCopy', lastCopySchema)
       }),
 
       saveCurrentClipboard: flow(function* () {
-        const outcome = yield storeCurrentClip().catch(() => 'empty');
+        const outcome = yield storeCurrentClip().catch(error => {
+          logFailure('readClipboard', error);
+          return 'clipboard_failed';
+        });
         if (outcome === 'added') {
           root.toasts.showSuccess('Saved to history');
         } else if (outcome === 'moved') {

@@ -1,9 +1,4 @@
-import {getRoot, types} from 'mobx-state-tree';
-
-const DISMISS_MESSAGES = {
-  blocked: 'Android doesn’t allow cards over this screen',
-  failed: 'Couldn’t open the card',
-};
+import {types} from 'mobx-state-tree';
 
 export const CardsStore = types
   .model('Cards')
@@ -16,9 +11,7 @@ export const CardsStore = types
   }))
   .actions(self => ({
     openCard(card) {
-      if (getRoot(self).system.canShowWindows) {
-        self.current = card;
-      }
+      self.current = card;
     },
 
     closeCard() {
@@ -30,15 +23,6 @@ export const CardsStore = types
         self.closeCard();
       } else {
         self.openCard({type});
-      }
-    },
-
-    /** Closes the card for a dismiss reason of the overlay service. */
-    dismissCard(reason) {
-      const wasOpen = self.current !== null;
-      self.closeCard();
-      if (wasOpen && reason in DISMISS_MESSAGES) {
-        getRoot(self).toasts.showError(DISMISS_MESSAGES[reason]);
       }
     },
 

@@ -1,17 +1,21 @@
 import {getEnv, getRoot} from 'mobx-state-tree';
 import {nanoid} from 'nanoid/non-secure';
-import {formatCount} from '../utils/format';
-import {clipSchema} from './models/schemas';
+import {describeCount, formatCount} from '../utils/format';
+import {clipSchema} from './schemas/clips';
 import {createTextListModel} from './models/TextList';
 
-export const ClipsStore = createTextListModel('clips', clipSchema)
+export const ClipsStore = createTextListModel({
+  key: 'clips',
+  recordSchema: clipSchema,
+  getIdentity: clip => clip.hash,
+  // A clip that is copied again moves to the end, and gets a new lastUsedAt.
+  getPositionKey: clip => `${clip.id}/${clip.lastUsedAt}`,
+})
   .views(self => ({
-    /** The limit that may evict: Infinity unless the tier and limits are known. */
+    /** The count above which clips are evicted; Infinity while limits are unknown. */
     get evictionLimit() {
-      const {limits, premium, remoteLimits} = getRoot(self);
-      return premium.isTierKnown && remoteLimits.isKnown
-        ? limits.clipLimit
-        : Infinity;
+      const {limits, remoteLimits} = getRoot(self);
+      return remoteLimits.isKnown ? limits.clipLimit : Infinity;
     },
     get isOverLimit() {
       return self.count > self.evictionLimit;
@@ -68,16 +72,19 @@ export const ClipsStore = createTextListModel('clips', clipSchema)
       },
 
       copyClip(clipId) {
-        getRoot(self).capture.copyText(self.findRecord(clipId).text, 'Copied');
+        getRoot(self).copying.copyText(self.findRecord(clipId).text, 'Copied');
       },
 
       deleteClip(clipId) {
-        self.removeRecords(clip => clip.id === clipId, 'Item deleted');
+        self.removeRecords(clip => clip.id === clipId, {
+          describeRemoval: count => describeCount(count, 'item', 'deleted'),
+        });
       },
 
       clearUnpinned() {
-        const message = `${formatCount(self.unpinnedRecords.length, 'item')} cleared`;
-        self.removeRecords(clip => !clip.pinned, message);
+        self.removeRecords(clip => !clip.pinned, {
+          describeRemoval: count => `${formatCount(count, 'item')} cleared`,
+        });
       },
     };
   });

@@ -45,7 +45,7 @@ export const ContactsStore = types
     },
   }))
   .actions(self => {
-    const {contacts} = getEnv(self);
+    const {contacts, logFailure} = getEnv(self);
     const {settings, system} = getRoot(self);
     let isChooserOpen = false;
 
@@ -58,7 +58,7 @@ export const ContactsStore = types
         return false;
       }
       const isGranted = await contacts.requestPermission();
-      settings.updateRecord({hasRequestedContacts: true});
+      settings.setHasRequestedContacts(true);
       system.setPermissions({
         ...system.permissions,
         canReadContacts: isGranted,
@@ -77,7 +77,8 @@ export const ContactsStore = types
             self.contacts = groupByContact(rows);
             self.status = hasAccess ? 'ready' : 'denied';
           }
-        } catch {
+        } catch (error) {
+          logFailure('listContacts', error);
           self.status = 'failed';
         }
       }),

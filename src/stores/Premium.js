@@ -1,14 +1,17 @@
 import {flow, getEnv, types} from 'mobx-state-tree';
-import {createSingleRecordModel} from './models/Collection';
-import {entitlementSchema} from './models/schemas';
+import {createSingleRecordModel} from './models/SingleRecord';
+import {entitlementSchema} from './schemas/premium';
 
 const UNAVAILABLE_RESULT = {status: 'unavailable'};
 
 /** Stores the entitlement, and runs purchases through the billing service. */
-export const PremiumStore = createSingleRecordModel(
-  'entitlement',
-  entitlementSchema,
-)
+export const PremiumStore = createSingleRecordModel({
+  key: 'entitlement',
+  recordSchema: entitlementSchema,
+  // A damaged entitlement may have been Premium, so it counts as unverified.
+  prepareRecord: (record, {isDamaged}) =>
+    isDamaged ? {...record, verifiedAt: null} : record,
+})
   .props({
     priceStatus: types.optional(
       types.enumeration(['loading', 'ready', 'unavailable']),
@@ -26,17 +29,16 @@ export const PremiumStore = createSingleRecordModel(
     get isActive() {
       return self.record.premium;
     },
-    /** False while the free tier stands in for an entitlement that could not be read. */
+    /** False while the entitlement is unreadable, or was damaged and not verified since. */
     get isTierKnown() {
-      const isTrusted =
-        self.records.length > 0
-          ? self.record.verifiedAt !== null
-          : !self.isDamaged;
-      return self.isReady && isTrusted;
+      return (
+        self.isReady &&
+        (self.records.length === 0 || self.record.verifiedAt !== null)
+      );
     },
   }))
   .actions(self => {
-    const {billing, clock} = getEnv(self);
+    const {billing, clock, logFailure} = getEnv(self);
 
     const runOperation = flow(function* (operation) {
       if (self.operation) {
@@ -44,54 +46,54 @@ export const PremiumStore = createSingleRecordModel(
       }
       self.operation = operation;
       self.lastOutcome = null;
-      const result = yield billing[operation]().catch(() => UNAVAILABLE_RESULT);
+      const result = yield billing[operation]().catch(error => {
+        logFailure(operation, error);
+        return UNAVAILABLE_RESULT;
+      });
       yield self.applyPurchaseResult(result);
       self.operation = null;
       self.lastOutcome = {operation, status: result.status};
     });
 
     return {
-      // A result from the store is newer than an entitlement that is read later.
-      mergeStoredRecords(storedRecords) {
-        return self.records.length > 0 ? self.records : storedRecords;
-      },
-
-      // A damaged entitlement becomes one without verifiedAt, since an empty
-      // collection would read as the free tier and let clips be evicted.
-      rewriteRecords() {
-        return self.writeRecords([self.record]);
-      },
-
       /** Only 'purchased' and 'not_owned' change the entitlement. */
       applyPurchaseResult: flow(function* ({status, productId, purchaseToken}) {
-        yield self.load();
+        yield self.loadRecords();
         const verifiedAt = clock.getWallTimeMs();
         if (status === 'pending') {
           self.isPurchasePending = true;
         } else if (status === 'purchased') {
           self.isPurchasePending = false;
-          self.updateRecord({
-            premium: true,
-            productId,
-            purchaseToken,
-            verifiedAt,
-          });
+          self.updateRecord(
+            {
+              premium: true,
+              productId,
+              purchaseToken,
+              verifiedAt,
+            },
+            {isSilent: true},
+          );
         } else if (status === 'not_owned') {
           self.isPurchasePending = false;
           if (self.isActive || !self.isTierKnown) {
-            self.updateRecord({
-              premium: false,
-              productId: null,
-              purchaseToken: null,
-              verifiedAt,
-            });
+            self.updateRecord(
+              {
+                premium: false,
+                productId: null,
+                purchaseToken: null,
+                verifiedAt,
+              },
+              {isSilent: true},
+            );
           }
         }
       }),
 
       loadPrice: flow(function* () {
         self.priceStatus = 'loading';
-        const product = yield billing.getProduct().catch(() => null);
+        const product = yield billing
+          .getProduct()
+          .catch(error => logFailure('getProduct', error));
         self.price = product?.price ?? null;
         self.priceStatus = product ? 'ready' : 'unavailable';
       }),

@@ -4,34 +4,52 @@ import {CaptureStore} from './Capture';
 import {CardsStore} from './Cards';
 import {ClipsStore} from './Clips';
 import {ContactsStore} from './Contacts';
+import {CopyingStore} from './Copying';
 import {NotesStore} from './Notes';
+import {PersistenceStore} from './Persistence';
 import {PremiumStore} from './Premium';
 import {RemoteLimitsStore} from './RemoteLimits';
+import {ServiceStore} from './Service';
 import {SettingsStore} from './Settings';
 import {ShortcutsStore} from './Shortcuts';
 import {StopwatchStore} from './Stopwatch';
 import {SystemStore} from './System';
 import {ToastsStore} from './Toasts';
+import {ZoneStore} from './Zone';
 
 export const PREMIUM_SLOT_LIMIT = 16;
 
-const loadAll = stores => Promise.all(stores.map(store => store.load()));
+const CARD_FAILURE_MESSAGES = {
+  blocked: 'Android doesn’t allow cards over this screen',
+  failed: 'Couldn’t open the card',
+};
+
+const PREMIUM_LIMITS = {
+  noteLimit: Infinity,
+  clipLimit: Infinity,
+  slotLimit: PREMIUM_SLOT_LIMIT,
+};
 
 export const RootStore = types
   .model('Root', {
-    apps: types.optional(AppsStore, {}),
-    capture: types.optional(CaptureStore, {}),
+    // Through getRoot, a store uses only the stores listed before it.
+    system: types.optional(SystemStore, {}),
     cards: types.optional(CardsStore, {}),
-    clips: types.optional(ClipsStore, {}),
-    contacts: types.optional(ContactsStore, {}),
-    notes: types.optional(NotesStore, {}),
+    apps: types.optional(AppsStore, {}),
+    toasts: types.optional(ToastsStore, {}),
+    copying: types.optional(CopyingStore, {}),
     premium: types.optional(PremiumStore, {}),
     remoteLimits: types.optional(RemoteLimitsStore, {}),
     settings: types.optional(SettingsStore, {}),
-    shortcuts: types.optional(ShortcutsStore, {}),
+    service: types.optional(ServiceStore, {}),
+    zone: types.optional(ZoneStore, {}),
+    contacts: types.optional(ContactsStore, {}),
     stopwatch: types.optional(StopwatchStore, {}),
-    system: types.optional(SystemStore, {}),
-    toasts: types.optional(ToastsStore, {}),
+    notes: types.optional(NotesStore, {}),
+    clips: types.optional(ClipsStore, {}),
+    capture: types.optional(CaptureStore, {}),
+    shortcuts: types.optional(ShortcutsStore, {}),
+    persistence: types.optional(PersistenceStore, {}),
     /** True once everything that a gesture needs has been read. */
     isStarted: false,
   })
@@ -49,67 +67,35 @@ export const RootStore = types
         slotLimit: Math.min(freePanelSlots, PREMIUM_SLOT_LIMIT),
       };
     },
+    /** An entitlement that could not be read may be Premium, so it limits nothing. */
     get limits() {
-      return self.premium.isActive
-        ? {
-            noteLimit: Infinity,
-            clipLimit: Infinity,
-            slotLimit: PREMIUM_SLOT_LIMIT,
-          }
-        : self.freeLimits;
-    },
-    get startupCollections() {
-      return [
-        self.settings,
-        ...self.shortcuts.collections,
-        self.premium,
-        self.remoteLimits,
-        self.stopwatch,
-      ];
-    },
-    get deferredCollections() {
-      return [
-        self.notes.cardDrafts,
-        self.notes.editorDrafts,
-        self.capture,
-        self.notes,
-        self.clips,
-      ];
-    },
-    get collections() {
-      return [...self.startupCollections, ...self.deferredCollections];
-    },
-    get hasDamagedData() {
-      return self.collections.some(collection => collection.isDamaged);
+      const {isActive, isTierKnown} = self.premium;
+      return isTierKnown && !isActive ? self.freeLimits : PREMIUM_LIMITS;
     },
   }))
   .actions(self => ({
     loadStartupData: flow(function* () {
-      yield loadAll([self.system, ...self.startupCollections]);
+      yield Promise.all([
+        self.system.loadState(),
+        self.persistence.loadStartupCollections(),
+      ]);
       self.isStarted = true;
     }),
 
-    loadDeferredData: flow(function* () {
-      yield loadAll(self.deferredCollections);
-      self.notes.clearRedundantDrafts();
-    }),
-
     loadLimits() {
-      return loadAll([self.premium, self.remoteLimits]);
-    },
-
-    retryFailedReads() {
       return Promise.all([
-        loadAll(self.startupCollections),
-        self.loadDeferredData(),
+        self.premium.loadRecords(),
+        self.remoteLimits.loadRecords(),
       ]);
     },
 
-    /** Rewrites damaged collections, which moves the damage to recovery keys. */
-    acknowledgeDamage() {
-      self.collections
-        .filter(collection => collection.isDamaged)
-        .forEach(collection => collection.rewriteRecords());
+    /** Closes the card for a dismiss reason of the overlay service. */
+    dismissCard(reason) {
+      const wasOpen = self.cards.current !== null;
+      self.cards.closeCard();
+      if (wasOpen && reason in CARD_FAILURE_MESSAGES) {
+        self.toasts.showError(CARD_FAILURE_MESSAGES[reason]);
+      }
     },
 
     /** Opens the app from a card. routes is an array of {name, params}. */

@@ -1,68 +1,104 @@
 import {getEnv, getRoot} from 'mobx-state-tree';
 import {DEFAULT_CAPSULE_STYLE} from '../theme/capsule_styles';
 import {DEFAULT_ACCENT} from '../theme/tokens';
-import {detectZoneSettings} from '../utils/zone_geometry';
-import {createSingleRecordModel} from './models/Collection';
-import {settingsSchema} from './models/schemas';
+import {createSingleRecordModel} from './models/SingleRecord';
+import {settingsSchema} from './schemas/settings';
 
-export const SettingsStore = createSingleRecordModel('settings', settingsSchema)
-  .props({zoneHighlightCount: 0})
+const FREE_STYLE = {
+  accent: DEFAULT_ACCENT,
+  capsuleStyle: DEFAULT_CAPSULE_STYLE,
+};
+
+export const SettingsStore = createSingleRecordModel({
+  key: 'settings',
+  recordSchema: settingsSchema,
+})
   .volatile(() => ({
-    /** The zone settings under a slider that is being dragged, or null. */
-    zonePreview: null,
+    /** The style fields that were chosen without Premium, or null. */
+    requestedStyle: null,
   }))
   .views(self => ({
-    get zoneSettings() {
-      const {isZoneAdjusted, zoneWidthDp, zoneHeightDp, zoneOffsetDp} =
-        self.record;
-      const savedSettings = isZoneAdjusted
-        ? {zoneWidthDp, zoneHeightDp, zoneOffsetDp}
-        : detectZoneSettings(getRoot(self).system.display);
-      return {...savedSettings, ...self.zonePreview};
-    },
-    get isZoneHighlighted() {
-      return (
-        self.zoneHighlightCount > 0 &&
-        getRoot(self).system.display.isActivityVisible
-      );
-    },
     // Premium choices stay stored after a downgrade, and the defaults show.
+    get style() {
+      return getRoot(self).premium.isActive ? self.record : FREE_STYLE;
+    },
     get accentName() {
-      return getRoot(self).premium.isActive
-        ? self.record.accent
-        : DEFAULT_ACCENT;
+      return self.style.accent;
     },
     get capsuleStyleName() {
-      return getRoot(self).premium.isActive
-        ? self.record.capsuleStyle
-        : DEFAULT_CAPSULE_STYLE;
+      return self.style.capsuleStyle;
+    },
+    /** name is 'accent' or 'capsuleStyle'. */
+    canUseStyle(name, value) {
+      return getRoot(self).premium.isActive || value === FREE_STYLE[name];
     },
   }))
   .actions(self => ({
-    previewZone(changes) {
-      self.zonePreview = changes;
+    setServiceEnabled(serviceEnabled) {
+      self.updateRecord({serviceEnabled});
     },
 
-    saveZone(changes) {
-      const zoneSettings = {...self.zoneSettings, ...changes};
-      self.zonePreview = null;
-      self.updateRecord({...zoneSettings, isZoneAdjusted: true});
+    setClipCaptureEnabled(clipCaptureEnabled) {
+      self.updateRecord({clipCaptureEnabled});
     },
 
-    detectZone() {
-      self.updateRecord({isZoneAdjusted: false});
+    setTheme(theme) {
+      self.updateRecord({theme});
     },
 
-    addZoneHighlight() {
-      self.zoneHighlightCount += 1;
-    },
-
-    removeZoneHighlight() {
-      self.zoneHighlightCount -= 1;
+    setHidesInLandscape(hidesInLandscape) {
+      self.updateRecord({hidesInLandscape});
     },
 
     setHapticLevel(hapticLevel) {
       getEnv(self).notch.vibrate(hapticLevel);
       self.updateRecord({hapticLevel});
+    },
+
+    /** Returns false for a value that needs Premium, and remembers it. */
+    chooseStyle(name, value) {
+      if (!self.canUseStyle(name, value)) {
+        self.requestedStyle = {[name]: value};
+        return false;
+      }
+      self.requestedStyle = null;
+      self.updateRecord({[name]: value});
+      return true;
+    },
+
+    /** Call this when Premium becomes active. */
+    applyRequestedStyle() {
+      Object.entries(self.requestedStyle ?? {}).forEach(([name, value]) =>
+        self.chooseStyle(name, value),
+      );
+    },
+
+    clearRequestedStyle() {
+      self.requestedStyle = null;
+    },
+
+    setZoneDimensions({zoneWidthDp, zoneHeightDp, zoneOffsetDp}) {
+      self.updateRecord({
+        zoneWidthDp,
+        zoneHeightDp,
+        zoneOffsetDp,
+        isZoneAdjusted: true,
+      });
+    },
+
+    clearZoneDimensions() {
+      self.updateRecord({isZoneAdjusted: false});
+    },
+
+    setOnboardingStepIndex(onboardingStepIndex) {
+      self.updateRecord({onboardingStepIndex}, {isSilent: true});
+    },
+
+    completeOnboarding() {
+      self.updateRecord({onboardingDone: true}, {isSilent: true});
+    },
+
+    setHasRequestedContacts(hasRequestedContacts) {
+      self.updateRecord({hasRequestedContacts}, {isSilent: true});
     },
   }));

@@ -1,13 +1,14 @@
 import {getRoot, types} from 'mobx-state-tree';
 import {nanoid} from 'nanoid/non-secure';
 import {moveItem} from '../utils/arrays';
+import {describeCount} from '../utils/format';
 import {createCollectionModel} from './models/Collection';
 import {
   actionSchema,
   bindingSchema,
   GESTURES,
   panelSlotSchema,
-} from './models/schemas';
+} from './schemas/shortcuts';
 
 const SUGGESTED_ACTION_TYPES = {
   tap: 'panel',
@@ -26,7 +27,7 @@ function createAction(fields) {
 }
 
 const createCollectionProperty = (key, recordSchema) =>
-  types.optional(createCollectionModel(key, recordSchema), {});
+  types.optional(createCollectionModel({key, recordSchema}), {});
 
 /**
  * Gesture bindings and panel slots, and the actions that they own. A target
@@ -156,13 +157,17 @@ export const ShortcutsStore = types
         }
         const slot = self.slots[index];
         const slotCount = self.slots.length;
-        getRoot(self).toasts.showUndo('Shortcut removed', () => {
-          // A slot added since the removal may have taken the last position.
-          if (self.canAddSlot || self.slots.length < slotCount) {
-            self.insertSlot(index, slot);
-          } else {
-            getRoot(self).toasts.showError('The panel is full');
-          }
+        getRoot(self).toasts.offerUndo({
+          kind: self.panelSlots.storageKey,
+          describe: count => describeCount(count, 'shortcut', 'removed'),
+          undo() {
+            // A slot added since the removal may have taken the last position.
+            if (self.canAddSlot || self.slots.length < slotCount) {
+              self.insertSlot(index, slot);
+            } else {
+              getRoot(self).toasts.showError('The panel is full');
+            }
+          },
         });
         writeShortcuts({slots: self.slots.toSpliced(index, 1)});
       },

@@ -1,6 +1,6 @@
 import {getEnv, getRoot} from 'mobx-state-tree';
-import {createSingleRecordModel} from './models/Collection';
-import {stopwatchSchema} from './models/schemas';
+import {createSingleRecordModel} from './models/SingleRecord';
+import {stopwatchSchema} from './schemas/stopwatch';
 
 const IDLE_RECORD = stopwatchSchema.parse({});
 
@@ -27,14 +27,43 @@ function buildLapRows(laps) {
   return rows.reverse();
 }
 
+/** Returns the start fields for a run that began runningMs ago. */
+function getStartFields(runningMs, clock) {
+  return {
+    startedAt: clock.getWallTimeMs() - runningMs,
+    startedAtRealtimeMs: Math.round(clock.getElapsedRealtimeMs()) - runningMs,
+    bootCount: clock.getBootCount(),
+  };
+}
+
+function getRunningMs(
+  {startedAt, startedAtRealtimeMs, bootCount, accumulatedMs, laps},
+  clock,
+) {
+  if (bootCount === clock.getBootCount()) {
+    return Math.round(clock.getElapsedRealtimeMs()) - startedAtRealtimeMs;
+  }
+  // A clock that went back during the reboot cannot undo a recorded lap.
+  const recordedMs = (laps.at(-1) ?? 0) - accumulatedMs;
+  return Math.max(clock.getWallTimeMs() - startedAt, recordedMs, 0);
+}
+
+function alignRecord(record, clock) {
+  return record.state === 'running'
+    ? {...record, ...getStartFields(getRunningMs(record, clock), clock)}
+    : record;
+}
+
 /**
  * The running time is measured on the realtime clock, which the user cannot
  * set. That clock restarts at boot, so startedAt carries the time across one.
  */
-export const StopwatchStore = createSingleRecordModel(
-  'stopwatch',
-  stopwatchSchema,
-)
+export const StopwatchStore = createSingleRecordModel({
+  key: 'stopwatch',
+  recordSchema: stopwatchSchema,
+  prepareRecord: (record, stopwatch) =>
+    alignRecord(record, getEnv(stopwatch).clock),
+})
   .props({isScreenFocused: false})
   .views(self => ({
     get isRunning() {
@@ -69,46 +98,11 @@ export const StopwatchStore = createSingleRecordModel(
   .actions(self => {
     const {clock} = getEnv(self);
 
-    /** Returns the start fields for a run that began runningMs ago. */
-    function getStartFields(runningMs) {
-      return {
-        startedAt: clock.getWallTimeMs() - runningMs,
-        startedAtRealtimeMs:
-          Math.round(clock.getElapsedRealtimeMs()) - runningMs,
-        bootCount: clock.getBootCount(),
-      };
-    }
-
-    function getRunningMs({
-      startedAt,
-      startedAtRealtimeMs,
-      bootCount,
-      accumulatedMs,
-      laps,
-    }) {
-      if (bootCount === clock.getBootCount()) {
-        return Math.round(clock.getElapsedRealtimeMs()) - startedAtRealtimeMs;
-      }
-      // A clock that went back during the reboot cannot undo a recorded lap.
-      const recordedMs = (laps.at(-1) ?? 0) - accumulatedMs;
-      return Math.max(clock.getWallTimeMs() - startedAt, recordedMs, 0);
-    }
-
-    function alignRecord(record) {
-      return record.state === 'running'
-        ? {...record, ...getStartFields(getRunningMs(record))}
-        : record;
-    }
-
     return {
-      mergeStoredRecords(storedRecords) {
-        return storedRecords.map(alignRecord);
-      },
-
       /** Stores start fields that agree with both clocks as they are now. */
       alignWithClocks() {
         if (self.isRunning) {
-          self.updateRecord(alignRecord(self.record));
+          self.updateRecord(alignRecord(self.record, clock), {isSilent: true});
         }
       },
 
@@ -122,10 +116,11 @@ export const StopwatchStore = createSingleRecordModel(
             minimized: !self.isScreenInView,
           });
         } else {
+          getRoot(self).toasts.withdrawUndo(self.storageKey);
           self.updateRecord({
             state: 'running',
             minimized: false,
-            ...getStartFields(0),
+            ...getStartFields(0, clock),
           });
         }
       },
@@ -138,9 +133,11 @@ export const StopwatchStore = createSingleRecordModel(
 
       resetTime() {
         const previousRecord = self.record;
-        getRoot(self).toasts.showUndo('Stopwatch reset', () =>
-          self.updateRecord(alignRecord(previousRecord)),
-        );
+        getRoot(self).toasts.offerUndo({
+          kind: self.storageKey,
+          describe: () => 'Stopwatch reset',
+          undo: () => self.updateRecord(alignRecord(previousRecord, clock)),
+        });
         self.updateRecord(IDLE_RECORD);
       },
 
@@ -151,7 +148,7 @@ export const StopwatchStore = createSingleRecordModel(
       /** Removes the capsule of a paused stopwatch. */
       clearMinimized() {
         if (self.record.minimized) {
-          self.updateRecord({minimized: false});
+          self.updateRecord({minimized: false}, {isSilent: true});
         }
       },
     };

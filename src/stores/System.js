@@ -1,4 +1,4 @@
-import {getEnv, getRoot, types} from 'mobx-state-tree';
+import {getEnv, types} from 'mobx-state-tree';
 
 /** Mirrors the permissions and the display state that Android reports. */
 export const SystemStore = types
@@ -44,29 +44,9 @@ export const SystemStore = types
         self.accessibilityStatus === 'missing'
       );
     },
-    /** 'running', 'needs_permission' or 'paused'. */
-    get serviceState() {
-      const {settings} = getRoot(self);
-      // Settings that could not be read may say that Brim is off.
-      if (!settings.isReady || !settings.record.serviceEnabled) {
-        return 'paused';
-      }
-      return self.hasAllPermissions ? 'running' : 'needs_permission';
-    },
-    get isHiddenByRotation() {
-      const {width, height} = self.display;
-      return getRoot(self).settings.record.hidesInLandscape && width > height;
-    },
-    get canShowWindows() {
-      return (
-        self.serviceState === 'running' &&
-        !self.display.isLocked &&
-        !self.isHiddenByRotation
-      );
-    },
   }))
   .actions(self => {
-    const {display, permissions} = getEnv(self);
+    const {display, logFailure, permissions} = getEnv(self);
     return {
       setPermissions(status) {
         self.permissions = status;
@@ -85,10 +65,11 @@ export const SystemStore = types
       },
 
       /** After a rejection, the initial state stays until the next event. */
-      load() {
-        return Promise.allSettled([
-          permissions.getStatus().then(self.setPermissions),
-          display.getState().then(self.setDisplay),
+      loadState() {
+        const logError = error => logFailure('loadSystemState', error);
+        return Promise.all([
+          permissions.getStatus().then(self.setPermissions, logError),
+          display.getState().then(self.setDisplay, logError),
         ]);
       },
 

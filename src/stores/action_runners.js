@@ -42,7 +42,10 @@ async function openNotifications(root) {
   return isOpen ? null : 'Couldn’t open notifications';
 }
 
-function toggleStopwatch(root) {
+async function toggleStopwatch(root) {
+  if (!root.stopwatch.isReady) {
+    await root.stopwatch.loadRecords();
+  }
   if (!root.stopwatch.isReady) {
     return 'Couldn’t open the stopwatch';
   }
@@ -80,14 +83,15 @@ async function runAction(root, action, target) {
     if (errorMessage) {
       root.toasts.showError(errorMessage);
     }
-  } catch {
+  } catch (error) {
+    getEnv(root).logFailure('runAction', error);
     root.toasts.showError('Couldn’t run this shortcut');
   }
 }
 
 export async function runGesture(root, gesture) {
   const action = root.shortcuts.gestureActions[gesture];
-  if (!action || !root.system.canShowWindows) {
+  if (!action || !root.service.canShowWindows) {
     return;
   }
   // The gesture that opened the App not found card also closes it.

@@ -15,36 +15,58 @@ function subscribeToServices(root, services) {
   services.clock.addTimeChangeListener(root.stopwatch.alignWithClocks);
   services.clipboard.addCopyListener(root.capture.captureCopy);
   services.billing.onChange(root.premium.applyPurchaseResult);
-  services.overlay.addCardDismissListener(root.cards.dismissCard);
+  services.overlay.addCardDismissListener(root.dismissCard);
+  services.overlay.addCardBackListener(root.cards.closeCard);
   services.overlay.addCapsulePressListener(() =>
     root.cards.toggleCard('stopwatch'),
   );
 }
 
-function startReactions(root, services) {
-  const {apps, capture, cards, remoteLimits, stopwatch, system, toasts} = root;
-  const isActivityVisible = () => system.display.isActivityVisible;
+// Timers stop in the background, so failures are retried when the user acts.
+function startStorageRetries({cards, persistence, system}) {
+  const conditions = [
+    () => cards.current !== null,
+    () => !system.display.isLocked,
+    () => system.display.isActivityVisible,
+  ];
+  for (const condition of conditions) {
+    reaction(condition, isTrue => isTrue && persistence.retryFailures());
+  }
+}
 
-  runOnCondition(() => !system.canShowWindows, cards.closeCard);
+function startReactions(root, services) {
+  const {apps, capture, cards, premium, remoteLimits} = root;
+  const {service, settings, stopwatch, system, toasts} = root;
+  const isActivityVisible = () => system.display.isActivityVisible;
+  const isCardOpen = () => cards.current !== null;
+
+  runOnCondition(
+    () => isCardOpen() && !service.canShowWindows,
+    cards.closeCard,
+  );
   runOnCondition(() => toasts.hostName === null, toasts.dismissToast);
+  // React draws the next toast, which must not appear beside a native one.
+  runOnCondition(() => toasts.isShown, services.overlay.hideToast);
   runOnCondition(() => stopwatch.isReady, stopwatch.alignWithClocks);
   runOnCondition(() => stopwatch.isScreenInView, stopwatch.clearMinimized);
+  runOnCondition(() => premium.isActive, settings.applyRequestedStyle);
   runOnCondition(isActivityVisible, remoteLimits.refreshLimits);
   // Apps can be installed or removed only while the user is elsewhere.
   runOnCondition(isActivityVisible, apps.invalidateAppInfos);
-  runOnCondition(() => cards.current !== null, apps.invalidateAppInfos);
+  runOnCondition(isCardOpen, apps.invalidateAppInfos);
   reaction(
     () => capture.isActive,
     isActive => services.clipboard.setCaptureEnabled(isActive),
     {fireImmediately: true},
   );
+  startStorageRetries(root);
   syncWindows(root, services);
 }
 
 export function createStore(services) {
   return RootStore.create(
     {},
-    {...services, database: createDatabase(services.storage)},
+    {...services, database: createDatabase(services)},
   );
 }
 
@@ -53,7 +75,10 @@ export async function startStore(root, services) {
   subscribeToServices(root, services);
   await root.loadStartupData();
   startReactions(root, services);
-  services.notch.addGestureListener(gesture => runGesture(root, gesture));
-  await root.loadDeferredData();
+  services.notch.addGestureListener(gesture => {
+    runGesture(root, gesture);
+    root.persistence.retryFailures();
+  });
+  await root.persistence.loadDeferredCollections();
   root.remoteLimits.refreshLimits();
 }

@@ -4,27 +4,29 @@ import {ACCENTS} from '../theme/tokens';
 import {getCapsulePosition} from '../utils/capsule_geometry';
 import {getZoneBounds} from '../utils/zone_geometry';
 
-function getZoneOptions({settings, shortcuts, system}) {
-  const isNeeded =
-    shortcuts.assignedGestures.length > 0 || settings.isZoneHighlighted;
-  if (!system.canShowWindows || !isNeeded) {
+function getZoneOptions({service, settings, shortcuts, system, zone}) {
+  const isNeeded = shortcuts.assignedGestures.length > 0 || zone.isHighlighted;
+  if (!service.canShowWindows || !isNeeded) {
     return null;
   }
   return {
-    zoneBounds: getZoneBounds(system.display, settings.zoneSettings),
+    zoneBounds: getZoneBounds(system.display, zone.dimensions),
     enabledGestures: shortcuts.assignedGestures,
     hapticLevel: settings.record.hapticLevel,
-    isHighlighted: settings.isZoneHighlighted,
+    isHighlighted: zone.isHighlighted,
     highlightColor: ACCENTS[settings.accentName].light.accent,
   };
 }
 
-function getCardOptions({cards}) {
+function getCardOptions({cards, service}) {
+  if (!service.canShowWindows) {
+    return null;
+  }
   return cards.current && {needsKeyboard: cards.current.type === 'quick_note'};
 }
 
-function getCapsuleOptions({settings, stopwatch, system}) {
-  if (!system.canShowWindows || !stopwatch.hasCapsule) {
+function getCapsuleOptions({service, settings, stopwatch, system}) {
+  if (!service.canShowWindows || !stopwatch.hasCapsule) {
     return null;
   }
   return {

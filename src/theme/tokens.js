@@ -24,7 +24,7 @@ export const SCHEME_COLORS = {
     outline: '#7C8798',
     text: '#F2F4F7',
     textMuted: '#A0A9B8',
-    noteSurface: '#222B38',
+    noteSurface: '#2C2A1C',
     noteTextMuted: '#D9C27A',
     error: '#FF8F87',
     ripple: '#F2F4F729',
@@ -38,6 +38,10 @@ export const FIXED_COLORS = {
   onDanger: '#FFFFFF',
   lens: '#000000',
   shadow: '#00000047',
+  toastSurface: '#333D4E',
+  toastBorder: '#6B778A',
+  highlight: '#FFD666',
+  onHighlight: '#211000',
   thumb: '#FFFFFF',
 };
 
@@ -108,6 +112,7 @@ export const FONT_SIZES = {
   input: ['18px', '26px'],
   row: ['16px', '22px'],
   body: ['15px', '22px'],
+  label: ['14px', '20px'],
   secondary: ['13px', '18px'],
   caption: ['12px', '16px'],
 };

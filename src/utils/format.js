@@ -80,6 +80,15 @@ export function formatCount(count, noun) {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Returns "Note deleted" for a count of 1, and "2 notes deleted" for 2. */
+export function describeCount(count, noun, participle) {
+  const subject =
+    count === 1
+      ? noun[0].toUpperCase() + noun.slice(1)
+      : formatCount(count, noun);
+  return `${subject} ${participle}`;
+}
+
 /** Formats count against limit, or with noun when limit is Infinity. */
 export function formatUsage(count, limit, noun) {
   return limit === Infinity

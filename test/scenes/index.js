@@ -1,6 +1,13 @@
-import {CARD_SCENES} from './card_scenes';
-import {FEATURE_SCENES} from './feature_scenes';
-import {SETUP_SCENES} from './setup_scenes';
+import {APPEARANCE_SCENES} from './appearance_scenes';
+import {CHOOSER_SCENES} from './chooser_scenes';
+import {CLIP_SCENES} from './clip_scenes';
+import {GESTURE_SCENES} from './gesture_scenes';
+import {HOME_SCENES} from './home_scenes';
+import {NOTE_SCENES} from './note_scenes';
+import {ONBOARDING_SCENES} from './onboarding_scenes';
+import {PANEL_SCENES} from './panel_scenes';
+import {PREMIUM_SCENES} from './premium_scenes';
+import {STOPWATCH_SCENES} from './stopwatch_scenes';
 
 const ANIMATION_DURATION_MS = 600;
 
@@ -9,9 +16,16 @@ const ANIMATION_DURATION_MS = 600;
  * those of phone.start, and steps lead from there to the state.
  */
 export const SCENES = Object.entries({
-  ...SETUP_SCENES,
-  ...FEATURE_SCENES,
-  ...CARD_SCENES,
+  ...ONBOARDING_SCENES,
+  ...HOME_SCENES,
+  ...CHOOSER_SCENES,
+  ...GESTURE_SCENES,
+  ...NOTE_SCENES,
+  ...CLIP_SCENES,
+  ...PANEL_SCENES,
+  ...STOPWATCH_SCENES,
+  ...APPEARANCE_SCENES,
+  ...PREMIUM_SCENES,
 }).map(([name, scene]) => ({
   name,
   steps: [],

@@ -31,3 +31,6 @@ export const typeInCard = text => phone =>
 
 export const pressInCard = name => phone =>
   phone.card.getByRole('button', {name, exact: true}).click();
+
+export const withTapAction = (action, collections, options) =>
+  withSampleData(collections, {gestures: {tap: action}, ...options});

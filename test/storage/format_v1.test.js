@@ -21,16 +21,18 @@ const getFixtureRecords = key =>
   readStoredRecords(new Map(Object.entries(FORMAT_V1_ROWS)), key);
 
 const findCollection = (root, key) =>
-  root.collections.find(collection => getType(collection).name === key);
+  root.persistence.collections.find(
+    collection => getType(collection).name === key,
+  );
 
 it.each(COLLECTION_KEYS)('opens every record and field of %s', async key => {
   const {root} = await openFixture();
 
-  const {isDamaged, loadStatus, records} = findCollection(root, key);
+  const {isDamaged, readStatus, records} = findCollection(root, key);
 
-  expect({isDamaged, loadStatus, records}).toMatchObject({
+  expect({isDamaged, readStatus, records}).toMatchObject({
     isDamaged: false,
-    loadStatus: 'ready',
+    readStatus: 'ready',
     records: getFixtureRecords(key),
   });
 });
@@ -49,7 +51,7 @@ it('joins the pages of the notes in order', async () => {
 it('joins the chunks of a draft', async () => {
   const {notes} = await openFixture();
 
-  expect(notes.cardDrafts.getText('n5')).toBe('A draft in two chunks');
+  expect(notes.getEditorText('n5')).toBe('A draft in two chunks');
 });
 
 it('resolves the actions of gestures and slots', async () => {

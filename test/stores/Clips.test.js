@@ -127,7 +127,7 @@ describe('the free limit', () => {
       storageRows: {entitlement: '{'},
       phoneState: {isAirplaneMode: true},
     });
-    root.acknowledgeDamage();
+    root.persistence.acknowledgeDamage();
     const {clips} = await restartProcess(phone);
 
     await copyInOtherApp(phone, 'new');
@@ -204,7 +204,7 @@ describe('deleting', () => {
     clips.clearUnpinned();
 
     expect(getTexts(clips.records)).toEqual(['Clip 1']);
-    expect(toasts.current.message).toBe('2 items cleared');
+    expect(toasts.undoMessage).toBe('2 items cleared');
   });
 
   it('restores cleared items below a newer capture on Undo', async () => {
@@ -253,5 +253,5 @@ it('rewrites only the last page of a long history on a capture', async () => {
 
   const writes = await recordWrites(phone, () => copyInOtherApp(phone, 'new'));
 
-  expect(writes).toEqual([['lastCopy', 'clips.4']]);
+  expect(writes).toEqual([['clips.4']]);
 });

@@ -221,7 +221,7 @@ describe('the stored entitlement', () => {
     );
     await premium.buyPremium();
     phone.update({failsStorageReads: false});
-    await root.retryFailedReads();
+    await root.persistence.retryFailures();
 
     const restarted = await restartProcess(phone);
 

@@ -92,9 +92,9 @@ describe('while the request hangs', () => {
 
   it('saves notes', async () => {
     const {notes} = await startWithResponse(HANGING_RESPONSE);
-    notes.cardDrafts.setText('new', 'text');
+    notes.setDraftText('new', 'text');
 
-    expect(await notes.saveDraft('card', 'new')).toBe('saved');
+    expect(await notes.saveDraft('new')).toBe('saved');
   });
 
   it('sends no second request', async () => {

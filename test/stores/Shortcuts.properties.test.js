@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {GESTURES} from '../../src/stores/models/schemas';
+import {GESTURES} from '../../src/stores/schemas/shortcuts';
 import {
   assertProperty,
   BRIM_IN_FRONT,

@@ -1,4 +1,4 @@
-import {GESTURES} from '../../src/stores/models/schemas';
+import {GESTURES} from '../../src/stores/schemas/shortcuts';
 import {
   BRIM_IN_FRONT,
   buildShortcuts,

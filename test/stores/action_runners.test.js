@@ -1,5 +1,5 @@
 import {runGesture, runSlot} from '../../src/stores/action_runners';
-import {GESTURES} from '../../src/stores/models/schemas';
+import {GESTURES} from '../../src/stores/schemas/shortcuts';
 import {
   buildContactAction,
   buildLaunchAction,

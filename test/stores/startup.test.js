@@ -22,9 +22,9 @@ async function releaseReads(phone) {
 it('starts a fresh install with no records and no writes', async () => {
   const {phone, root} = await createTestStore({phoneState: BRIM_IN_FRONT});
 
-  expect(root.collections.flatMap(collection => collection.records)).toEqual(
-    [],
-  );
+  expect(
+    root.persistence.collections.flatMap(collection => collection.records),
+  ).toEqual([]);
   expect(phone.logs.storageWrites).toEqual([]);
 });
 
@@ -72,8 +72,8 @@ it('appends an early save to the stored notes', async () => {
     notes: buildNotes(2),
     phoneState: LONG_LISTS_STALLED,
   });
-  notes.cardDrafts.setText('new', 'early');
-  notes.saveDraft('card', 'new');
+  notes.setDraftText('new', 'early');
+  notes.saveDraft('new');
   await flushPromises();
 
   await releaseReads(phone);
@@ -97,15 +97,15 @@ it('appends early captures to the stored clips in order', async () => {
 
 it('stores a draft typed before the drafts are read, with no error toast', async () => {
   const {notes, phone} = await createTestStore({
-    editorDrafts: [{noteId: 'old', text: 'stored'}],
-    phoneState: {stallsStorageReads: ['editorDrafts']},
+    drafts: [{noteId: 'old', text: 'stored'}],
+    phoneState: {stallsStorageReads: ['drafts']},
   });
-  notes.editorDrafts.setText('new', 'early');
+  notes.setDraftText('new', 'early');
   await flushPromises();
 
   await releaseReads(phone);
 
-  expect(getStoredTexts(phone, 'editorDrafts')).toEqual(['stored', 'early']);
+  expect(getStoredTexts(phone, 'drafts')).toEqual(['stored', 'early']);
   expect(phone.logs.toasts).toEqual([]);
 });
 

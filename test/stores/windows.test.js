@@ -129,11 +129,11 @@ describe('zone', () => {
   });
 
   it('shows highlighted with nothing assigned while a screen asks for it', async () => {
-    const {phone, settings} = await createTestStore({
+    const {phone, zone} = await createTestStore({
       phoneState: BRIM_IN_FRONT,
     });
 
-    settings.addZoneHighlight();
+    zone.addHighlight();
 
     expect(phone.windows.zone).toMatchObject({
       enabledGestures: [],
@@ -142,11 +142,11 @@ describe('zone', () => {
   });
 
   it('is not highlighted over other apps', async () => {
-    const {phone, settings} = await createTestStore({
+    const {phone, zone} = await createTestStore({
       gestures: {tap: 'panel'},
       phoneState: BRIM_IN_FRONT,
     });
-    settings.addZoneHighlight();
+    zone.addHighlight();
 
     phone.pressHome();
 
@@ -154,13 +154,13 @@ describe('zone', () => {
   });
 
   it('stays highlighted until the last screen releases it', async () => {
-    const {phone, settings} = await createTestStore({
+    const {phone, zone} = await createTestStore({
       phoneState: BRIM_IN_FRONT,
     });
-    settings.addZoneHighlight();
-    settings.addZoneHighlight();
+    zone.addHighlight();
+    zone.addHighlight();
 
-    settings.removeZoneHighlight();
+    zone.removeHighlight();
 
     expect(phone.windows.zone.isHighlighted).toBe(true);
   });
@@ -179,7 +179,7 @@ describe('zone', () => {
   });
 
   it('is not requested again after an unrelated change', async () => {
-    const {phone, settings} = await createTestStore({gestures: {tap: 'panel'}});
+    const {phone, zone} = await createTestStore({gestures: {tap: 'panel'}});
     const {zone} = phone.windows;
 
     settings.updateRecord({theme: 'light'});

@@ -14,12 +14,17 @@ export const buildThreePages = () =>
 
 /** Reads the key "items" in a new process. wrapStorage can alter the service. */
 export async function openDatabase(phone, wrapStorage = storage => storage) {
-  const database = createDatabase(
-    wrapStorage(createFakeServices(phone).storage),
-  );
+  const {logFailure, storage} = createFakeServices(phone);
+  const database = createDatabase({storage: wrapStorage(storage), logFailure});
   const result = await database.readCollection('items', recordSchema);
   const writeItems = records => database.writeCollection('items', records);
-  return {...result, database, phone, writeItems};
+  return {
+    ...result,
+    isDamaged: database.isDamaged('items'),
+    database,
+    phone,
+    writeItems,
+  };
 }
 
 export const openRows = (storageRows, phoneState) =>

@@ -44,6 +44,7 @@ export function createPhone({storageRows = {}, clock, ...initialState} = {}) {
       mediaKeys: [],
       vibrations: [], // Haptic levels.
       screenshots: [], // {foregroundApp}
+      failures: [], // The operation of each logFailure.
       toasts: [], // Messages.
       storageReads: [], // The keys of each getMany.
       storageWrites: [], // The keys of each successful setMany or removeMany.

@@ -37,6 +37,13 @@ export function createFakeStorage(phone, runtime) {
   }
 
   return {
+    async getAllKeys() {
+      if (phone.state.failsStorageReads === true) {
+        throw new Error('Simulated read failure for all keys.');
+      }
+      return [...phone.storageRows.keys()];
+    },
+
     async getMany(keys) {
       assertBatchSize(keys);
       phone.logs.storageReads.push(keys);

@@ -23,7 +23,7 @@ export const ClipsEmptyState = observer(function ClipsEmptyState({isCompact}) {
           'Brim notices when you tap Copy and saves the text on this phone. It skips passwords and anything marked sensitive.',
         action: {
           label: 'Start saving copies',
-          onPress: () => settings.updateRecord({clipCaptureEnabled: true}),
+          onPress: () => settings.setClipCaptureEnabled(true),
         },
       };
   return (

@@ -1,11 +1,14 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react-lite';
+import {READ_STATUSES} from '../../storage/database';
 import {useStore} from '../store_context';
 import {EmptyState, LoadingState} from './empty_state';
 
 export const READ_ERROR_MESSAGES = {
-  read_failed: 'Nothing was deleted. Try again, or restart your phone.',
-  newer_version: 'A newer Brim saved this data. Update Brim to open it.',
+  [READ_STATUSES.failed]:
+    'Nothing was deleted. Try again, or restart your phone.',
+  [READ_STATUSES.newerVersion]:
+    'A newer Brim saved this data. Update Brim to open it.',
 };
 
 /** Shows children once collections are read, and the reason until then. */
@@ -15,7 +18,7 @@ export const StorageGate = observer(function StorageGate({
   isCompact,
   children,
 }) {
-  const root = useStore();
+  const {persistence} = useStore();
   const unreadableCollection = collections.find(
     collection => collection.isUnreadable,
   );
@@ -25,8 +28,8 @@ export const StorageGate = observer(function StorageGate({
         icon={TriangleAlert}
         tint="red"
         title={`Couldn’t open ${subject}`}
-        message={READ_ERROR_MESSAGES[unreadableCollection.loadStatus]}
-        action={{label: 'Retry', onPress: () => root.retryFailedReads()}}
+        message={READ_ERROR_MESSAGES[unreadableCollection.readStatus]}
+        action={{label: 'Retry', onPress: () => persistence.retryFailures()}}
         isCompact={isCompact}
       />
     );

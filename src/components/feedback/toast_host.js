@@ -2,67 +2,97 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
-import {AccessibilityInfo, Animated, Text} from 'react-native';
+import {AccessibilityInfo, Animated, Text, View} from 'react-native';
+import {TOAST_TONES} from '../../stores/Toasts';
 import {ThemeProvider, useTheme} from '../../theme/theme_context';
 import {Button} from '../controls/button';
 import {useAnimatedNumber} from '../hooks/use_animated_number';
 import {interpolateRange} from '../motion';
 import {useStore} from '../store_context';
 
-const DURATIONS_MS = {success: 2000, error: 4000, neutral: 6000};
+const MESSAGE_DURATIONS_MS = {
+  [TOAST_TONES.success]: 2000,
+  [TOAST_TONES.error]: 4000,
+  [TOAST_TONES.info]: 6000,
+};
+const UNDO_DURATION_MS = 6000;
 
-function Toast({toast, onUndo, onTimeout}) {
-  const {colors, tints, tw} = useTheme();
-  const progress = useAnimatedNumber(1, 0);
+/** One line of the toast. A new value of source restarts its timeout. */
+function ToastLine({source, message, durationMs, onTimeout, icon, children}) {
+  const {tw} = useTheme();
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(onTimeout, DURATIONS_MS[toast.tone]);
+    AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(onTimeout, durationMs);
     return () => clearTimeout(timer);
-  }, [toast, onTimeout]);
+  }, [source, message, durationMs, onTimeout]);
 
+  return (
+    <View style={tw`min-h-11 flex-row items-center gap-2.5`}>
+      {icon}
+      <Text style={tw`shrink grow py-2.5 text-label text-text`}>{message}</Text>
+      {children}
+    </View>
+  );
+}
+
+const Toast = observer(function Toast() {
+  const {colors, tints, tw} = useTheme();
+  const {toasts} = useStore();
+  const {current, undoableChanges, undoMessage} = toasts;
+  const progress = useAnimatedNumber(1, 0);
+  const icons = {
+    [TOAST_TONES.success]: <Check size={18} color={tints.green.icon} />,
+    [TOAST_TONES.error]: <CircleAlert size={18} color={colors.error} />,
+  };
   return (
     <Animated.View
       role="alert"
       style={[
-        tw`mx-4 min-h-11 max-w-[480px] flex-row items-center gap-2.5 self-center rounded-3xl border border-surfaceRaised bg-surfaceMuted px-4.5`,
+        tw`mx-4 max-w-[480px] self-center rounded-3xl border border-toastBorder bg-toastSurface px-4.5`,
         {
           boxShadow: `0 6px 16px ${colors.shadow}`,
           opacity: progress,
           transform: [{translateY: interpolateRange(progress, 12, 0)}],
         },
-        !toast.undo && tw`pointer-events-none`,
+        !undoMessage && tw`pointer-events-none`,
       ]}>
-      {toast.tone === 'success' && <Check size={18} color={tints.green.icon} />}
-      {toast.tone === 'error' && <CircleAlert size={18} color={colors.error} />}
-      <Text style={tw`shrink py-2.5 text-[14px] leading-5 text-text`}>
-        {toast.message}
-      </Text>
-      {toast.undo && (
-        <Button
-          variant="link"
-          label="Undo"
-          onPress={onUndo}
-          style={tw`-mr-3`}
+      {current && (
+        <ToastLine
+          source={current}
+          message={current.message}
+          durationMs={MESSAGE_DURATIONS_MS[current.tone]}
+          onTimeout={toasts.dismissMessage}
+          icon={icons[current.tone]}
         />
+      )}
+      {undoMessage && (
+        <ToastLine
+          source={undoableChanges}
+          message={undoMessage}
+          durationMs={UNDO_DURATION_MS}
+          onTimeout={toasts.dismissUndo}>
+          <Button
+            variant="link"
+            label="Undo"
+            onPress={() => toasts.runUndo()}
+            style={tw`-mr-3`}
+          />
+        </ToastLine>
       )}
     </Animated.View>
   );
-}
+});
 
-/** Draws the current toast when the root called hostName is the one in front. */
+/** Draws the toast when the root called hostName is the one in front. */
 export const ToastHost = observer(function ToastHost({hostName}) {
   const {toasts} = useStore();
-  if (!toasts.current || toasts.hostName !== hostName) {
+  if (!toasts.isShown || toasts.hostName !== hostName) {
     return null;
   }
   return (
     <ThemeProvider scheme="dark">
-      <Toast
-        toast={toasts.current}
-        onUndo={toasts.runUndo}
-        onTimeout={toasts.dismissToast}
-      />
+      <Toast />
     </ThemeProvider>
   );
 });

@@ -10,11 +10,11 @@ export function useIsScreenInView() {
 
 /** Highlights the real zone while the calling screen is the top one. */
 export function useZoneHighlight() {
-  const {settings} = useStore();
+  const {zone} = useStore();
   useFocusEffect(
     useCallback(() => {
-      settings.addZoneHighlight();
-      return settings.removeZoneHighlight;
-    }, [settings]),
+      zone.addHighlight();
+      return zone.removeHighlight;
+    }, [zone]),
   );
 }

@@ -102,10 +102,10 @@ export const NotchIllustration = observer(function NotchIllustration({
   height = 88,
 }) {
   const {colors, tw} = useTheme();
-  const {settings, system} = useStore();
+  const root = useStore();
   const {anchorX, cutout, zone} = getShapes(
-    system.display,
-    settings.zoneSettings,
+    root.system.display,
+    root.zone.dimensions,
   );
   const zoneColor = isZoneActive ? colors.accent : colors.outline;
   return (

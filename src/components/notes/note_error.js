@@ -2,7 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Crown from 'lucide-react-native/icons/crown';
 import {observer} from 'mobx-react-lite';
 import {Text} from 'react-native';
-import {MAX_NOTE_LENGTH} from '../../stores/models/schemas';
+import {SAVE_OUTCOMES} from '../../stores/Notes';
+import {MAX_NOTE_LENGTH} from '../../stores/schemas/notes';
 import {useTheme} from '../../theme/theme_context';
 import {formatCount, formatNumber} from '../../utils/format';
 import {Notice} from '../feedback/notice';
@@ -11,21 +12,21 @@ import {useStore} from '../store_context';
 function describeError({errorCode, text}, noteCount, noteLimit) {
   const excessCount = noteCount - noteLimit + 1;
   const descriptions = {
-    limit_reached: {
+    [SAVE_OUTCOMES.limitReached]: {
       icon: Crown,
       tint: 'orange',
       title: `All ${noteLimit} free notes are used`,
       message: `Your text is kept. Delete ${excessCount > 1 ? `${excessCount} notes` : 'a note'} or go unlimited.`,
     },
-    text_too_long: {
+    [SAVE_OUTCOMES.textTooLong]: {
       title: 'This note is too long',
       message: `A note holds ${formatNumber(MAX_NOTE_LENGTH)} characters. Remove ${formatCount(text.length - MAX_NOTE_LENGTH, 'character')} to save it.`,
     },
-    read_failed: {
+    [SAVE_OUTCOMES.readFailed]: {
       title: 'Couldn’t open your notes',
       message: 'Your text is kept. Try Save again.',
     },
-    write_failed: {
+    [SAVE_OUTCOMES.writeFailed]: {
       title: 'Couldn’t save this note',
       message: 'Your text is kept. Free up some space and try again.',
     },

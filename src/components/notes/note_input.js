@@ -1,5 +1,5 @@
 import {Text} from 'react-native';
-import {MAX_NOTE_LENGTH} from '../../stores/models/schemas';
+import {MAX_NOTE_LENGTH} from '../../stores/schemas/notes';
 import {useTheme} from '../../theme/theme_context';
 import {formatNumber} from '../../utils/format';
 import {TextField} from '../controls/text_field';

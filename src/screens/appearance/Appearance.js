@@ -2,6 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {ToggleRow} from '../../components/cells/row';
 import {SegmentedControl} from '../../components/controls/segmented_control';
 import {StorageGate} from '../../components/feedback/storage_gate';
+import {UnwrittenNotice} from '../../components/feedback/unwritten_notice';
 import {useZoneHighlight} from '../../components/hooks/screen_focus';
 import {Group} from '../../components/layout/group';
 import {Screen, ScrollContent} from '../../components/layout/screen';
@@ -29,6 +30,7 @@ export const AppearanceScreen = observer(function AppearanceScreen() {
     <Screen title="Appearance">
       <StorageGate collections={[settings]} subject="your settings">
         <ScrollContent>
+          <UnwrittenNotice collections={[settings]} />
           <ZoneSection />
           <Surface style={tw`gap-3.5 pt-3.5`}>
             <SegmentedControl
@@ -41,7 +43,7 @@ export const AppearanceScreen = observer(function AppearanceScreen() {
               label="Panel theme"
               options={THEME_OPTIONS}
               value={settings.record.theme}
-              onChange={theme => settings.updateRecord({theme})}
+              onChange={settings.setTheme}
             />
           </Surface>
           <AccentPicker />
@@ -51,9 +53,7 @@ export const AppearanceScreen = observer(function AppearanceScreen() {
               title="Hide in landscape"
               subtitle="Closes cards and removes the zone for videos and games"
               isOn={settings.record.hidesInLandscape}
-              onChange={hidesInLandscape =>
-                settings.updateRecord({hidesInLandscape})
-              }
+              onChange={settings.setHidesInLandscape}
             />
           </Group>
         </ScrollContent>

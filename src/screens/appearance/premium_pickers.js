@@ -8,13 +8,9 @@ import {Touchable} from '../../components/controls/touchable';
 import {Badge} from '../../components/feedback/badge';
 import {Surface} from '../../components/layout/surface';
 import {useStore} from '../../components/store_context';
-import {
-  CAPSULE_STYLE_NAMES,
-  DEFAULT_CAPSULE_STYLE,
-  getCapsuleStyle,
-} from '../../theme/capsule_styles';
+import {CAPSULE_STYLE_NAMES, getCapsuleStyle} from '../../theme/capsule_styles';
 import {useTheme} from '../../theme/theme_context';
-import {ACCENTS, DEFAULT_ACCENT} from '../../theme/tokens';
+import {ACCENTS} from '../../theme/tokens';
 
 const CAPSULE_LABELS = {
   pill: 'Black pill',
@@ -47,14 +43,12 @@ const PremiumChoices = observer(function PremiumChoices({
   );
 });
 
-/** Returns a function that stores a choice, or opens Premium on the free tier. */
-function usePremiumSetting(settingName, freeValue) {
-  const {premium, settings} = useStore();
+/** Returns a function that stores a choice, or opens Premium when it needs that. */
+function useStyleChooser(settingName) {
+  const {settings} = useStore();
   const navigation = useNavigation();
   return value => {
-    if (premium.isActive) {
-      settings.updateRecord({[settingName]: value});
-    } else if (value !== freeValue) {
+    if (!settings.chooseStyle(settingName, value)) {
       navigation.navigate('Premium');
     }
   };
@@ -62,7 +56,7 @@ function usePremiumSetting(settingName, freeValue) {
 
 export function AccentPicker() {
   const {accentName, colors, scheme, tw} = useTheme();
-  const chooseAccent = usePremiumSetting('accent', DEFAULT_ACCENT);
+  const chooseAccent = useStyleChooser('accent');
   return (
     <PremiumChoices title="Color" style={tw`-mx-1 justify-between`}>
       {Object.entries(ACCENTS).map(([name, accent]) => (
@@ -115,7 +109,7 @@ function CapsulePreview({styleName}) {
 export const CapsuleStylePicker = observer(function CapsuleStylePicker() {
   const {tw} = useTheme();
   const {capsuleStyleName} = useStore().settings;
-  const chooseStyle = usePremiumSetting('capsuleStyle', DEFAULT_CAPSULE_STYLE);
+  const chooseStyle = useStyleChooser('capsuleStyle');
   return (
     <PremiumChoices title="Stopwatch capsule" style={tw`flex-wrap gap-2 py-1`}>
       {CAPSULE_STYLE_NAMES.map(name => (

@@ -17,7 +17,7 @@ const SLIDER_LABELS = {
 
 export const ZoneSection = observer(function ZoneSection() {
   const {tw} = useTheme();
-  const {settings, system} = useStore();
+  const {settings, system, zone} = useStore();
   const detectedCaption =
     system.display.cutouts.length > 0
       ? 'Fitted to your camera'
@@ -33,7 +33,7 @@ export const ZoneSection = observer(function ZoneSection() {
       </HeroCard>
       <SectionHeader
         title="Notch zone"
-        action={{label: 'Detect again', onPress: () => settings.detectZone()}}
+        action={{label: 'Detect again', onPress: () => zone.detectZone()}}
       />
       <Surface style={tw`pb-1`}>
         {Object.entries(SLIDER_LABELS).map(([name, label]) => (
@@ -42,9 +42,9 @@ export const ZoneSection = observer(function ZoneSection() {
             label={label}
             unit="dp"
             {...getZoneRanges(system.display)[name]}
-            value={settings.zoneSettings[name]}
-            onChange={value => settings.previewZone({[name]: value})}
-            onCommit={value => settings.saveZone({[name]: value})}
+            value={zone.dimensions[name]}
+            onChange={value => zone.previewZone({[name]: value})}
+            onCommit={value => zone.saveZone({[name]: value})}
           />
         ))}
       </Surface>

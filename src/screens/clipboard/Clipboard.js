@@ -7,25 +7,28 @@ import {ClipsEmptyState} from '../../components/clips/clips_empty_state';
 import {IconButton} from '../../components/controls/icon_button';
 import {Badge} from '../../components/feedback/badge';
 import {StorageGate} from '../../components/feedback/storage_gate';
+import {UnwrittenNotice} from '../../components/feedback/unwritten_notice';
 import {Group} from '../../components/layout/group';
 import {Screen} from '../../components/layout/screen';
 import {useStore} from '../../components/store_context';
+import {SERVICE_STATES} from '../../stores/Service';
 import {useTheme} from '../../theme/theme_context';
 import {formatUsage} from '../../utils/format';
 import {ClipList} from './clip_list';
 
 const INACTIVE_MESSAGES = {
-  paused: 'Not saving while Brim is paused',
-  needs_permission: 'Not saving until Brim has its permissions',
+  [SERVICE_STATES.paused]: 'Not saving while Brim is paused',
+  [SERVICE_STATES.needsPermission]: 'Not saving until Brim has its permissions',
 };
 
 const CaptureControls = observer(function CaptureControls() {
   const {tw} = useTheme();
-  const {settings, system} = useStore();
+  const {clips, service, settings} = useStore();
   const isOn = settings.record.clipCaptureEnabled;
-  const inactiveMessage = isOn && INACTIVE_MESSAGES[system.serviceState];
+  const inactiveMessage = isOn && INACTIVE_MESSAGES[service.state];
   return (
     <View style={tw`mx-4 gap-2.5`}>
+      <UnwrittenNotice collections={[clips]} />
       <ClipLimitNotice />
       <Group>
         <ToggleRow
@@ -33,9 +36,7 @@ const CaptureControls = observer(function CaptureControls() {
           subtitle={inactiveMessage || 'Stays on this phone'}
           hasError={Boolean(inactiveMessage)}
           isOn={isOn}
-          onChange={clipCaptureEnabled =>
-            settings.updateRecord({clipCaptureEnabled})
-          }
+          onChange={settings.setClipCaptureEnabled}
         />
       </Group>
     </View>

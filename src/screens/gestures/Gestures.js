@@ -6,6 +6,7 @@ import {Row} from '../../components/cells/row';
 import {Notice} from '../../components/feedback/notice';
 import {PermissionBanner} from '../../components/feedback/permission_banner';
 import {StorageGate} from '../../components/feedback/storage_gate';
+import {UnwrittenNotice} from '../../components/feedback/unwritten_notice';
 import {
   useIsScreenInView,
   useZoneHighlight,
@@ -19,21 +20,23 @@ import {Screen, ScrollContent} from '../../components/layout/screen';
 import {NotchIllustration} from '../../components/notch/notch_illustration';
 import {useDemoGesture} from '../../components/notch/use_demo_gesture';
 import {useStore} from '../../components/store_context';
-import {GESTURES} from '../../stores/models/schemas';
+import {SERVICE_STATES} from '../../stores/Service';
+import {GESTURES} from '../../stores/schemas/shortcuts';
 
 const ZoneHero = observer(function ZoneHero() {
-  const {shortcuts, system} = useStore();
-  const isZoneShown = system.canShowWindows;
+  const {service, shortcuts} = useStore();
+  const isZoneShown = service.canShowWindows;
   const gesture = useDemoGesture(
     shortcuts.assignedGestures,
     useIsScreenInView(),
   );
   const captions = {
-    running: gesture
+    [SERVICE_STATES.running]: gesture
       ? 'Try a gesture on your notch'
       : 'Give a gesture an action',
-    needs_permission: 'Waiting for permission',
-    paused: 'Brim is paused on Home',
+    [SERVICE_STATES.needsPermission]: 'Waiting for permission',
+    [SERVICE_STATES.paused]: 'Brim is paused on Home',
+    [SERVICE_STATES.settingsUnreadable]: 'Your settings didn’t open',
   };
   return (
     <HeroCard>
@@ -42,9 +45,9 @@ const ZoneHero = observer(function ZoneHero() {
         isZoneActive={isZoneShown}
         demoGesture={isZoneShown && gesture}
         caption={
-          system.isHiddenByRotation
+          service.isHiddenByRotation
             ? 'Hidden in landscape'
-            : captions[system.serviceState]
+            : captions[service.state]
         }
       />
     </HeroCard>
@@ -78,6 +81,7 @@ export const GesturesScreen = observer(function GesturesScreen({navigation}) {
       <StorageGate collections={shortcuts.collections} subject="your gestures">
         <ScrollContent>
           <PermissionBanner />
+          <UnwrittenNotice collections={shortcuts.collections} />
           <ZoneHero />
           {shortcuts.assignedGestures.length === 0 && (
             <Notice

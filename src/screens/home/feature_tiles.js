@@ -12,7 +12,7 @@ import {useIsScreenInView} from '../../components/hooks/screen_focus';
 import {IconTile} from '../../components/icons/icon_tile';
 import {useElapsedMs} from '../../components/stopwatch/use_elapsed_ms';
 import {useStore} from '../../components/store_context';
-import {GESTURES} from '../../stores/models/schemas';
+import {GESTURES} from '../../stores/schemas/shortcuts';
 import {useTheme} from '../../theme/theme_context';
 import {formatShortDuration, formatUsage} from '../../utils/format';
 

@@ -12,31 +12,40 @@ import {HeroCard} from '../../components/layout/hero_card';
 import {NotchIllustration} from '../../components/notch/notch_illustration';
 import {useDemoGesture} from '../../components/notch/use_demo_gesture';
 import {useStore} from '../../components/store_context';
+import {SERVICE_STATES} from '../../stores/Service';
 import {useTheme} from '../../theme/theme_context';
 
-const SERVICE_STATES = {
-  running: {
+const STATE_BADGES = {
+  [SERVICE_STATES.running]: {
     label: 'Running',
     icon: CircleCheck,
     tint: 'green',
   },
-  needs_permission: {
+  [SERVICE_STATES.needsPermission]: {
     label: 'Needs permission',
     icon: TriangleAlert,
     tint: 'orange',
   },
-  paused: {
+  [SERVICE_STATES.settingsUnreadable]: {
+    label: 'Not running',
+    icon: TriangleAlert,
+    tint: 'red',
+  },
+  [SERVICE_STATES.paused]: {
     label: 'Paused',
     icon: CirclePause,
     tint: 'neutral',
   },
 };
 
-function describeService({serviceState, isHiddenByRotation}, hasGestures) {
-  if (serviceState === 'paused') {
+function describeService({state, isHiddenByRotation}, hasGestures) {
+  if (state === SERVICE_STATES.settingsUnreadable) {
+    return 'Your settings didn’t open';
+  }
+  if (state === SERVICE_STATES.paused) {
     return 'Switch on to use your notch';
   }
-  if (serviceState === 'needs_permission') {
+  if (state === SERVICE_STATES.needsPermission) {
     return hasGestures ? 'Your shortcuts are saved' : 'Finish setup to start';
   }
   if (isHiddenByRotation) {
@@ -46,15 +55,22 @@ function describeService({serviceState, isHiddenByRotation}, hasGestures) {
 }
 
 const GestureDemo = observer(function GestureDemo() {
-  const {shortcuts, system} = useStore();
-  const isRunning = system.serviceState === 'running';
+  const {service, shortcuts} = useStore();
+  const {isRunning} = service;
   const gesture = useDemoGesture(
     shortcuts.assignedGestures,
     useIsScreenInView() && isRunning,
   );
   if (!isRunning) {
     return (
-      <NotchIllustration isZoneActive={false} caption="Gestures are paused" />
+      <NotchIllustration
+        isZoneActive={false}
+        caption={
+          service.state === SERVICE_STATES.paused
+            ? 'Gestures are paused'
+            : 'Gestures are waiting'
+        }
+      />
     );
   }
   const caption = gesture
@@ -65,29 +81,31 @@ const GestureDemo = observer(function GestureDemo() {
 
 const ServiceStatus = observer(function ServiceStatus() {
   const {tw} = useTheme();
-  const {settings, shortcuts, system} = useStore();
+  const {service, settings, shortcuts} = useStore();
   return (
     <View style={tw`flex-row items-center gap-3 py-3 pl-4.5 pr-3.5`}>
       <View aria-live="polite" style={tw`flex-1 items-start gap-1.5`}>
-        <Badge {...SERVICE_STATES[system.serviceState]} />
+        <Badge {...STATE_BADGES[service.state]} />
         <Text style={tw`pl-0.5 text-secondary text-textMuted`}>
-          {describeService(system, shortcuts.assignedGestures.length > 0)}
+          {describeService(service, shortcuts.assignedGestures.length > 0)}
         </Text>
       </View>
-      <Toggle
-        label="Brim on or off"
-        isOn={system.serviceState !== 'paused'}
-        onChange={serviceEnabled => settings.updateRecord({serviceEnabled})}
-      />
+      {settings.isReady && (
+        <Toggle
+          label="Brim on or off"
+          isOn={settings.record.serviceEnabled}
+          onChange={settings.setServiceEnabled}
+        />
+      )}
     </View>
   );
 });
 
 export const ServiceCard = observer(function ServiceCard() {
-  const {hasAllPermissions, serviceState} = useStore().system;
+  const {service, system} = useStore();
   return (
-    <HeroCard hasGlow={serviceState === 'running'}>
-      {hasAllPermissions && <GestureDemo />}
+    <HeroCard hasGlow={service.isRunning}>
+      {system.hasAllPermissions && <GestureDemo />}
       <ServiceStatus />
     </HeroCard>
   );

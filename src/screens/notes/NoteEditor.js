@@ -22,15 +22,12 @@ export const NoteEditorScreen = observer(function NoteEditorScreen({
   const {tw} = useTheme();
   const {notes, toasts} = useStore();
   const isShortWindow = useIsShortWindow();
-  const {source, noteId} = route.params;
-  const [title] = useState(() =>
-    notes.findRecord(noteId) ? 'Edit note' : 'New note',
-  );
+  const {noteId} = route.params;
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState(null);
-  const form = useNoteForm({source, noteId, onSaved: () => setIsSaved(true)});
+  const form = useNoteForm({noteId, onSaved: () => setIsSaved(true)});
 
-  usePreventRemove(form.hasChanges && !isSaved, ({data}) => {
+  usePreventRemove(notes.hasChanges(noteId) && !isSaved, ({data}) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });
@@ -46,13 +43,13 @@ export const NoteEditorScreen = observer(function NoteEditorScreen({
   useEffect(() => notes.clearRedundantDrafts, [notes]);
 
   function discardChanges() {
-    form.discardDraft();
+    notes.discardDraft(noteId);
     navigation.dispatch(blockedAction);
   }
 
   return (
     <Screen
-      title={title}
+      title={notes.findRecord(noteId) ? 'Edit note' : 'New note'}
       trailing={
         <SaveNoteButton
           form={form}

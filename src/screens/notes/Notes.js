@@ -55,7 +55,7 @@ export const NotesScreen = observer(function NotesScreen({navigation}) {
           size={26}
           label="New note"
           color={colors.onAccent}
-          onPress={() => openEditor({source: 'editor', noteId: nanoid()})}
+          onPress={() => openEditor({noteId: nanoid()})}
           style={[
             tw`absolute right-4.5 h-15 w-15 rounded-[20px] bg-accent`,
             {

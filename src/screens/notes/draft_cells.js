@@ -4,7 +4,7 @@ import {NoteCell} from '../../components/cells/note_cell';
 import {SectionHeader} from '../../components/layout/section_header';
 import {useStore} from '../../components/store_context';
 
-/** The unsaved texts of the card and the editor. onEdit receives {source, noteId}. */
+/** The unsaved texts of the card and the editor. onEdit receives {noteId}. */
 export const DraftCells = observer(function DraftCells({onEdit}) {
   const {cards, notes} = useStore();
   const isFocused = useIsFocused();
@@ -19,13 +19,13 @@ export const DraftCells = observer(function DraftCells({onEdit}) {
   return (
     <>
       <SectionHeader title="Not saved yet" />
-      {notes.unsavedDrafts.map(({source, noteId, text}) => (
+      {notes.unsavedDrafts.map(({noteId, text}) => (
         <NoteCell
-          key={source + noteId}
+          key={noteId}
           isDraft
           text={text}
           footnote="Draft. Tap to continue."
-          onPress={() => onEdit({source, noteId})}
+          onPress={() => onEdit({noteId})}
         />
       ))}
     </>

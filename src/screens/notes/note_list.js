@@ -25,7 +25,7 @@ const FLOATING_BUTTON_SPACE = 72;
 // Shorter than the default, since the sheet library adds 300 ms on Android.
 const MENU_PRESS_DURATION_MS = 350;
 
-/** onEdit receives {source, noteId}. */
+/** onEdit receives {noteId}. */
 export const NoteList = observer(function NoteList({onEdit}) {
   const {tw} = useTheme();
   const {notes} = useStore();
@@ -40,7 +40,7 @@ export const NoteList = observer(function NoteList({onEdit}) {
     {
       label: 'Edit',
       icon: Pencil,
-      onSelect: () => onEdit({source: 'editor', noteId: id}),
+      onSelect: () => onEdit({noteId: id}),
     },
     {
       label: isPinned ? 'Unpin' : 'Pin',

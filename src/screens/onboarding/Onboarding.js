@@ -40,7 +40,7 @@ export function OnboardingScreen({navigation, route}) {
   const Step = STEPS[stepIndex];
 
   function finishOnboarding() {
-    settings.updateRecord({onboardingDone: true});
+    settings.completeOnboarding();
     navigation.reset({index: 0, routes: [{name: 'Home'}]});
   }
 

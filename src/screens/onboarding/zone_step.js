@@ -8,7 +8,7 @@ import {HeroCard} from '../../components/layout/hero_card';
 import {NotchIllustration} from '../../components/notch/notch_illustration';
 import {useDemoGesture} from '../../components/notch/use_demo_gesture';
 import {useStore} from '../../components/store_context';
-import {GESTURES} from '../../stores/models/schemas';
+import {GESTURES} from '../../stores/schemas/shortcuts';
 import {useTheme} from '../../theme/theme_context';
 import {StatusRow, StepLayout} from './step_layout';
 

@@ -80,7 +80,7 @@ export const PremiumScreen = observer(function PremiumScreen() {
   const {freeLimits, notes, premium} = useStore();
   const {isActive} = premium;
   const keptDraft =
-    isActive && notes.unsavedDrafts.find(draft => draft.source === 'card');
+    isActive && notes.unsavedDrafts.find(draft => draft.isQuickNote);
 
   useEffect(() => {
     premium.loadPrice();

@@ -12,7 +12,6 @@ const PREVIEW_LENGTH = 60;
 export const KeptNoteNotice = observer(function KeptNoteNotice({noteId}) {
   const {toasts} = useStore();
   const form = useNoteForm({
-    source: 'card',
     noteId,
     onSaved: () => toasts.showSuccess('Note saved'),
   });

@@ -16,10 +16,10 @@ const MAX_DIAL_SIZE = 268;
 
 const NoLapsHint = observer(function NoLapsHint() {
   const {tw} = useTheme();
-  const {system} = useStore();
+  const {service} = useStore();
   return (
     <Text style={tw`mx-6 mt-4 text-center text-secondary text-textMuted`}>
-      {system.serviceState === 'running'
+      {service.isRunning
         ? 'Leave this screen while it runs, and the time stays in a capsule beside your camera.'
         : 'Turn Brim on at Home to keep the time in a capsule beside your camera.'}
     </Text>

@@ -1,4 +1,6 @@
+import {runInAction} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import {READ_STATUSES} from '../../storage/database';
 
 const WRITE_FAILED_MESSAGE = 'Couldn’t save. Your phone may be out of space.';
 const UNREADABLE_MESSAGE = 'Couldn’t save. Some saved data didn’t open.';
@@ -6,33 +8,42 @@ const UNREADABLE_MESSAGE = 'Couldn’t save. Some saved data didn’t open.';
 /**
  * Returns a model for the records stored under key. Records are plain immutable
  * objects, oldest first: one model per record loads over ten times slower.
+ *
+ * mergeRecords(storedRecords, collection) returns the records to hold after a
+ * read; collection.records are then those written before that read succeeded.
  */
-export function createCollectionModel(key, recordSchema) {
+export function createCollectionModel({
+  key,
+  recordSchema,
+  mergeRecords = storedRecords => storedRecords,
+}) {
   return types
     .model(key, {
-      loadStatus: types.optional(
-        types.enumeration(['loading', 'ready', 'read_failed', 'newer_version']),
-        'loading',
+      readStatus: types.optional(
+        types.enumeration(Object.values(READ_STATUSES)),
+        READ_STATUSES.loading,
       ),
-      isDamaged: false,
-      hasUnwrittenChanges: false,
+      hasUnmergedChanges: false,
     })
-    .volatile(() => ({records: []}))
+    .volatile(() => ({storageKey: key, records: []}))
     .views(self => ({
       get isLoading() {
-        return self.loadStatus === 'loading';
+        return self.readStatus === READ_STATUSES.loading;
       },
       get isReady() {
-        return self.loadStatus === 'ready';
+        return self.readStatus === READ_STATUSES.ready;
       },
       get isUnreadable() {
         return !self.isLoading && !self.isReady;
       },
-    }))
-    .actions(() => ({
-      /** Returns the records to hold after storedRecords were read. */
-      mergeStoredRecords(storedRecords) {
-        return storedRecords;
+      get isDamaged() {
+        return getEnv(self).database.isDamaged(key);
+      },
+      /** True while a change could not be stored, and exists only in memory. */
+      get hasFailedWrite() {
+        return self.isUnreadable
+          ? self.hasUnmergedChanges
+          : getEnv(self).database.hasFailedWrite(key);
       },
     }))
     .actions(self => {
@@ -40,21 +51,24 @@ export function createCollectionModel(key, recordSchema) {
       let pendingRead = null;
 
       const readRecords = flow(function* () {
-        const result = yield database.readCollection(key, recordSchema);
+        const {status, records} = yield database.readCollection(
+          key,
+          recordSchema,
+        );
         pendingRead = null;
-        self.loadStatus = result.status;
+        self.readStatus = status;
         if (self.isReady) {
-          self.isDamaged = result.isDamaged;
-          self.records = self.mergeStoredRecords(result.records);
-          if (self.hasUnwrittenChanges) {
-            self.rewriteRecords();
+          self.records = mergeRecords(records, self);
+          if (self.hasUnmergedChanges) {
+            self.hasUnmergedChanges = false;
+            self.writeRecords(self.records, {isSilent: true});
           }
         }
       });
 
       return {
         /** Reads the records unless they are loaded; retries a failed read. */
-        load() {
+        loadRecords() {
           if (self.isReady) {
             return Promise.resolve();
           }
@@ -63,47 +77,62 @@ export function createCollectionModel(key, recordSchema) {
         },
 
         /**
-         * Holds records at once, and resolves with whether they were stored.
-         * Until a read succeeds, they wait for mergeStoredRecords.
+         * Holds records at once, and resolves with whether they were stored. A
+         * failure shows a toast unless isSilent, which is for a write that the
+         * user did not request.
          */
-        writeRecords: flow(function* (records) {
+        writeRecords: flow(function* (records, {isSilent = false} = {}) {
           self.records = records;
-          self.hasUnwrittenChanges = true;
-          if (!self.isReady) {
-            if (self.isUnreadable) {
-              getRoot(self).toasts.showError(UNREADABLE_MESSAGE);
-            }
+          self.hasUnmergedChanges = !self.isReady;
+          if (self.isLoading) {
             return false;
           }
-          const isWritten = yield database.writeCollection(key, records);
-          if (isWritten) {
-            self.isDamaged = false;
-            self.hasUnwrittenChanges = self.records !== records;
-          } else {
-            getRoot(self).toasts.showError(WRITE_FAILED_MESSAGE);
+          const isStored =
+            self.isReady && (yield database.writeCollection(key, records));
+          if (!isStored && !isSilent) {
+            getRoot(self).toasts.showError(
+              self.isReady ? WRITE_FAILED_MESSAGE : UNREADABLE_MESSAGE,
+            );
           }
-          return isWritten;
+          return isStored;
         }),
-
-        rewriteRecords() {
-          return self.writeRecords(self.records);
-        },
       };
     });
 }
 
-/** Returns a collection of one record, whose fields all have zod defaults. */
-export function createSingleRecordModel(key, recordSchema) {
-  const defaultRecord = recordSchema.parse({});
-  return createCollectionModel(key, recordSchema)
-    .views(self => ({
-      get record() {
-        return self.records[0] ?? defaultRecord;
-      },
-    }))
-    .actions(self => ({
-      updateRecord(changes) {
-        return self.writeRecords([{...self.record, ...changes}]);
-      },
+/**
+ * Applies each update(records) to its collection in one atomic write, and
+ * resolves with whether it was stored. Unlike writeRecords, it changes nothing
+ * in memory before that, and a failure is neither shown nor retried.
+ *
+ * updates is an array of {collection, update}. An update runs again when its
+ * collection changed during the write. One that is not ready is updated in
+ * memory only, so check isReady of those that must be stored.
+ */
+export function commitUpdates(updates) {
+  const {database} = getEnv(updates[0].collection);
+  let plans;
+
+  function getEntries() {
+    plans = updates.map(({collection, update}) => ({
+      collection,
+      update,
+      previousRecords: collection.records,
+      records: update(collection.records),
     }));
+    return plans
+      .filter(({collection}) => collection.isReady)
+      .map(({collection, records}) => [collection.storageKey, records]);
+  }
+
+  function applyPlan({collection, update, previousRecords, records}) {
+    const hasChanged = collection.records !== previousRecords;
+    collection.writeRecords(hasChanged ? update(collection.records) : records, {
+      isSilent: true,
+    });
+  }
+
+  return database.commitCollections(getEntries, () =>
+    runInAction(() => plans.forEach(applyPlan)),
+  );
 }

@@ -4,12 +4,21 @@ import {createCollectionModel} from './Collection';
 
 const textSearch = createSearch(record => record.text);
 
-// A clip that is copied again moves to the end, and gets a new lastUsedAt.
-const getPositionKey = record => `${record.id}/${record.lastUsedAt}`;
+const getId = record => record.id;
 
-/** Returns a searchable collection of {id, text, pinned} records. */
-export function createTextListModel(key, recordSchema) {
-  return createCollectionModel(key, recordSchema)
+/**
+ * Returns a searchable collection of {id, text, pinned} records.
+ *
+ * Undo restores no record whose getIdentity(record) is listed again.
+ * getPositionKey(record) must change when a record moves to the end.
+ */
+export function createTextListModel({
+  key,
+  recordSchema,
+  getIdentity = getId,
+  getPositionKey = getId,
+}) {
+  return createCollectionModel({key, recordSchema})
     .views(self => ({
       get count() {
         return self.records.length;
@@ -46,21 +55,30 @@ export function createTextListModel(key, recordSchema) {
       },
 
       togglePin(id) {
-        return self.replaceRecord(id, {pinned: !self.findRecord(id).pinned});
+        const record = self.findRecord(id);
+        return record && self.replaceRecord(id, {pinned: !record.pinned});
       },
 
-      /** Removes the records that satisfy isRemoved, and offers Undo. */
-      removeRecords(isRemoved, message) {
+      /**
+       * Removes the records that satisfy isRemoved, and offers Undo with the
+       * message describeRemoval(count). onUndo runs together with that Undo.
+       */
+      removeRecords(isRemoved, {describeRemoval, onUndo}) {
         const previousRecords = self.records;
         const removedRecords = previousRecords.filter(isRemoved);
-        if (removedRecords.length > 0) {
-          getRoot(self).toasts.showUndo(message, () =>
-            self.restoreRecords(removedRecords, previousRecords),
-          );
-          self.writeRecords(
-            previousRecords.filter(record => !isRemoved(record)),
-          );
+        if (removedRecords.length === 0) {
+          return;
         }
+        getRoot(self).toasts.offerUndo({
+          kind: key,
+          count: removedRecords.length,
+          describe: describeRemoval,
+          undo() {
+            self.restoreRecords(removedRecords, previousRecords);
+            onUndo?.();
+          },
+        });
+        self.writeRecords(previousRecords.filter(record => !isRemoved(record)));
       },
 
       /**
@@ -76,22 +94,15 @@ export function createTextListModel(key, recordSchema) {
         );
         const getPreviousIndex = record =>
           previousIndexes.get(getPositionKey(record)) ?? previousRecords.length;
-        const restoredRecords = self.selectRestorableRecords(removedRecords);
+        const identities = new Set(self.records.map(getIdentity));
+        const restoredRecords = removedRecords.filter(
+          record => !identities.has(getIdentity(record)),
+        );
         self.writeRecords(
           [...self.records, ...restoredRecords].sort(
             (first, second) =>
               getPreviousIndex(first) - getPreviousIndex(second),
           ),
-        );
-      },
-    }))
-    .views(self => ({
-      /** Returns the removedRecords that would not become duplicates. */
-      selectRestorableRecords(removedRecords) {
-        const getIdentity = record => record.hash ?? record.id;
-        const identities = new Set(self.records.map(getIdentity));
-        return removedRecords.filter(
-          record => !identities.has(getIdentity(record)),
         );
       },
     }));

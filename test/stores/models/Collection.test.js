@@ -18,8 +18,8 @@ const STORAGE_KEYS = [
   'entitlement',
   'remoteLimits',
   'stopwatch',
-  'cardDrafts',
-  'editorDrafts',
+  'drafts',
+  'drafts',
   'lastCopy',
   'notes',
   'clips',
@@ -27,8 +27,8 @@ const STORAGE_KEYS = [
 const NEWER_ROW = '{"version":2,"records":[]}';
 
 const getLoadStatuses = root =>
-  root.collections
-    .map(collection => collection.loadStatus)
+  root.persistence.collections
+    .map(collection => collection.readStatus)
     .filter(status => status !== 'ready');
 
 describe('a failed write', () => {
@@ -79,13 +79,13 @@ describe.each(STORAGE_KEYS)('the key %s', key => {
       storageRows: {[key]: '{"version":1,"rec'},
       phoneState: {isAirplaneMode: true},
     });
-    expect(root.hasDamagedData).toBe(true);
+    expect(root.persistence.hasDamagedData).toBe(true);
 
-    root.acknowledgeDamage();
+    root.persistence.acknowledgeDamage();
     const restarted = await restartProcess(phone);
 
     expect(getRecoveryRows(phone)).toEqual(['{"version":1,"rec']);
-    expect(restarted.root.hasDamagedData).toBe(false);
+    expect(restarted.root.persistence.hasDamagedData).toBe(false);
   });
 });
 
@@ -98,8 +98,8 @@ describe('an unreadable collection', () => {
 
     settings.updateRecord({clipCaptureEnabled: true});
     shortcuts.assignSuggestedActions();
-    notes.cardDrafts.setText('new', 'text');
-    await notes.saveDraft('card', 'new');
+    notes.setDraftText('new', 'text');
+    await notes.saveDraft('new');
     await premium.buyPremium();
     phone.copyText('copied');
     await flushPromises();
@@ -126,7 +126,7 @@ describe('an unreadable collection', () => {
     });
     phone.update({failsStorageReads: false});
 
-    await root.retryFailedReads();
+    await root.persistence.retryFailures();
 
     expect(getTexts(notes.records)).toEqual(['Note 1', 'Note 2']);
   });
@@ -138,7 +138,7 @@ describe('an unreadable collection', () => {
     });
     await settings.updateRecord({onboardingDone: true});
     phone.update({failsStorageReads: false});
-    await root.retryFailedReads();
+    await root.persistence.retryFailures();
 
     const restarted = await restartProcess(phone);
 
@@ -152,7 +152,7 @@ describe('an unreadable collection', () => {
 
     await settings.updateRecord({theme: 'light'});
 
-    expect(settings.loadStatus).toBe('newer_version');
+    expect(settings.readStatus).toBe('newer_version');
     expect(phone.storageRows.get('settings')).toBe(NEWER_ROW);
   });
 });
@@ -178,8 +178,8 @@ it('reads a collection once for concurrent loads', async () => {
     phoneState: {stallsStorageReads: ['notes']},
   });
 
-  notes.load();
-  notes.load();
+  notes.loadRecords();
+  notes.loadRecords();
 
   expect(
     phone.logs.storageReads.flat().filter(key => key === 'notes'),

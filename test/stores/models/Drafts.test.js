@@ -15,7 +15,7 @@ jest.setTimeout(LONG_TEST_TIMEOUT_MS);
 async function typeInCard(text, options) {
   const store = await createTestStore(options);
   store.cards.toggleCard('quick_note');
-  await store.notes.cardDrafts.setText('new', text);
+  await store.notes.setDraftText('new', text);
   return store;
 }
 
@@ -24,7 +24,7 @@ describe('typing', () => {
     const {notes, phone} = await typeInCard('a', {notes: buildNotes(5)});
 
     const writes = await recordWrites(phone, () =>
-      notes.cardDrafts.setText('new', 'ab'),
+      notes.setDraftText('new', 'ab'),
     );
 
     expect(writes).toEqual([['cardDrafts']]);
@@ -35,7 +35,7 @@ describe('typing', () => {
     const readList = jest.fn(() => notes.searchRecords(''));
     autorun(readList);
 
-    await notes.cardDrafts.setText('new', 'ab');
+    await notes.setDraftText('new', 'ab');
 
     expect(readList).toHaveBeenCalledTimes(1);
   });
@@ -53,7 +53,7 @@ describe('typing', () => {
     leaveCard(store);
     const {notes} = await restartProcess(store.phone);
 
-    expect(notes.cardDrafts.getText('new')).toBe('half a thought');
+    expect(notes.getEditorText('new')).toBe('half a thought');
   });
 
   it('keeps a multi-megabyte paste whole across a restart', async () => {
@@ -62,12 +62,12 @@ describe('typing', () => {
 
     const {notes} = await restartProcess(phone);
 
-    expect(notes.cardDrafts.getText('new') === text).toBe(true);
+    expect(notes.getEditorText('new') === text).toBe(true);
   });
 
   it('keeps the drafts of the card and the editor apart', async () => {
     const {notes, phone} = await typeInCard('from the card');
-    notes.editorDrafts.setText('new', 'from the editor');
+    notes.setDraftText('new', 'from the editor');
 
     const restarted = await restartProcess(phone);
 
@@ -93,9 +93,7 @@ describe('saving', () => {
   it('stores the note before it clears the draft', async () => {
     const {notes, phone} = await typeInCard('buy milk');
 
-    const writes = await recordWrites(phone, () =>
-      notes.saveDraft('card', 'new'),
-    );
+    const writes = await recordWrites(phone, () => notes.saveDraft('new'));
 
     expect(writes).toEqual([['notes'], ['cardDrafts']]);
     expect(getStoredRecords(phone, 'cardDrafts')).toEqual([]);
@@ -104,22 +102,20 @@ describe('saving', () => {
   it('keeps text typed during the write', async () => {
     const {notes} = await typeInCard('buy milk');
     autorun(
-      () =>
-        notes.count === 1 &&
-        notes.cardDrafts.setText('new', 'buy milk and eggs'),
+      () => notes.count === 1 && notes.setDraftText('new', 'buy milk and eggs'),
     );
 
-    await notes.saveDraft('card', 'new');
+    await notes.saveDraft('new');
 
-    expect(notes.cardDrafts.getText('new')).toBe('buy milk and eggs');
+    expect(notes.getEditorText('new')).toBe('buy milk and eggs');
   });
 
   it('keeps the stored draft when the write fails', async () => {
     const {notes, phone} = await typeInCard('buy milk');
     phone.update({failsStorageWrites: true});
 
-    expect(await notes.saveDraft('card', 'new')).toBe('write_failed');
-    expect(notes.cardDrafts.getText('new')).toBe('buy milk');
+    expect(await notes.saveDraft('new')).toBe('write_failed');
+    expect(notes.getEditorText('new')).toBe('buy milk');
     expect(getStoredTexts(phone, 'cardDrafts')).toEqual(['buy milk']);
   });
 
@@ -128,10 +124,10 @@ describe('saving', () => {
       notes: buildNotes(19),
     });
     phone.update({failsStorageWrites: true});
-    await notes.saveDraft('card', 'new');
+    await notes.saveDraft('new');
     phone.update({failsStorageWrites: false});
 
-    expect(await notes.saveDraft('card', 'new')).toBe('saved');
+    expect(await notes.saveDraft('new')).toBe('saved');
     expect(getStoredTexts(phone, 'notes').slice(18)).toEqual([
       'Note 19',
       'buy milk',
@@ -143,8 +139,8 @@ describe('saving', () => {
       phoneState: {failsStorageReads: ['notes']},
     });
 
-    expect(await notes.saveDraft('card', 'new')).toBe('read_failed');
-    expect(notes.cardDrafts.getText('new')).toBe('buy milk');
+    expect(await notes.saveDraft('new')).toBe('read_failed');
+    expect(notes.getEditorText('new')).toBe('buy milk');
   });
 
   it('retries the failed read of the notes', async () => {
@@ -154,7 +150,7 @@ describe('saving', () => {
     });
     phone.update({failsStorageReads: false});
 
-    await notes.saveDraft('card', 'new');
+    await notes.saveDraft('new');
 
     expect(getStoredTexts(phone, 'notes')).toEqual(['Note 1', 'buy milk']);
   });
@@ -179,7 +175,7 @@ describe('redundant drafts', () => {
     });
     phone.update({failsStorageReads: false});
 
-    await root.retryFailedReads();
+    await root.persistence.retryFailures();
 
     expect(notes.cardDrafts.noteIds).toEqual([]);
   });
@@ -190,17 +186,17 @@ describe('redundant drafts', () => {
       editorDrafts: [{noteId: 'note-1', text: 'Note 1, edited'}],
     });
 
-    expect(notes.editorDrafts.getText('note-1')).toBe('Note 1, edited');
+    expect(notes.getEditorText('note-1')).toBe('Note 1, edited');
   });
 
   it('keeps the draft of a note that is only in memory', async () => {
     const {notes, phone} = await typeInCard('buy milk');
     phone.update({failsStorageWrites: true});
-    await notes.saveDraft('card', 'new');
+    await notes.saveDraft('new');
 
     notes.clearRedundantDrafts();
 
-    expect(notes.cardDrafts.getText('new')).toBe('buy milk');
+    expect(notes.getEditorText('new')).toBe('buy milk');
   });
 });
 
@@ -211,7 +207,7 @@ describe('text typed while the drafts are unreadable', () => {
       phoneState: {failsStorageReads: ['cardDrafts']},
     });
     store.phone.update({failsStorageReads: false});
-    await store.root.retryFailedReads();
+    await store.root.persistence.retryFailures();
     return store;
   }
 
@@ -229,6 +225,6 @@ describe('text typed while the drafts are unreadable', () => {
   it('follows the older draft of the same note', async () => {
     const {notes} = await typeAndRetry({noteId: 'new', text: 'stored '});
 
-    expect(notes.cardDrafts.getText('new')).toBe('stored typed');
+    expect(notes.getEditorText('new')).toBe('stored typed');
   });
 });

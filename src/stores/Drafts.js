@@ -1,0 +1,127 @@
+import {types} from 'mobx-state-tree';
+import {nanoid} from 'nanoid/non-secure';
+import {createCollectionModel} from './models/Collection';
+import {draftChunkSchema} from './schemas/notes';
+
+// A record must fit one page even when JSON escapes each character to six.
+const CHUNK_LENGTH = 30_000;
+
+// The user does not request the write of a draft, so its failure is no toast.
+const SILENT = {isSilent: true};
+
+function splitIntoChunks(draft) {
+  const chunkCount = Math.max(Math.ceil(draft.text.length / CHUNK_LENGTH), 1);
+  return Array.from({length: chunkCount}, (_, index) => ({
+    ...draft,
+    text: draft.text.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH),
+  }));
+}
+
+function joinChunks(chunks) {
+  const drafts = new Map();
+  for (const chunk of chunks) {
+    const previousText = drafts.get(chunk.noteId)?.text ?? '';
+    drafts.set(chunk.noteId, {...chunk, text: previousText + chunk.text});
+  }
+  return [...drafts.values()];
+}
+
+/**
+ * Returns the chunks of addedDrafts that can stand beside chunks. A second text
+ * for one note becomes the draft of a new note, so that neither is lost.
+ */
+function separateDrafts(addedDrafts, chunks) {
+  const texts = new Map(
+    joinChunks(chunks).map(({noteId, text}) => [noteId, text]),
+  );
+  return addedDrafts
+    .filter(({noteId, text}) => texts.get(noteId) !== text)
+    .map(draft =>
+      texts.has(draft.noteId) ? {...draft, noteId: nanoid()} : draft,
+    )
+    .flatMap(splitIntoChunks);
+}
+
+const prependDrafts = (olderDrafts, chunks) => [
+  ...separateDrafts(olderDrafts, chunks),
+  ...chunks,
+];
+
+const removeDraft = (chunks, noteId) =>
+  chunks.filter(chunk => chunk.noteId !== noteId);
+
+/** Returns an update for commitUpdates. Text typed since savedText stays. */
+export const removeSavedDraft = (noteId, savedText) => chunks => {
+  const [draft] = joinChunks(chunks.filter(chunk => chunk.noteId === noteId));
+  return draft?.text === savedText ? removeDraft(chunks, noteId) : chunks;
+};
+
+const createLegacyProperty = key =>
+  types.optional(
+    createCollectionModel({key, recordSchema: draftChunkSchema}),
+    {},
+  );
+
+/**
+ * Text that is not saved yet. A draft is {noteId, text, isQuickNote}, where
+ * noteId is the id that its note has or will get. Each note has at most one.
+ */
+export const DraftsStore = createCollectionModel({
+  key: 'drafts',
+  recordSchema: draftChunkSchema,
+  mergeRecords: (storedChunks, {records}) =>
+    prependDrafts(joinChunks(storedChunks), records),
+})
+  .props({
+    cardDrafts: createLegacyProperty('cardDrafts'),
+    editorDrafts: createLegacyProperty('editorDrafts'),
+  })
+  .views(self => ({
+    get collections() {
+      return [self, self.cardDrafts, self.editorDrafts];
+    },
+    /** Every draft, from the least to the most recently changed. */
+    get entries() {
+      return joinChunks(self.records);
+    },
+    findDraft(noteId) {
+      return self.entries.find(draft => draft.noteId === noteId);
+    },
+  }))
+  .actions(self => ({
+    setDraft(draft) {
+      return self.writeRecords(
+        [...removeDraft(self.records, draft.noteId), ...splitIntoChunks(draft)],
+        SILENT,
+      );
+    },
+
+    clearDraft(noteId) {
+      if (self.findDraft(noteId)) {
+        self.writeRecords(removeDraft(self.records, noteId), SILENT);
+      }
+    },
+
+    /** Adds a cleared draft again, and replaces no text typed since. */
+    restoreDraft(draft) {
+      self.writeRecords(
+        [...self.records, ...separateDrafts([draft], self.records)],
+        SILENT,
+      );
+    },
+
+    /** Moves the drafts that release 1.0.0 stored under two keys, atomically. */
+    migrateLegacyDrafts() {
+      for (const collection of [self.editorDrafts, self.cardDrafts]) {
+        if (self.isReady && collection.records.length > 0) {
+          const isQuickNote = collection === self.cardDrafts;
+          const drafts = joinChunks(collection.records).map(draft => ({
+            ...draft,
+            isQuickNote,
+          }));
+          self.writeRecords(prependDrafts(drafts, self.records), SILENT);
+          collection.writeRecords([], SILENT);
+        }
+      }
+    },
+  }));

@@ -1,0 +1,36 @@
+import {openCard, pressControls, withSampleData, withTapAction} from './steps';
+
+const FULL_PANEL = Array.from(
+  {length: 16},
+  (_, index) =>
+    [
+      'quick_note',
+      'clipboard',
+      'stopwatch',
+      'flashlight',
+      'screenshot',
+      'notifications',
+    ][index % 6],
+);
+
+const openPanel = pressControls('Shortcut panel');
+
+export const PANEL_SCENES = {
+  panel_editor: {isMain: true, options: withSampleData(), steps: [openPanel]},
+  panel_editor_empty: {steps: [openPanel]},
+  panel_editor_locked: {
+    options: {slots: FULL_PANEL.slice(0, 9)},
+    steps: [openPanel],
+  },
+  panel_editor_limit: {
+    options: {slots: FULL_PANEL.slice(0, 6)},
+    steps: [pressControls('Shortcut panel', 'Add')],
+  },
+  card_panel: {options: withSampleData(), steps: [openCard('tap')]},
+  card_panel_full: {
+    isMain: true,
+    options: withTapAction('panel', {}, {isPremium: true, slots: FULL_PANEL}),
+    steps: [openCard('tap')],
+  },
+  card_panel_empty: {options: withTapAction('panel'), steps: [openCard('tap')]},
+};

@@ -1,0 +1,44 @@
+import {pressControls, withSampleData} from './steps';
+
+const buildStopwatch = fields => ({
+  state: 'running',
+  startedAt: Date.now(),
+  accumulatedMs: 252480,
+  laps: [70140, 142550, 211750],
+  ...fields,
+});
+
+const openStopwatch = pressControls('Stopwatch');
+
+async function openStopwatchCard(phone) {
+  await phone.pressHome();
+  await phone.capsule.click();
+}
+
+export const STOPWATCH_SCENES = {
+  stopwatch_idle: {steps: [openStopwatch]},
+  stopwatch_running: {
+    isMain: true,
+    options: {collections: {stopwatch: buildStopwatch()}},
+    steps: [openStopwatch],
+  },
+  stopwatch_paused: {
+    options: {
+      collections: {
+        stopwatch: buildStopwatch({state: 'paused', accumulatedMs: 364252480}),
+      },
+    },
+    steps: [openStopwatch],
+  },
+  card_stopwatch: {
+    isMain: true,
+    options: withSampleData({stopwatch: buildStopwatch()}),
+    steps: [openStopwatchCard],
+  },
+  capsule_paused: {
+    options: withSampleData({
+      stopwatch: buildStopwatch({state: 'paused', minimized: true}),
+    }),
+    steps: [phone => phone.pressHome(), phone => phone.capsule.waitFor()],
+  },
+};
