@@ -2,8 +2,8 @@ const DEFAULT_WALL_TIME_MS = new Date(2027, 0, 12, 9, 41).getTime();
 const INITIAL_UPTIME_MS = 30000;
 
 /**
- * Creates the phone's clock. It is frozen between calls to advance unless
- * isRealTime is true.
+ * Creates the phone's clock. It is frozen between calls to advanceTime
+ * unless isRealTime is true.
  */
 export function createClock({
   isRealTime = false,
@@ -22,13 +22,13 @@ export function createClock({
     getWallTimeMs: () => wallOffsetMs + getElapsedMs(),
     getElapsedRealtimeMs: () => uptimeOffsetMs + getElapsedMs(),
     getBootCount: () => bootCount,
-    advance(durationMs) {
+    advanceTime(durationMs) {
       advancedMs += durationMs;
     },
     setWallTime(timeMs) {
       wallOffsetMs = timeMs - getElapsedMs();
     },
-    reboot() {
+    recordBoot() {
       bootCount += 1;
       uptimeOffsetMs = -getElapsedMs();
     },

@@ -18,7 +18,7 @@ const LAUNCHER_STATE = {
 
 export function createLifecycleControls(phone) {
   function replaceRuntime() {
-    phone.runtime.stop();
+    phone.runtime.stopRuntime();
     phone.runtime = createRuntime();
   }
 
@@ -58,8 +58,8 @@ export function createLifecycleControls(phone) {
 
     /** Ends on the launcher, unlocked, after downtimeMs. */
     reboot(downtimeMs = 0) {
-      phone.clock.advance(downtimeMs);
-      phone.clock.reboot();
+      phone.clock.advanceTime(downtimeMs);
+      phone.clock.recordBoot();
       endProcess({
         ...LAUNCHER_STATE,
         isServiceCrashed: false,

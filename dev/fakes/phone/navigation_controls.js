@@ -22,7 +22,9 @@ export function createNavigationControls(phone) {
       const backStack = [
         ...state.backStack,
         {foregroundApp: state.foregroundApp, intent: state.intent},
-      ].filter(entry => entry.foregroundApp !== packageName);
+      ].filter(
+        entry => ![packageName, PACKAGES.recents].includes(entry.foregroundApp),
+      );
       phone.update({
         foregroundApp: packageName,
         intent,

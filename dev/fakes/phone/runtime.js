@@ -58,7 +58,7 @@ export function createRuntime() {
         ]),
       ),
 
-    stop() {
+    stopRuntime() {
       isStopped = true;
       subscriptions = [];
     },

@@ -79,7 +79,7 @@ export function createUserControls(phone) {
     /** Play sends no update for a declined payment; the next query shows it. */
     declinePendingPayment: () => phone.update({purchaseStatus: 'not_owned'}),
 
-    advanceTime: durationMs => phone.clock.advance(durationMs),
+    advanceTime: durationMs => phone.clock.advanceTime(durationMs),
 
     setSystemTime(wallTimeMs) {
       phone.clock.setWallTime(wallTimeMs);

@@ -40,7 +40,8 @@ export function createFakeClipboard(phone, runtime) {
   });
 
   return {
-    // Only the system's preview follows it, which needs a clip timestamp.
+    // A write triggers only the system's preview, which Kotlin ignores for a
+    // clip without a timestamp.
     writeText: text =>
       phone.copyText(text, {
         sourcePackage: PACKAGES.brim,

@@ -1,6 +1,7 @@
 import {buildSampleCollections, buildStorageRows} from '../../sample_data';
 import brimIconUri from '../brim_icon.svg';
 import {usePhone} from '../phone_context';
+import {Switch} from '../switch';
 import {FieldSelect, FieldSwitch, Group, Select} from './fields';
 
 const SCREEN_SIZE_LABELS = {
@@ -42,7 +43,7 @@ function loadSampleData(phone) {
 
 export function ControlPanel() {
   const phone = usePhone();
-  const {apps, purchaseStatus} = phone.state;
+  const {apps, purchaseStatus, staleCacheStatus} = phone.state;
   const appLabels = Object.fromEntries(
     apps.map(app => [app.packageName, app.label]),
   );
@@ -101,6 +102,13 @@ export function ControlPanel() {
           options={PURCHASE_LABELS}
           value={purchaseStatus}
           onChange={phone.setPurchaseStatus}
+        />
+        <Switch
+          label="Stale cache: not owned"
+          isOn={staleCacheStatus !== null}
+          onChange={isOn =>
+            phone.update({staleCacheStatus: isOn ? 'not_owned' : null})
+          }
         />
       </Group>
       <Group title="Failures">
