@@ -10,11 +10,13 @@ import {NotificationShade} from './system/notification_shade';
 import {StatusBar} from './system/status_bar';
 import {Capsule} from './windows/capsule';
 import {Toast} from './windows/toast';
+import {useZoneTouches} from './windows/use_zone_touches';
 import {Zone} from './windows/zone';
 
 /** Draws the layers of the display, from the bottom up. */
 export function Screen() {
   const {state, windows, pressHome} = usePhone();
+  const {zoneHandlers, capsuleHandlers} = useZoneTouches();
   const {width, height, cutouts, insets} = getGeometry(state);
   const isCovered = state.isLocked || state.isShadeOpen;
   const isProcessInFront = isActivityVisible(state) || windows.card !== null;
@@ -53,8 +55,10 @@ export function Screen() {
       {state.isLocked && <LockScreen />}
       <StatusBar />
       <button className="home-bar" aria-label="Home bar" onClick={pressHome} />
-      {windows.zone && <Zone zone={windows.zone} />}
-      {windows.capsule && <Capsule capsule={windows.capsule} />}
+      {windows.zone && <Zone zone={windows.zone} handlers={zoneHandlers} />}
+      {windows.capsule && (
+        <Capsule capsule={windows.capsule} handlers={capsuleHandlers} />
+      )}
       {windows.toast && <Toast key={windows.toast.id} toast={windows.toast} />}
       {cutouts.map((cutout, index) => (
         <div

@@ -30,11 +30,13 @@ function getCapsuleOptions({service, settings, stopwatch, system}) {
     return null;
   }
   return {
-    ...getCapsulePosition(system.display),
+    ...getCapsulePosition(system.display, settings.zoneSettings),
     isRunning: stopwatch.isRunning,
     accumulatedMs: stopwatch.record.accumulatedMs,
     startedAtRealtimeMs: stopwatch.record.startedAtRealtimeMs ?? 0,
-    style: getCapsuleStyle(settings.capsuleStyleName, settings.accentName),
+    style: getCapsuleStyle(settings.capsuleStyleName, settings.accentName, {
+      isPaused: !stopwatch.isRunning,
+    }),
   };
 }
 

@@ -114,20 +114,42 @@ export function detectZoneSettings(display) {
   };
 }
 
-/** Returns the zone within uprightDisplay, a result of getUprightDisplay. */
-export function getUprightZone(uprightDisplay, zoneSettings) {
-  const {cutout} = uprightDisplay;
-  const getSetting = name => clampSetting(name, zoneSettings[name]);
-  const width = clamp(
-    getSetting('zoneWidthDp'),
+function getZoneWidth(uprightDisplay, zoneWidthDp) {
+  return clamp(
+    clampSetting('zoneWidthDp', zoneWidthDp),
     getMinZoneWidth(uprightDisplay),
     uprightDisplay.width,
   );
+}
+
+/** Returns the x of a zone of zoneWidth at offset 0, which can be off screen. */
+function getCenteredZoneX({cutout, width}, zoneWidth) {
+  const centerX = cutout ? cutout.x + cutout.width / 2 : width / 2;
+  return centerX - zoneWidth / 2;
+}
+
+/**
+ * Returns {min, max} of the zoneOffsetDp values that move a zone of zoneWidthDp
+ * on display. The range excludes 0 beside a corner cutout, and min can equal max.
+ */
+export function getZoneOffsetRange(display, zoneWidthDp) {
+  const uprightDisplay = getUprightDisplay(display);
+  const width = getZoneWidth(uprightDisplay, zoneWidthDp);
+  const centeredX = getCenteredZoneX(uprightDisplay, width);
+  const maxX = uprightDisplay.width - width;
+  return {
+    min: clampSetting('zoneOffsetDp', Math.floor(0 - centeredX)),
+    max: clampSetting('zoneOffsetDp', Math.ceil(maxX - centeredX)),
+  };
+}
+
+/** Returns the zone within uprightDisplay, a result of getUprightDisplay. */
+export function getUprightZone(uprightDisplay, zoneSettings) {
+  const getSetting = name => clampSetting(name, zoneSettings[name]);
+  const width = getZoneWidth(uprightDisplay, zoneSettings.zoneWidthDp);
   const height = Math.min(getSetting('zoneHeightDp'), uprightDisplay.height);
-  const centerX = cutout
-    ? cutout.x + cutout.width / 2
-    : uprightDisplay.width / 2;
-  const x = centerX + getSetting('zoneOffsetDp') - width / 2;
+  const x =
+    getCenteredZoneX(uprightDisplay, width) + getSetting('zoneOffsetDp');
   return {x: clamp(x, 0, uprightDisplay.width - width), y: 0, width, height};
 }
 

@@ -1,4 +1,5 @@
 import {buildLaunchAction, expect, getSampleApp, test} from './support';
+import {performGestureAt} from './support/pointer';
 
 const APP_LABELS_BY_GESTURE = {
   tap: 'Calculator',
@@ -16,21 +17,46 @@ const gestures = Object.fromEntries(
   ]),
 );
 
+const STOPWATCH_GESTURES = {...gestures, swipe_left: 'stopwatch'};
+
+async function expectLaunches(phone, labels) {
+  await expect(phone.getPage(labels.at(-1))).toBeVisible();
+  const {launches} = await phone.getLogs();
+  expect(launches.map(launch => launch.packageName)).toEqual(
+    labels.map(label => getSampleApp(label).packageName),
+  );
+}
+
+/** Starts the stopwatch, and returns a point at the capsule's left or right end. */
+async function showCapsule(phone, end) {
+  await phone.start({gestures: STOPWATCH_GESTURES});
+  await phone.pressHome();
+  await phone.performGesture('swipe_left');
+  await phone.capsule.waitFor();
+  const {x, y, width, height} = await phone.capsule.boundingBox();
+  return {x: end === 'left' ? x + 12 : x + width - 12, y: y + height / 2};
+}
+
 for (const [gesture, label] of Object.entries(APP_LABELS_BY_GESTURE)) {
-  test(`${gesture} runs only its own action, with Brim open or closed`, async ({
+  test(`${gesture} runs only its own action with Brim open`, async ({
     phone,
   }) => {
     await phone.start({gestures});
+
     await phone.performGesture(gesture);
-    await expect(phone.getPage(label)).toBeVisible();
-    await phone.pressHome();
+
+    await expectLaunches(phone, [label]);
+  });
+
+  test(`${gesture} runs only its own action with Brim closed`, async ({
+    phone,
+  }) => {
+    await phone.start({gestures});
     await phone.closeFromRecents();
 
     await phone.performGesture(gesture);
 
-    await expect(phone.getPage(label)).toBeVisible();
-    const launch = {packageName: getSampleApp(label).packageName, intent: null};
-    expect((await phone.getLogs()).launches).toEqual([launch, launch]);
+    await expectLaunches(phone, [label]);
   });
 }
 
@@ -62,20 +88,28 @@ test('the suggested set gives swipe down the notifications', async ({
   phone,
 }) => {
   await phone.start();
-
   await phone.pressControls('Gestures', 'Use it');
+  await phone.getButton('Use it').waitFor({state: 'hidden'});
 
-  await expect(phone.getButton('Use it')).toBeHidden();
   await phone.performGesture('swipe_down');
+
   await expect(phone.getPage('Notification shade')).toBeVisible();
 });
 
-test('with nothing assigned, the zone exists only while Gestures highlights it', async ({
+test('the Gestures screen highlights the zone', async ({phone}) => {
+  await phone.start();
+
+  await phone.pressControls('Gestures');
+
+  await expect(phone.zone).toHaveClass(/highlighted/);
+});
+
+test('with nothing assigned, leaving Brim removes the zone', async ({
   phone,
 }) => {
   await phone.start();
   await phone.pressControls('Gestures');
-  await expect(phone.zone).toHaveClass(/highlighted/);
+  await phone.zone.waitFor();
 
   await phone.pressHome();
 
@@ -92,18 +126,85 @@ test('the picker marks the current action', async ({phone}) => {
   );
 });
 
-test('the zone follows the cutout into landscape', async ({phone}) => {
+for (const [rotation, gesture] of [
+  [90, 'swipe_left'],
+  [90, 'swipe_right'],
+  [270, 'swipe_left'],
+  [270, 'swipe_right'],
+]) {
+  test(`${gesture} works from the middle of the zone at rotation ${rotation}`, async ({
+    phone,
+  }) => {
+    await phone.start({gestures, rotation});
+
+    await phone.performGesture(gesture);
+
+    await expectLaunches(phone, [APP_LABELS_BY_GESTURE[gesture]]);
+  });
+}
+
+test('a swipe directly after a tap runs both actions', async ({phone}) => {
   await phone.start({gestures});
-  await expect(phone.zone).toBeVisible();
-  await phone.rotate(90);
 
-  await phone.performGesture('double_tap');
+  await phone.performGesture('tap');
+  await phone.performGesture('swipe_right');
 
-  await expect(phone.getPage('Calendar')).toBeVisible();
-  expect((await phone.getWindows()).zone.zoneBounds).toEqual({
-    x: 0,
-    y: 120,
-    width: 36,
-    height: 120,
+  await expectLaunches(phone, ['Calculator', 'Music']);
+});
+
+test('a card closes the open shade', async ({phone}) => {
+  await phone.start({gestures: {tap: 'quick_note'}, isShadeOpen: true});
+
+  await phone.performGesture('tap');
+
+  await phone.card.getByRole('dialog').waitFor();
+  await expect(phone.getPage('Notification shade')).toBeHidden();
+});
+
+test.describe('with the capsule above the zone', () => {
+  for (const gesture of [
+    'double_tap',
+    'long_press',
+    'swipe_down',
+    'swipe_right',
+  ]) {
+    test(`${gesture} on the capsule runs only its action`, async ({
+      page,
+      phone,
+    }) => {
+      const point = await showCapsule(phone, 'left');
+
+      await performGestureAt(page, point, gesture);
+
+      await expectLaunches(phone, [APP_LABELS_BY_GESTURE[gesture]]);
+      await expect(phone.card).toBeHidden();
+    });
+  }
+
+  for (const [end, area] of [
+    ['left', 'inside'],
+    ['right', 'outside'],
+  ]) {
+    test(`a tap on the capsule ${area} the zone opens only the stopwatch`, async ({
+      page,
+      phone,
+    }) => {
+      const point = await showCapsule(phone, end);
+
+      await performGestureAt(page, point, 'tap');
+
+      await expect(
+        phone.card.getByRole('dialog', {name: 'Stopwatch'}),
+      ).toBeVisible();
+      expect((await phone.getLogs()).launches).toEqual([]);
+    });
+  }
+
+  test('a tap beside the capsule runs the Tap action', async ({phone}) => {
+    await showCapsule(phone, 'left');
+
+    await phone.zone.click({position: {x: 20, y: 18}});
+
+    await expectLaunches(phone, ['Calculator']);
   });
 });

@@ -58,3 +58,15 @@ export const displayArbitrary = fc
       : [];
     return rotateDisplay({...screen, cutouts}, turnCount);
   });
+
+// Mostly values near the ranges of the settings, and some far outside them.
+const settingArbitrary = fc.oneof(
+  {weight: 4, arbitrary: fc.integer({min: -150, max: 300})},
+  {weight: 1, arbitrary: fc.integer()},
+);
+
+export const zoneSettingsArbitrary = fc.record({
+  zoneWidthDp: settingArbitrary,
+  zoneHeightDp: settingArbitrary,
+  zoneOffsetDp: settingArbitrary,
+});

@@ -3,12 +3,14 @@ import {CUTOUT_SHAPES} from '../../dev/fakes/phone/geometry';
 import {
   detectZoneSettings,
   getZoneBounds,
+  getZoneOffsetRange,
   getZoneRanges,
 } from '../../src/utils/zone_geometry';
 import {
   containsRectangle,
   displayArbitrary,
   getDisplay,
+  zoneSettingsArbitrary,
 } from '../support/displays';
 import {assertProperty} from '../support/properties';
 
@@ -25,16 +27,6 @@ const getMaxMargin = (zone, cutout) =>
     zone.x + zone.width - cutout.x - cutout.width,
     zone.y + zone.height - cutout.y - cutout.height,
   );
-
-const settingArbitrary = fc.oneof(
-  fc.integer({min: -150, max: 300}),
-  fc.integer(),
-);
-const settingsArbitrary = fc.record({
-  zoneWidthDp: settingArbitrary,
-  zoneHeightDp: settingArbitrary,
-  zoneOffsetDp: settingArbitrary,
-});
 
 describe('the detected zone', () => {
   it.each([
@@ -115,8 +107,11 @@ describe('the width range', () => {
 describe('for any display, cutout, rotation and settings', () => {
   const assertForZones = checkZone =>
     assertProperty(
-      fc.property(displayArbitrary, settingsArbitrary, (display, settings) =>
-        checkZone(getZoneBounds(display, settings), display),
+      fc.property(
+        displayArbitrary,
+        zoneSettingsArbitrary,
+        (display, settings) =>
+          checkZone(getZoneBounds(display, settings), display),
       ),
       1000,
     );
@@ -141,6 +136,49 @@ describe('for any display, cutout, rotation and settings', () => {
       expect(
         cutouts.filter(cutout => getMaxMargin(zone, cutout) < MIN_TOUCH_SIZE),
       ).toEqual([]);
+    });
+  });
+});
+
+describe('the offset range', () => {
+  const assertForRanges = checkRange =>
+    assertProperty(
+      fc.property(
+        displayArbitrary,
+        zoneSettingsArbitrary,
+        (display, settings) =>
+          checkRange(
+            getZoneOffsetRange(display, settings.zoneWidthDp),
+            zoneOffsetDp => getZoneBounds(display, {...settings, zoneOffsetDp}),
+          ),
+      ),
+      1000,
+    );
+
+  it.each([
+    ['center_hole', 120, {min: -120, max: 120}],
+    ['center_hole', 280, {min: -40, max: 40}],
+    ['corner_hole', 120, {min: 32, max: 120}],
+  ])('with a %s and a zone of %i dp is %j', (cutoutShape, width, expected) => {
+    expect(getZoneOffsetRange(getDisplay(cutoutShape), width)).toEqual(
+      expected,
+    );
+  });
+
+  it('reaches every position of the zone', () => {
+    assertForRanges(({min, max}, getBounds) => {
+      expect([getBounds(min), getBounds(max)]).toEqual([
+        getBounds(-1000),
+        getBounds(1000),
+      ]);
+    });
+  });
+
+  it('moves the zone in its first and last step', () => {
+    assertForRanges(({min, max}, getBounds) => {
+      fc.pre(max - min > 1);
+      expect(getBounds(min + 1)).not.toEqual(getBounds(min));
+      expect(getBounds(max - 1)).not.toEqual(getBounds(max));
     });
   });
 });

@@ -1,4 +1,4 @@
-const MAX_QUEUED_GESTURE_AGE_MS = 2000;
+export const MAX_QUEUED_GESTURE_AGE_MS = 3000;
 
 export function createFakeNotch(phone, runtime) {
   let queuedGesture = null;

@@ -122,14 +122,11 @@
   font-size: 13px;
   font-weight: 500;
   font-variant-numeric: tabular-nums;
+  touch-action: none;
 }
 
 .capsule.right {
   translate: -100%;
-}
-
-.capsule.dimmed {
-  opacity: 0.6;
 }
 
 .toast {

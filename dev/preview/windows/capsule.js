@@ -1,3 +1,4 @@
+import Pause from 'lucide-react-native/icons/pause';
 import Timer from 'lucide-react-native/icons/timer';
 import {joinClassNames} from '../layout';
 import {usePhone, useRenderInterval} from '../phone_context';
@@ -12,18 +13,19 @@ function formatDuration(durationMs) {
   return hours > 0 ? `${hours}:${minutes}:${seconds}` : `${minutes}:${seconds}`;
 }
 
-export function Capsule({capsule}) {
-  const {clock, pressCapsule} = usePhone();
+export function Capsule({capsule, handlers}) {
+  const {clock} = usePhone();
   useRenderInterval(200);
   const {x, y, height, alignment, isRunning, style} = capsule;
   const runningMs = isRunning
     ? clock.getElapsedRealtimeMs() - capsule.startedAtRealtimeMs
     : 0;
+  const Icon = isRunning ? Timer : Pause;
 
   return (
     <button
       data-testid="capsule"
-      className={joinClassNames('capsule', alignment, !isRunning && 'dimmed')}
+      className={joinClassNames('capsule', alignment)}
       style={{
         left: x,
         top: y,
@@ -32,8 +34,8 @@ export function Capsule({capsule}) {
         backgroundColor: style.backgroundColor,
         borderColor: style.borderColor,
       }}
-      onClick={pressCapsule}>
-      {style.iconColor && <Timer size={14} color={style.iconColor} />}
+      {...handlers}>
+      {style.iconColor && <Icon size={14} color={style.iconColor} />}
       {formatDuration(capsule.accumulatedMs + runningMs)}
     </button>
   );

@@ -50,7 +50,7 @@ export const longPress = locator =>
 
 // The events are sent in one batch: a round trip between the press and the
 // move can exceed the long press timeout on a busy machine.
-async function swipe(page, {x, y}, {deltaX = 0, deltaY = 0}) {
+async function performSwipe(page, {x, y}, {deltaX = 0, deltaY = 0}) {
   await page.mouse.move(x, y);
   const session = await page.context().newCDPSession(page);
   const end = {x: x + deltaX, y: y + deltaY};
@@ -68,8 +68,10 @@ async function swipe(page, {x, y}, {deltaX = 0, deltaY = 0}) {
 }
 
 export async function performGesture(zone, gesture) {
-  const page = zone.page();
-  const {x, y} = await getCenter(zone);
+  await performGestureAt(zone.page(), await getCenter(zone), gesture);
+}
+
+export async function performGestureAt(page, {x, y}, gesture) {
   if (gesture === 'tap') {
     await page.mouse.click(x, y);
   } else if (gesture === 'double_tap') {
@@ -80,7 +82,7 @@ export async function performGesture(zone, gesture) {
     await holdPointer(page, LONG_PRESS_DURATION_MS);
     await page.mouse.up();
   } else if (gesture in SWIPE_DELTAS) {
-    await swipe(page, {x, y}, SWIPE_DELTAS[gesture]);
+    await performSwipe(page, {x, y}, SWIPE_DELTAS[gesture]);
   } else {
     throw new Error(`Unknown gesture "${gesture}".`);
   }
