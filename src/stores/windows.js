@@ -25,12 +25,12 @@ function getCardOptions({cards, service}) {
   return cards.current && {needsKeyboard: cards.current.type === 'quick_note'};
 }
 
-function getCapsuleOptions({service, settings, stopwatch, system}) {
+function getCapsuleOptions({service, settings, stopwatch, system, zone}) {
   if (!service.canShowWindows || !stopwatch.hasCapsule) {
     return null;
   }
   return {
-    ...getCapsulePosition(system.display, settings.zoneSettings),
+    ...getCapsulePosition(system.display, zone.dimensions),
     isRunning: stopwatch.isRunning,
     accumulatedMs: stopwatch.record.accumulatedMs,
     startedAtRealtimeMs: stopwatch.record.startedAtRealtimeMs ?? 0,

@@ -1,16 +1,13 @@
 import {
   getUprightDisplay,
   getZoneBounds,
+  MIN_TAP_WIDTH,
   NO_CUTOUT_ZONE,
 } from './zone_geometry';
 
 const CAPSULE_HEIGHT = 28;
 export const CAPSULE_MAX_WIDTH = 100;
 const CAPSULE_GAP = 6;
-
-// A tap on the capsule opens the stopwatch, so the Tap gesture needs this much
-// of the zone's width beside the capsule and the cutout.
-export const MIN_TAP_WIDTH = 40;
 
 // Android does not report the layout of the status bar. These are the typical
 // widths of its two ends, margins included.

@@ -12,8 +12,13 @@ export const NO_CUTOUT_ZONE = {
   zoneOffsetDp: 0,
 };
 
-// A cutout senses no touch, so the detected zone extends beyond it.
-const CUTOUT_SIDE_PADDING = 36;
+// A tap on the capsule opens the stopwatch, so the Tap gesture needs this much
+// of the zone's width beside the capsule and the cutout.
+export const MIN_TAP_WIDTH = 40;
+
+// A cutout senses no touch, so the detected zone extends beyond it. One side
+// alone suffices for Tap, which lets the capsule cover the other.
+const CUTOUT_SIDE_PADDING = MIN_TAP_WIDTH;
 const CUTOUT_BOTTOM_PADDING = 4;
 const MIN_DETECTED_HEIGHT = 36;
 

@@ -179,10 +179,10 @@ describe('zone', () => {
   });
 
   it('is not requested again after an unrelated change', async () => {
-    const {phone, zone} = await createTestStore({gestures: {tap: 'panel'}});
+    const {phone, settings} = await createTestStore({gestures: {tap: 'panel'}});
     const {zone} = phone.windows;
 
-    settings.updateRecord({theme: 'light'});
+    settings.setTheme('light');
 
     expect(phone.windows.zone).toBe(zone);
   });
@@ -248,4 +248,14 @@ describe('capsule', () => {
       ACCENTS.teal.dark.accent,
     );
   });
+});
+
+it('moves the capsule when a narrow zone would lie beneath it', async () => {
+  const {phone, stopwatch} = await createTestStore({
+    settings: {isZoneAdjusted: true, zoneWidthDp: 72, zoneOffsetDp: 60},
+  });
+
+  stopwatch.toggleRunning();
+
+  expect(phone.windows.capsule.alignment).toBe('right');
 });

@@ -4,12 +4,12 @@ import {
   CAPSULE_MAX_WIDTH,
   CLOCK_WIDTH,
   getCapsulePosition,
-  MIN_TAP_WIDTH,
 } from '../../src/utils/capsule_geometry';
 import {
   detectZoneSettings,
   getUprightDisplay,
   getZoneBounds,
+  MIN_TAP_WIDTH,
 } from '../../src/utils/zone_geometry';
 import {
   containsRectangle,
@@ -38,10 +38,13 @@ function getCapsuleBounds(display, settings = detectZoneSettings(display)) {
 const getDetectedPosition = display =>
   getCapsulePosition(display, detectZoneSettings(display));
 
-/** Returns the number of 1 dp slices along zone that no obstacle overlaps. */
-function getFreeLength(zone, obstacles) {
-  const [axis, size] =
-    zone.width >= zone.height ? ['x', 'width'] : ['y', 'height'];
+/** Returns the number of 1 dp slices of zone beside the cutout and capsule. */
+function getFreeLength(display, zone, capsule) {
+  const obstacles = [...display.cutouts, capsule];
+  const isHorizontal = ['top', 'bottom'].includes(
+    getUprightDisplay(display).edge,
+  );
+  const [axis, size] = isHorizontal ? ['x', 'width'] : ['y', 'height'];
   return Array.from({length: zone[size]}, (_, index) => ({
     ...zone,
     [axis]: zone[axis] + index + 0.5,
@@ -150,9 +153,9 @@ describe('for any display, cutout, rotation and zone settings, the capsule', () 
 
   it('leaves 40 dp of the zone for Tap', () => {
     assertForCapsules(({display, zone, capsule}) => {
-      expect(
-        getFreeLength(zone, [...display.cutouts, capsule]),
-      ).toBeGreaterThanOrEqual(40);
+      expect(getFreeLength(display, zone, capsule)).toBeGreaterThanOrEqual(
+        MIN_TAP_WIDTH,
+      );
     });
   });
 
@@ -170,7 +173,7 @@ describe('for any display, cutout, rotation and zone settings, the capsule', () 
         return (
           containsRectangle(display, bounds) &&
           !obstacles.some(obstacle => areOverlapping(obstacle, bounds)) &&
-          getFreeLength(zone, [...display.cutouts, bounds]) > MIN_TAP_WIDTH
+          getFreeLength(display, zone, bounds) > MIN_TAP_WIDTH
         );
       };
 

@@ -36,7 +36,7 @@ describe('the detected zone', () => {
     ['center_hole', 270, {x: 744, y: 120, width: 36, height: 120}],
     ['corner_hole', 0, {x: 0, y: 0, width: 120, height: 36}],
     ['corner_hole', 90, {x: 0, y: 240, width: 36, height: 120}],
-    ['wide_notch', 0, {x: 64, y: 0, width: 232, height: 36}],
+    ['wide_notch', 0, {x: 60, y: 0, width: 240, height: 36}],
   ])(
     'fits the cutout %s at rotation %i',
     (cutoutShape, rotation, expectedBounds) => {
@@ -83,9 +83,9 @@ describe('the detected zone', () => {
     };
 
     expect(getDetectedZone(display)).toEqual({
-      x: 564,
+      x: 560,
       y: 0,
-      width: 152,
+      width: 160,
       height: 36,
     });
   });
