@@ -14,7 +14,7 @@ export function createOverlayService() {
     hideCapsule: () => BrimOverlay.hideCapsule(),
     addCapsulePressListener: listener =>
       addNativeListener(EVENTS.capsulePress, listener),
-    showToast: message => BrimOverlay.showToast(message),
+    showToast: (message, tone = 'info') => BrimOverlay.showToast(message, tone),
     hideToast: () => BrimOverlay.hideToast(),
     openActivity: () => BrimOverlay.openActivity(),
   };

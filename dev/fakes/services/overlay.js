@@ -5,9 +5,6 @@ import {launchPackage} from './helpers';
 export function createFakeOverlay(phone, runtime) {
   let windowCount = 0;
   const createWindowId = () => ++windowCount;
-  const removeDefaultBackListener = runtime.addListener('cardBack', () =>
-    phone.dismissCard('back'),
-  );
 
   return {
     // phone.update dismisses a card that Android would refuse.
@@ -20,10 +17,7 @@ export function createFakeOverlay(phone, runtime) {
       );
     },
     hideCard: () => phone.update({card: null}),
-    addCardBackListener(listener) {
-      removeDefaultBackListener();
-      return runtime.addListener('cardBack', listener);
-    },
+    addCardBackListener: listener => runtime.addListener('cardBack', listener),
     addCardDismissListener: listener =>
       runtime.addListener('cardDismiss', listener),
 
@@ -33,10 +27,10 @@ export function createFakeOverlay(phone, runtime) {
     addCapsulePressListener: listener =>
       runtime.addListener('capsulePress', listener),
 
-    showToast(message) {
+    showToast(message, tone = 'info') {
       if (canDrawWindows(phone.state)) {
         phone.logs.toasts.push(message);
-        phone.update({toast: {id: createWindowId(), message}});
+        phone.update({toast: {id: createWindowId(), message, tone}});
       }
     },
     hideToast: () => phone.update({toast: null}),

@@ -134,14 +134,19 @@
   inset: auto 24px 96px;
   width: fit-content;
   margin: auto;
-  padding: 12px 20px;
-  border-radius: 22px;
-  background: #222833;
-  box-shadow: 0 4px 16px rgb(0 0 0 / 30%);
-  color: #fff;
-  text-align: center;
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  max-width: 296px;
+  padding: 11px 17px;
+  border: 1px solid;
+  border-radius: 24px;
   overflow-wrap: anywhere;
   pointer-events: none;
+}
+
+.toast svg {
+  flex: none;
 }
 
 .screenshot-flash {

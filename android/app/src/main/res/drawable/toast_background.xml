@@ -4,5 +4,5 @@
     <stroke
         android:width="1dp"
         android:color="@color/toast_border" />
-    <corners android:radius="22dp" />
+    <corners android:radius="24dp" />
 </shape>

@@ -3,10 +3,11 @@
     android:layout_width="wrap_content"
     android:layout_height="wrap_content"
     android:background="@drawable/toast_background"
-    android:gravity="center"
+    android:drawablePadding="10dp"
+    android:gravity="center_vertical"
     android:maxWidth="296dp"
     android:minHeight="44dp"
-    android:paddingHorizontal="20dp"
-    android:paddingVertical="11dp"
+    android:paddingHorizontal="18dp"
+    android:paddingVertical="10dp"
     android:textColor="@color/toast_text"
-    android:textSize="15sp" />
+    android:textSize="14sp" />
