@@ -1,3 +1,4 @@
+import {DISMISS_REASONS} from '../../../src/utils/service_outcomes';
 import {PACKAGES} from './packages';
 import {createRuntime} from './runtime';
 
@@ -47,7 +48,7 @@ export function createLifecycleControls(phone) {
 
     /** Destroys the Activity and leaves the process running. */
     closeFromRecents() {
-      phone.dismissCard('system_action');
+      phone.dismissCard(DISMISS_REASONS.systemAction);
       phone.update(getStateWithoutActivity());
     },
 

@@ -1,3 +1,4 @@
+import {DISMISS_REASONS} from '../../../src/utils/service_outcomes';
 import {PACKAGES} from './packages';
 
 export function createNavigationControls(phone) {
@@ -54,7 +55,7 @@ export function createNavigationControls(phone) {
 
     pressHome() {
       if (!phone.state.isLocked) {
-        phone.dismissCard('system_action');
+        phone.dismissCard(DISMISS_REASONS.systemAction);
         showLauncher();
         dismissDialog();
       }
@@ -65,7 +66,7 @@ export function createNavigationControls(phone) {
       if (phone.state.foregroundApp === PACKAGES.recents) {
         phone.leaveApp();
       } else if (!phone.state.isLocked) {
-        phone.dismissCard('system_action');
+        phone.dismissCard(DISMISS_REASONS.systemAction);
         phone.openApp(PACKAGES.recents);
         dismissDialog();
       }

@@ -1,3 +1,4 @@
+import {DISMISS_REASONS} from '../../../src/utils/service_outcomes';
 import {PACKAGES} from './packages';
 
 export const isServiceConnected = state =>
@@ -18,12 +19,14 @@ export const canDrawWindows = state =>
 /** Returns why a card cannot be open, as a dismiss reason, or null. */
 export function getCardRefusal(state) {
   if (state.isLocked) {
-    return 'lock';
+    return DISMISS_REASONS.lock;
   }
   if (!isServiceConnected(state) || !state.canDrawOverlays) {
-    return 'failed';
+    return DISMISS_REASONS.failed;
   }
-  return state.foregroundApp === PACKAGES.settings ? 'blocked' : null;
+  return state.foregroundApp === PACKAGES.settings
+    ? DISMISS_REASONS.blocked
+    : null;
 }
 
 export function getWindows(state) {

@@ -1,3 +1,4 @@
+import {LAUNCH_OUTCOMES} from '../../../src/utils/service_outcomes';
 import {launchPackage} from './helpers';
 
 export function createFakeApps(phone) {
@@ -18,13 +19,13 @@ export function createFakeApps(phone) {
 
     async launchApp(packageName) {
       if (!findApp(packageName)) {
-        return 'not_found';
+        return LAUNCH_OUTCOMES.notFound;
       }
       if (phone.state.failsLaunches) {
-        return 'failed';
+        return LAUNCH_OUTCOMES.failed;
       }
       launchPackage(phone, packageName);
-      return 'launched';
+      return LAUNCH_OUTCOMES.launched;
     },
   };
 }

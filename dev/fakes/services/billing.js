@@ -1,3 +1,4 @@
+import {PURCHASE_STATUSES} from '../../../src/utils/service_outcomes';
 import {
   didActivityResume,
   isActivityResumed,
@@ -11,15 +12,15 @@ export const FAKE_PURCHASE_TOKEN = 'fake-purchase-token';
 const IDLE_TIMEOUT_MS = 60000;
 
 const isStoreAvailable = state =>
-  !state.isAirplaneMode && state.storeOutcome !== 'unavailable';
+  !state.isAirplaneMode && state.storeOutcome !== PURCHASE_STATUSES.unavailable;
 
 const getQueryStatus = state =>
   isStoreAvailable(state)
     ? (state.staleCacheStatus ?? state.purchaseStatus)
-    : 'unavailable';
+    : PURCHASE_STATUSES.unavailable;
 
 const createResult = status =>
-  status === 'purchased'
+  status === PURCHASE_STATUSES.purchased
     ? {
         status,
         productId: FAKE_PRODUCT.productId,
@@ -42,9 +43,12 @@ export function createFakeBilling(phone, runtime) {
   function processStatus(status) {
     const {state} = phone;
     const isSettled =
-      status === 'purchased' ||
-      (status === 'not_owned' && isActivityVisible(state));
-    if (status === 'pending' || (isSettled && state.hasUnsettledPurchase)) {
+      status === PURCHASE_STATUSES.purchased ||
+      (status === PURCHASE_STATUSES.notOwned && isActivityVisible(state));
+    if (
+      status === PURCHASE_STATUSES.pending ||
+      (isSettled && state.hasUnsettledPurchase)
+    ) {
       phone.update({hasUnsettledPurchase: !isSettled});
     }
     return createResult(status);
@@ -65,12 +69,14 @@ export function createFakeBilling(phone, runtime) {
       storeOutcome === 'prompt'
         ? await promptDialog(phone, runtime, 'purchase')
         : storeOutcome;
-    const isOrdered = answer === 'purchased' || answer === 'pending';
+    const isOrdered =
+      answer === PURCHASE_STATUSES.purchased ||
+      answer === PURCHASE_STATUSES.pending;
     phone.update({
       dialog: null,
       purchaseStatus: isOrdered ? answer : purchaseStatus,
     });
-    return answer ?? 'cancelled';
+    return answer ?? PURCHASE_STATUSES.cancelled;
   }
 
   runtime.addListener('stateChange', ({state, previousState}) => {
@@ -99,11 +105,11 @@ export function createFakeBilling(phone, runtime) {
       await connectToStore();
       const {state} = phone;
       if (!isStoreAvailable(state) || !isActivityResumed(state)) {
-        return createResult('unavailable');
+        return createResult(PURCHASE_STATUSES.unavailable);
       }
       // The purchase sheet asks Play's server, which also refreshes the cache.
       phone.update({staleCacheStatus: null});
-      return state.purchaseStatus === 'not_owned'
+      return state.purchaseStatus === PURCHASE_STATUSES.notOwned
         ? processStatus(await runPurchaseFlow())
         : queryPurchase();
     },

@@ -1,4 +1,5 @@
 import {GLOBAL_ACTIONS, MEDIA_KEYS} from '../../../src/utils/device_commands';
+import {DISMISS_REASONS} from '../../../src/utils/service_outcomes';
 import {isServiceConnected} from '../phone/selectors';
 
 const GLOBAL_ACTION_EFFECTS = {
@@ -31,7 +32,7 @@ export function createFakeDevice(phone) {
       if (!isServiceConnected(phone.state)) {
         return false;
       }
-      phone.dismissCard('system_action');
+      phone.dismissCard(DISMISS_REASONS.systemAction);
       phone.logs.screenshots.push({foregroundApp: phone.state.foregroundApp});
       phone.update({screenshotCount: phone.state.screenshotCount + 1});
       return true;
@@ -41,7 +42,7 @@ export function createFakeDevice(phone) {
       if (!isServiceConnected(phone.state)) {
         return false;
       }
-      phone.dismissCard('system_action');
+      phone.dismissCard(DISMISS_REASONS.systemAction);
       GLOBAL_ACTION_EFFECTS[action](phone);
       phone.logs.globalActions.push(action);
       return true;
