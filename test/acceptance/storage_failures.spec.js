@@ -73,7 +73,7 @@ test('damaged data is reported until it is acknowledged', async ({phone}) => {
   await expect(notice).toBeHidden();
 });
 
-test('a paused Brim stays paused while its settings cannot be read', async ({
+test('Brim is neither paused nor running while its settings cannot be read', async ({
   phone,
 }) => {
   await phone.start({
@@ -82,7 +82,7 @@ test('a paused Brim stays paused while its settings cannot be read', async ({
     failsStorageReads: ['settings'],
   });
 
-  await expect(phone.getText('Paused')).toBeVisible();
+  await expect(phone.getText('Not running')).toBeVisible();
   await expect(phone.zone).toBeHidden();
 });
 
@@ -107,10 +107,25 @@ test.describe('a card reopened after a failed Save', () => {
     await phone.expectStored('notes', 'text', ['buy milk']);
   });
 
-  test('saves other text without replacing the first note', async ({phone}) => {
-    await phone.card.getByRole('textbox').fill('call mom');
+  test('saves continued text as one note', async ({phone}) => {
+    await phone.card.getByRole('textbox').fill('buy milk and eggs');
     await phone.getCardButton('Save').click();
 
-    await phone.expectStored('notes', 'text', ['buy milk', 'call mom']);
+    await phone.expectStored('notes', 'text', ['buy milk and eggs']);
   });
+});
+
+test('Home reports an unwritten change until a retry stores it', async ({
+  phone,
+}) => {
+  await phone.start({failsStorageWrites: true});
+  await phone.pressControls('Brim on or off');
+  const notice = phone.getText('Some changes aren’t saved yet');
+  await expect(notice).toBeVisible();
+  await phone.update({failsStorageWrites: false});
+
+  await phone.pressControls('Retry');
+
+  await expect(notice).toBeHidden();
+  await phone.expectStored('settings', 'serviceEnabled', [false]);
 });

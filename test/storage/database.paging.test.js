@@ -32,6 +32,7 @@ describe('paging', () => {
       records => [...records.slice(1), {...records[0], text: 'moved'}],
       [['items', 'items.2']],
     ],
+    ['the removal of a whole page', records => records.slice(4), [['items']]],
     ['no change', records => [...records], []],
   ])(
     'writes only the pages changed by %s',
@@ -43,6 +44,16 @@ describe('paging', () => {
       ).toEqual(expectedWrites);
     },
   );
+
+  it('writes no later page for an edit after an earlier page was emptied', async () => {
+    const first = await openRows(buildThreePages());
+    await first.writeItems(first.records.toSpliced(4, 4));
+    const {phone, records, writeItems} = await openDatabase(first.phone);
+
+    expect(
+      await recordWrites(phone, () => writeItems(records.slice(1))),
+    ).toEqual([['items']]);
+  });
 
   it('removes the keys of surplus pages', async () => {
     const {phone, records, writeItems} = await openRows(buildThreePages());

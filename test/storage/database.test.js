@@ -110,16 +110,17 @@ describe.each([
 });
 
 describe.each([
-  ['truncated JSON', '{"version":1,"records":[{"id":1,', []],
-  ['an empty string', '', []],
-  ['JSON without a version', '[{"id":1,"text":"a"}]', []],
-  ['records that are no array', '{"version":1,"records":7}', []],
+  ['truncated JSON', '{"version":1,"records":[{"id":1,', [], null],
+  ['an empty string', '', [], null],
+  ['JSON without a version', '[{"id":1,"text":"a"}]', [], null],
+  ['records that are no array', '{"version":1,"records":7}', [], null],
   [
     'an invalid record',
     '{"version":1,"records":[null,{"id":1,"text":"a"},{"id":"2"}]}',
     [{id: 1, text: 'a'}],
+    '{"version":1,"records":[null,{"id":"2"}]}',
   ],
-])('a row of %s', (_, json, expectedRecords) => {
+])('a row of %s', (_, json, expectedRecords, invalidPart) => {
   it('loads its valid records as damaged, and writes nothing', async () => {
     const {isDamaged, phone, records} = await openRows({items: json});
 
@@ -130,7 +131,7 @@ describe.each([
     expect(phone.logs.storageWrites).toEqual([]);
   });
 
-  it('is copied to a recovery key in the write that replaces it', async () => {
+  it('has its invalid part copied to a recovery key in the write that replaces it', async () => {
     const {phone, records, writeItems} = await openRows({items: json});
 
     const writes = await recordWrites(phone, () => writeItems(records));
@@ -138,7 +139,7 @@ describe.each([
     expect(writes).toEqual([
       [expect.stringMatching(/^recovery\/items\//), 'items'],
     ]);
-    expect(getRecoveryRows(phone)).toEqual([json]);
+    expect(getRecoveryRows(phone)).toEqual([invalidPart ?? json]);
   });
 });
 

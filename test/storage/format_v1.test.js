@@ -1,4 +1,3 @@
-import {getType} from 'mobx-state-tree';
 import {FORMAT_V1_CLOCK, FORMAT_V1_ROWS} from '../fixtures/format_v1_rows';
 import {
   createTestStore,
@@ -7,8 +6,10 @@ import {
   restartProcess,
 } from '../support';
 
-const COLLECTION_KEYS = Object.keys(FORMAT_V1_ROWS).filter(key =>
-  /^\w+$/.test(key),
+// The drafts move to one key, and the last copy is removed.
+const MIGRATED_KEYS = ['cardDrafts', 'editorDrafts', 'lastCopy'];
+const COLLECTION_KEYS = Object.keys(FORMAT_V1_ROWS).filter(
+  key => /^\w+$/.test(key) && !MIGRATED_KEYS.includes(key),
 );
 
 const openFixture = () =>
@@ -22,7 +23,7 @@ const getFixtureRecords = key =>
 
 const findCollection = (root, key) =>
   root.persistence.collections.find(
-    collection => getType(collection).name === key,
+    collection => collection.storageKey === key,
   );
 
 it.each(COLLECTION_KEYS)('opens every record and field of %s', async key => {
@@ -48,10 +49,16 @@ it('joins the pages of the notes in order', async () => {
   ]);
 });
 
-it('joins the chunks of a draft', async () => {
+it('opens the draft of the card, with its chunks joined', async () => {
   const {notes} = await openFixture();
 
-  expect(notes.getEditorText('n5')).toBe('A draft in two chunks');
+  expect(notes.getEditorText(notes.quickNoteId)).toBe('A draft in two chunks');
+});
+
+it('opens the draft of the editor', async () => {
+  const {notes} = await openFixture();
+
+  expect(notes.getEditorText('n1')).toBe('Gate code 9902#');
 });
 
 it('resolves the actions of gestures and slots', async () => {
