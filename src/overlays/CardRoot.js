@@ -6,6 +6,7 @@ import {ErrorBoundary} from '../components/error_boundary';
 import {ToastHost} from '../components/feedback/toast_host';
 import {useCardScheme} from '../components/hooks/color_schemes';
 import {useStore} from '../components/store_context';
+import {CARD_TYPES} from '../stores/Cards';
 import {TOAST_HOSTS} from '../stores/Toasts';
 import {ThemeProvider, useTheme} from '../theme/theme_context';
 import {AppNotFoundCard} from './AppNotFoundCard';
@@ -16,11 +17,11 @@ import {QuickNoteCard} from './QuickNoteCard';
 import {StopwatchCard} from './StopwatchCard';
 
 const CARDS = {
-  quick_note: {label: 'Quick note', Card: QuickNoteCard},
-  panel: {label: 'Shortcut panel', Card: PanelCard},
-  clipboard: {label: 'Clipboard', Card: ClipboardCard},
-  stopwatch: {label: 'Stopwatch', Card: StopwatchCard},
-  app_not_found: {label: 'App not found', Card: AppNotFoundCard},
+  [CARD_TYPES.quickNote]: {label: 'Quick note', Card: QuickNoteCard},
+  [CARD_TYPES.panel]: {label: 'Shortcut panel', Card: PanelCard},
+  [CARD_TYPES.clipboard]: {label: 'Clipboard', Card: ClipboardCard},
+  [CARD_TYPES.stopwatch]: {label: 'Stopwatch', Card: StopwatchCard},
+  [CARD_TYPES.appNotFound]: {label: 'App not found', Card: AppNotFoundCard},
 };
 
 const MARGIN = 10;
@@ -35,13 +36,19 @@ const CardWindow = observer(function CardWindow() {
     return null;
   }
   const {label, Card} = CARDS[card.type];
+
+  // Android lays out a new surface with width 0 before its first measure.
+  function measureWindow({nativeEvent: {layout}}) {
+    if (layout.width > 0) {
+      setWindowSize(layout);
+    }
+  }
+
   const cardWidth =
     windowSize && Math.min(windowSize.width - 2 * MARGIN, MAX_CARD_WIDTH);
   return (
     <GestureHandlerRootView style={tw`flex-1`}>
-      <View
-        style={tw`flex-1 items-center py-1`}
-        onLayout={event => setWindowSize(event.nativeEvent.layout)}>
+      <View style={tw`flex-1 items-center py-1`} onLayout={measureWindow}>
         <Pressable
           role="button"
           aria-label="Close"
@@ -49,8 +56,13 @@ const CardWindow = observer(function CardWindow() {
           style={tw`absolute inset-0`}
         />
         {windowSize && (
-          <CardFrame key={card.type} label={label} width={cardWidth}>
-            <Card card={card} width={cardWidth} maxHeight={windowSize.height} />
+          <CardFrame label={label} width={cardWidth}>
+            <Card
+              key={card.noteId}
+              card={card}
+              width={cardWidth}
+              maxHeight={windowSize.height}
+            />
           </CardFrame>
         )}
         <View style={tw`pointer-events-box-none absolute inset-x-0 bottom-16`}>
