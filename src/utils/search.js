@@ -1,78 +1,55 @@
-const ASCII_PATTERN = /^[\t-~]*$/;
+import {createSearchIndex} from './search_index';
+import {isBlank} from './text';
+import {foldText} from './text_folding';
 
-// Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks,
-// zero-width and direction marks, and variation selectors. The vowel signs of
-// Indic scripts are letters to their readers, so they stay.
-const IGNORED_MARK_PATTERN =
-  /[\u0300-\u036f]|[\u0591-\u05c7]|[\u064b-\u065f]|[\u200b-\u200f]|[\u202a-\u202e]|[\ufe00-\ufe0f]/g;
+/** Folds text and drops hyphens and apostrophes, so that wifi finds Wi-Fi. */
+const normalizeText = text => foldText(text).replace(/['-]/g, '');
 
-// Characters that Unicode does not decompose into what people type for them.
-const REPLACEMENTS = {
-  Æ: 'AE',
-  Đ: 'D',
-  Ł: 'L',
-  Œ: 'OE',
-  Ø: 'O',
-  ẞ: 'SS',
-  '‘': "'",
-  '’': "'",
-  '“': '"',
-  '”': '"',
-};
-const REPLACED_PATTERN = new RegExp(
-  `[${Object.keys(REPLACEMENTS).join('')}]`,
-  'g',
-);
-
-/** Removes case and accents. Upper case also unifies ß with ss and ς with σ. */
-function normalizeSearchText(text) {
-  if (ASCII_PATTERN.test(text)) {
-    return text.toUpperCase();
-  }
-  return text
-    .normalize('NFKD')
-    .toUpperCase()
-    .replace(IGNORED_MARK_PATTERN, '')
-    .replace(REPLACED_PATTERN, character => REPLACEMENTS[character]);
-}
-
-/** Returns compute with its results cached for as long as their keys live. */
-function memoizeByObject(compute) {
-  const results = new WeakMap();
-  return key => {
-    if (!results.has(key)) {
-      results.set(key, compute(key));
-    }
-    return results.get(key);
-  };
-}
+const splitWords = text => text.match(/\S+/g) ?? [];
 
 /**
- * Returns a search over immutable arrays of immutable items, which normalizes
- * getText(item) once per item.
+ * Returns {words, normalize}: a text matches when normalize(text) contains
+ * every one of words. A blank query has no words, and a query of only hyphens
+ * and apostrophes keeps them.
  */
+export function parseQuery(query) {
+  const words = splitWords(normalizeText(query));
+  return words.length > 0 || isBlank(query)
+    ? {words, normalize: normalizeText}
+    : {words: splitWords(foldText(query)), normalize: foldText};
+}
+
+/** Whether text contains every word of query, for texts too few to index. */
+export function matchesQuery(text, query) {
+  const {words, normalize} = parseQuery(query);
+  const normalizedText = words.length > 0 ? normalize(text) : '';
+  return words.every(word => normalizedText.includes(word));
+}
+
+/** Returns a search over immutable arrays of immutable items with a text. */
 export function createSearch(getText) {
-  const getSearchText = memoizeByObject(item =>
-    normalizeSearchText(getText(item)),
-  );
-  const getSearchTexts = memoizeByObject(items => items.map(getSearchText));
+  const index = createSearchIndex(item => normalizeText(getText(item)));
 
   return {
     /** Normalizes items ahead of the first keystroke. */
-    indexItems: getSearchTexts,
+    indexItems: index.getEntries,
+    releaseIndex: index.releaseEntries,
 
     /** Returns the items that contain every word of query, in any order. */
     filterItems(items, query) {
-      const [firstWord, ...otherWords] =
-        normalizeSearchText(query).match(/\S+/g) ?? [];
-      if (firstWord === undefined) {
+      const {words, normalize} = parseQuery(query);
+      if (words.length === 0) {
         return items;
       }
-      const texts = getSearchTexts(items);
+      const texts =
+        normalize === normalizeText
+          ? index.getEntries(items)
+          : items.map(item => normalize(getText(item)));
+      const [firstWord, ...otherWords] = words;
       return items.filter(
-        (_, index) =>
-          texts[index].includes(firstWord) &&
-          otherWords.every(word => texts[index].includes(word)),
+        (_, itemIndex) =>
+          texts[itemIndex].includes(firstWord) &&
+          otherWords.every(word => texts[itemIndex].includes(word)),
       );
     },
   };

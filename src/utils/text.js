@@ -2,7 +2,19 @@ import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 import {splitGraphemes} from 'unicode-segmenter/grapheme';
 
-const VISIBLE_CHARACTER_PATTERN = /[^\s\u200b-\u200f\u2060]/;
+/**
+ * The body of a regex class: soft hyphens, joiners, direction marks, fillers,
+ * variation selectors, and the Arabic tatweel, which only stretches a word.
+ */
+export const INVISIBLE_CHARACTERS =
+  '\u00ad\u034f\u061c\u0640\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufe00-\ufe0f\ufeff\uffa0\ufff9-\ufffb';
+
+// Tag characters are invisible too, but search needs them to tell flags apart.
+const TAG_CHARACTERS = '\u{e0000}-\u{e0fff}';
+const VISIBLE_CHARACTER_PATTERN = new RegExp(
+  `[^\\s${INVISIBLE_CHARACTERS}${TAG_CHARACTERS}]`,
+  'u',
+);
 const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]/;
 const PREVIEW_LENGTH = 200;
 

@@ -1,21 +1,27 @@
 import {List} from './list';
 
-const isTitle = row => typeof row === 'string';
+const isSection = row => row.records !== undefined;
 
-/** Lists sections, an array of {title, records}; an empty one is left out. */
+const getRowKey = row => (isSection(row) ? (row.key ?? row.title) : row.id);
+const getRowType = row => (isSection(row) ? 'title' : 'record');
+
+function listSectionRows(section) {
+  const hasTitleRow = Boolean(section.title) && section.records.length > 0;
+  return hasTitleRow ? [section].concat(section.records) : section.records;
+}
+
+/**
+ * Lists sections, an array of {key, title, records}. renderTitle(title, key)
+ * renders the heading of each section that has a title and records.
+ */
 export function SectionedList({sections, renderTitle, renderRecord, ...props}) {
-  const rows = sections.reduce(
-    (previousRows, {title, records}) =>
-      records.length > 0 ? previousRows.concat(title, records) : previousRows,
-    [],
-  );
   return (
     <List
-      data={rows}
-      keyExtractor={row => (isTitle(row) ? row : row.id)}
-      getItemType={row => (isTitle(row) ? 'title' : 'record')}
+      data={[].concat(...sections.map(listSectionRows))}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
       renderItem={({item}) =>
-        isTitle(item) ? renderTitle(item) : renderRecord(item)
+        isSection(item) ? renderTitle(item.title, item.key) : renderRecord(item)
       }
       {...props}
     />

@@ -2,8 +2,6 @@ import {getRoot} from 'mobx-state-tree';
 import {createSearch} from '../../utils/search';
 import {createCollectionModel} from './Collection';
 
-const textSearch = createSearch(record => record.text);
-
 const getId = record => record.id;
 
 /**
@@ -19,6 +17,7 @@ export function createTextListModel({
   getPositionKey = getId,
 }) {
   return createCollectionModel({key, recordSchema})
+    .volatile(() => ({textSearch: createSearch(record => record.text)}))
     .views(self => ({
       get count() {
         return self.records.length;
@@ -35,15 +34,19 @@ export function createTextListModel({
       /** Returns the matches of query as {pinned, recent}, newest first. */
       searchRecords(query) {
         return {
-          pinned: textSearch.filterItems(self.pinnedRecords, query),
-          recent: textSearch.filterItems(self.unpinnedRecords, query),
+          pinned: self.textSearch.filterItems(self.pinnedRecords, query),
+          recent: self.textSearch.filterItems(self.unpinnedRecords, query),
         };
       },
     }))
     .actions(self => ({
       prepareSearch() {
-        textSearch.indexItems(self.pinnedRecords);
-        textSearch.indexItems(self.unpinnedRecords);
+        self.textSearch.indexItems(self.pinnedRecords);
+        self.textSearch.indexItems(self.unpinnedRecords);
+      },
+
+      releaseSearch() {
+        self.textSearch.releaseIndex();
       },
 
       replaceRecord(id, changes) {
