@@ -1,7 +1,8 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
-const MAIN_DIRECTORY = path.join(__dirname, '../../android/app/src/main');
+const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+const MAIN_DIRECTORY = path.join(PROJECT_DIRECTORY, 'android/app/src/main');
 const REACT_METHOD_PATTERN =
   /@ReactMethod(\(.*\))?\s+([a-z ]*)fun (\w+)\(([^)]*)\)(?:: ([\w?<>, ]+?))?\s*([={])/g;
 
@@ -11,6 +12,9 @@ export const APP_PACKAGE = 'app.brim.shortcuts';
 export function listMatches(text, pattern) {
   return [...text.matchAll(pattern)].map(match => match[1]);
 }
+
+export const readProjectFile = relativePath =>
+  readFileSync(path.join(PROJECT_DIRECTORY, relativePath), 'utf8');
 
 function readFiles(directory, extension) {
   const rootDirectory = path.join(MAIN_DIRECTORY, directory);
@@ -28,6 +32,7 @@ function parseReactMethod(match) {
   return {
     name,
     modifiers,
+    parameterNames: listMatches(parameters, /(\w+): /g),
     parameterTypes: listMatches(parameters, /: ([\w?]+)/g),
     returnType,
     isSynchronous: /isBlockingSynchronousMethod = true/.test(options ?? ''),
@@ -46,10 +51,6 @@ function parseModule({name, text}) {
     className: name,
     name: text.match(/const val NAME = "(\w+)"/)[1],
     methods,
-    constantNames: listMatches(
-      text.match(/fun getConstants.*/)?.[0] ?? '',
-      /"(\w+)" to /g,
-    ),
   };
 }
 
@@ -65,4 +66,10 @@ export const kotlinModules = kotlinFiles
 
 export function getKotlinText(fileName) {
   return kotlinFiles.find(file => file.name === fileName).text;
+}
+
+export function getResourceText(directory, fileName) {
+  return resourceFiles.find(
+    file => file.directory === directory && file.name === fileName,
+  ).text;
 }

@@ -1,4 +1,4 @@
-export const MAX_QUEUED_GESTURE_AGE_MS = 3000;
+const MAX_QUEUED_GESTURE_AGE_MS = 3000;
 
 export function createFakeNotch(phone, runtime) {
   let queuedGesture = null;

@@ -4,7 +4,7 @@ import {useEffect} from 'react';
 import {FIXED_COLORS, SCHEME_COLORS, TINTS} from '../../../src/theme/tokens';
 import {usePhone} from '../phone_context';
 
-export const TOAST_DURATION_MS = 3000;
+const TOAST_DURATION_MS = 3000;
 
 const TOAST_COLORS = {
   backgroundColor: FIXED_COLORS.toastSurface,
