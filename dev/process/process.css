@@ -28,6 +28,11 @@ textarea {
   user-select: text;
 }
 
+/* A multiline field on Android grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .activity-window,
 .card-window {
   position: fixed;

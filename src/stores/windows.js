@@ -22,7 +22,7 @@ function getCardOptions({cards, service}) {
   if (!service.canShowWindows) {
     return null;
   }
-  return cards.current && {needsKeyboard: cards.current.type === 'quick_note'};
+  return cards.current && {needsKeyboard: cards.needsKeyboard};
 }
 
 function getCapsuleOptions({service, settings, stopwatch, system, zone}) {

@@ -1,3 +1,4 @@
+import {CARD_TYPES} from '../../src/stores/Cards';
 import {ACCENTS} from '../../src/theme/tokens';
 import {
   BRIM_IN_FRONT,
@@ -200,6 +201,27 @@ describe('card', () => {
     cards.toggleCard(type);
 
     expect(phone.windows.card.needsKeyboard).toBe(needsKeyboard);
+  });
+
+  it('updates needsKeyboard in the same window when its view changes', async () => {
+    const {cards, phone} = await createTestStore();
+    cards.toggleCard(CARD_TYPES.quickNote);
+    const {id} = phone.windows.card;
+
+    cards.showView({type: CARD_TYPES.notes});
+
+    expect(phone.windows.card).toEqual({id, needsKeyboard: false});
+  });
+
+  it('keeps its window when Back returns to the previous view', async () => {
+    const {cards, phone} = await createTestStore();
+    cards.toggleCard(CARD_TYPES.quickNote);
+    const {id} = phone.windows.card;
+    cards.showView({type: CARD_TYPES.notes});
+
+    phone.pressBack();
+
+    expect(phone.windows.card).toEqual({id, needsKeyboard: true});
   });
 });
 
