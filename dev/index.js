@@ -3,8 +3,8 @@ import './process/process.css';
 import {registerApp} from '../src';
 import {createLimitsFetcher} from '../src/api/LimitsApi';
 import {createFakeServices} from './fakes';
-import {handleBackPress} from './process/back_press';
 import {createInsetsProvider} from './process/insets_provider';
+import {createNavigationContainer} from './process/navigation_container';
 import {attachWindows} from './process/windows';
 
 const {phone} = globalThis.parent;
@@ -22,7 +22,9 @@ async function fetchLimits() {
 
 registerApp(
   {...createFakeServices(phone), fetchLimits},
-  createInsetsProvider(phone),
+  {
+    InsetsProvider: createInsetsProvider(phone),
+    NavigationContainer: createNavigationContainer(phone),
+  },
 );
 attachWindows(phone);
-phone.runtime.addListener('backPress', () => handleBackPress(phone));

@@ -6,9 +6,9 @@ import {createStore, startStore} from './stores/startup';
 
 /**
  * Starts the store on services and registers the two React roots that share it.
- * InsetsProvider is the component that provides the app's safe area.
+ * The two components provide the app's safe area and its navigation.
  */
-export function registerApp(services, InsetsProvider) {
+export function registerApp(services, {InsetsProvider, NavigationContainer}) {
   const root = createStore(services);
   startStore(root, services);
 
@@ -16,7 +16,7 @@ export function registerApp(services, InsetsProvider) {
     return (
       <StoreContext value={root}>
         <InsetsProvider>
-          <App />
+          <App NavigationContainer={NavigationContainer} />
         </InsetsProvider>
       </StoreContext>
     );

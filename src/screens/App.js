@@ -32,7 +32,7 @@ function renderErrorScreen(resetError) {
   );
 }
 
-const AppContent = observer(function AppContent() {
+const AppContent = observer(function AppContent({NavigationContainer}) {
   const {scheme, tw} = useTheme();
   const {isStarted} = useStore();
   const insets = useSafeAreaInsets();
@@ -44,7 +44,7 @@ const AppContent = observer(function AppContent() {
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
       <ErrorBoundary renderFallback={renderErrorScreen}>
-        {isStarted && <Navigator />}
+        {isStarted && <Navigator NavigationContainer={NavigationContainer} />}
       </ErrorBoundary>
       <View
         style={[
@@ -62,11 +62,11 @@ const AppContent = observer(function AppContent() {
   );
 });
 
-export const App = observer(function App() {
+export const App = observer(function App({NavigationContainer}) {
   const {settings} = useStore();
   return (
     <ThemeProvider scheme={useSystemScheme()} accentName={settings.accentName}>
-      <AppContent />
+      <AppContent NavigationContainer={NavigationContainer} />
     </ThemeProvider>
   );
 });

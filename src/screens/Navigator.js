@@ -1,4 +1,7 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {observer} from 'mobx-react-lite';
 import {useEffect, useState} from 'react';
@@ -11,7 +14,6 @@ import {AppChooserScreen} from './gestures/AppChooser';
 import {ContactChooserScreen} from './gestures/ContactChooser';
 import {GesturesScreen} from './gestures/Gestures';
 import {HomeScreen} from './home/Home';
-import {navigationRef} from './navigation_ref';
 import {NoteEditorScreen} from './notes/NoteEditor';
 import {NotesScreen} from './notes/Notes';
 import {AccessibilityScreen} from './onboarding/Accessibility';
@@ -39,10 +41,11 @@ const SCREENS = {
   Premium: PremiumScreen,
 };
 
-export const Navigator = observer(function Navigator() {
+export const Navigator = observer(function Navigator({NavigationContainer}) {
   const {colors, scheme} = useTheme();
   const root = useStore();
   const {requestedRoutes, settings} = root;
+  const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
@@ -51,7 +54,7 @@ export const Navigator = observer(function Navigator() {
       navigationRef.reset({index: routes.length - 1, routes});
       root.clearRequestedRoutes();
     }
-  }, [isReady, requestedRoutes, root]);
+  }, [isReady, navigationRef, requestedRoutes, root]);
 
   const needsOnboarding = settings.isReady && !settings.record.onboardingDone;
   const theme = {

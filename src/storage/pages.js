@@ -55,7 +55,7 @@ function groupByStoredPage(storedPages, records) {
     }
     endIndex = startIndex;
   }
-  return groups.reverse();
+  return groups.length > 0 ? groups.reverse() : [[]];
 }
 
 function splitRecords(records) {
@@ -107,7 +107,7 @@ export function planPages(storedPages, records) {
     overflow = chunks.pop();
     chunks.forEach(chunk => addPage(chunk));
   }
-  if (overflow.length > 0 || pages.length === 0) {
+  if (overflow.length > 0) {
     addPage(overflow);
   }
   return pages;

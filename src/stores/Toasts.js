@@ -49,7 +49,7 @@ export const ToastsStore = types
       if (self.hostName) {
         self.current = {message, tone};
       } else {
-        overlay.showToast(message);
+        overlay.showToast(message, tone);
       }
     }
 
@@ -72,7 +72,7 @@ export const ToastsStore = types
        */
       offerUndo({kind, describe, undo, count = 1}) {
         if (!self.hostName) {
-          overlay.showToast(describe(count));
+          overlay.showToast(describe(count), TOAST_TONES.info);
           return;
         }
         if (self.current?.tone === TOAST_TONES.success) {

@@ -18,7 +18,7 @@ function createDateFormatter(options) {
 }
 
 const formatTime = createDateFormatter({hour: 'numeric', minute: '2-digit'});
-const formatDay = createDateFormatter({day: 'numeric', month: 'short'});
+export const formatDay = createDateFormatter({day: 'numeric', month: 'short'});
 const formatDayWithYear = createDateFormatter({
   day: 'numeric',
   month: 'short',

@@ -149,6 +149,26 @@ test('check 9: the capsule counts up and expands to the controls', async ({
   }
 });
 
+test('check 9: the native capsule gets the values that it counts from', async ({
+  phone,
+}) => {
+  await phone.start();
+  await phone.pressControls('Stopwatch', 'Start');
+
+  await phone.pressHome();
+
+  await phone.capsule.waitFor();
+  const [{startedAtRealtimeMs}] = await phone.getStoredRecords('stopwatch');
+  expect((await phone.getWindows()).capsule).toMatchObject({
+    x: 198,
+    y: 4,
+    alignment: 'left',
+    isRunning: true,
+    accumulatedMs: 0,
+    startedAtRealtimeMs,
+  });
+});
+
 test('check 10: the stopwatch continues after a force-stop', async ({
   phone,
 }) => {

@@ -119,7 +119,7 @@ test('Home reports an unwritten change until a retry stores it', async ({
   phone,
 }) => {
   await phone.start({failsStorageWrites: true});
-  await phone.pressControls('Brim on or off');
+  await phone.getControl('switch', 'Brim on or off').click();
   const notice = phone.getText('Some changes aren’t saved yet');
   await expect(notice).toBeVisible();
   await phone.update({failsStorageWrites: false});

@@ -1,5 +1,6 @@
 /* eslint-env jest */
 import '@shopify/flash-list/jestSetup';
+import {NavigationContainer} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Dimensions, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -62,7 +63,7 @@ export async function renderApp({fontScale = 1, phoneState, ...options} = {}) {
     <StoreContext value={root}>
       <View>
         <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>
-          <App />
+          <App NavigationContainer={NavigationContainer} />
         </SafeAreaProvider>
         <CardRoot />
       </View>
