@@ -6,6 +6,7 @@ import {createFakeConfig} from './services/config';
 import {createFakeContacts} from './services/contacts';
 import {createFakeDevice} from './services/device';
 import {createFakeDisplay} from './services/display';
+import {createFakeDocuments} from './services/documents';
 import {createFakeNotch} from './services/notch';
 import {createFakeOverlay} from './services/overlay';
 import {createFakePermissions} from './services/permissions';
@@ -18,7 +19,7 @@ export {PACKAGES} from './phone/packages';
  * Returns the services of docs/services.md for a new JavaScript runtime on
  * phone. The services of the previous runtime stop working.
  */
-export function createFakeServices(phone) {
+export function createFakeServices(phone, {documentPicker} = {}) {
   const runtime = phone.startRuntime();
   const createService = factory => runtime.bindService(factory(phone, runtime));
   return {
@@ -33,6 +34,7 @@ export function createFakeServices(phone) {
     contacts: createService(createFakeContacts),
     device: createService(createFakeDevice),
     clipboard: createService(createFakeClipboard),
+    documents: createService(() => createFakeDocuments(phone, documentPicker)),
     billing: createService(createFakeBilling),
     fetchLimits: null,
     logFailure: operation => {

@@ -6,6 +6,7 @@ import {createConfigService} from './config';
 import {createContactsService} from './contacts';
 import {createDeviceService} from './device';
 import {createDisplayService} from './display';
+import {createDocumentsService} from './documents';
 import {createLimitsService} from './limits';
 import {logFailure} from './log';
 import {createNotchService} from './notch';
@@ -27,6 +28,7 @@ export function createAndroidServices() {
     contacts: createContactsService(),
     device: createDeviceService(),
     clipboard: createClipboardService(),
+    documents: createDocumentsService(),
     billing: createBillingService(),
     fetchLimits: createLimitsService(),
     logFailure,

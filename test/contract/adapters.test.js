@@ -40,6 +40,8 @@ const SAMPLE_ARGUMENTS = {
   openContact: {},
   performGlobalAction: GLOBAL_ACTIONS.back,
   sendMediaKey: MEDIA_KEYS.playPause,
+  saveDocument: {name: 'backup.json', text: '{}'},
+  openDocument: 1000,
   writeText: 'abc',
   setCaptureEnabled: true,
 };

@@ -41,6 +41,9 @@ export const DEFAULT_STATE = {
   recordsClipTimestamps: true,
   failsClipboardReads: false,
 
+  documentFile: null, // {name, bytes}: the last saved file, which the picker returns.
+  documentStatus: 'completed', // Or 'cancelled', 'unavailable' or 'failed'.
+
   // Build settings.
   publisherContact: null,
   privacyPolicyUrl: null,
