@@ -1,6 +1,7 @@
 import {reaction} from 'mobx';
 import {createDatabase} from '../storage/database';
 import {runGesture} from './action_runners';
+import {CARD_TYPES} from './Cards';
 import {RootStore} from './Root';
 import {syncWindows} from './windows';
 
@@ -16,9 +17,9 @@ function subscribeToServices(root, services) {
   services.clipboard.addCopyListener(root.capture.captureCopy);
   services.billing.onChange(root.premium.applyPurchaseResult);
   services.overlay.addCardDismissListener(root.dismissCard);
-  services.overlay.addCardBackListener(root.cards.closeCard);
+  services.overlay.addCardBackListener(root.cards.goBack);
   services.overlay.addCapsulePressListener(() =>
-    root.cards.toggleCard('stopwatch'),
+    root.cards.toggleCard(CARD_TYPES.stopwatch),
   );
 }
 
