@@ -1,4 +1,4 @@
-import {buildNotes, expect, PACKAGES, test} from './support';
+import {buildClips, buildNotes, expect, PACKAGES, test} from './support';
 
 test('a double tap on Save in the editor makes one note and stays in Notes', async ({
   phone,
@@ -36,4 +36,93 @@ test('a double tap on Delete deletes one note', async ({phone}) => {
 
   await phone.expectToast('Note deleted');
   await phone.expectStored('notes', 'text', ['Note 1']);
+});
+
+test('a double tap on a gesture row opens the picker and replaces nothing', async ({
+  phone,
+}) => {
+  await phone.start({gestures: {long_press: 'quick_note'}});
+  await phone.pressControls('Gestures');
+
+  await phone.doubleTap(phone.getButton('Long press'));
+
+  await expect(phone.getHeading('Long press')).toBeVisible();
+  await phone.expectStored('actions', 'type', ['quick_note']);
+});
+
+test('a double tap on a slot of the editor opens the picker and replaces nothing', async ({
+  phone,
+}) => {
+  await phone.start({slots: ['screenshot']});
+  await phone.pressControls('Shortcut panel');
+
+  await phone.doubleTap(phone.getButton('Screenshot'));
+
+  await expect(phone.getControl('radio', 'Screenshot')).toBeChecked();
+  await phone.expectStored('actions', 'type', ['screenshot']);
+});
+
+test("a double tap on a slot's X removes one shortcut", async ({phone}) => {
+  await phone.start({slots: ['screenshot', 'flashlight']});
+  await phone.pressControls('Shortcut panel');
+
+  await phone.doubleTap(phone.getButton('Remove Screenshot'));
+
+  await phone.expectStored('actions', 'type', ['flashlight']);
+});
+
+test('a double tap on Pin pins one clip', async ({phone}) => {
+  await phone.start({
+    gestures: {tap: 'clipboard'},
+    collections: {clips: buildClips(3)},
+  });
+  await phone.openCard('tap');
+
+  await phone.doubleTap(phone.getCardButton('Pin').nth(1));
+
+  await phone.expectStored('clips', 'pinned', [false, true, false]);
+});
+
+test('a double tap on a sheet option does not press the note beneath it', async ({
+  phone,
+}) => {
+  await phone.start({collections: {notes: buildNotes(12)}});
+  await phone.pressControls('Notes');
+  await phone.longPress(phone.getButton('Note 12'));
+
+  await phone.doubleTap(phone.getButton('Pin'));
+
+  await expect(phone.getText('Pinned')).toBeVisible();
+  expect(await phone.pasteInTextPad()).toBe('');
+});
+
+test('a double tap on a control that opens a sheet leaves it open', async ({
+  phone,
+}) => {
+  await phone.start({slots: Array(6).fill('screenshot')});
+  await phone.pressControls('Shortcut panel');
+
+  await phone.doubleTap(phone.getButton('Add'));
+
+  await expect(phone.getButton('Upgrade')).toBeVisible();
+});
+
+test('a double tap on Get started does not accept the disclosure', async ({
+  phone,
+}) => {
+  await phone.start({isOnboarded: false, isAccessibilityEnabled: false});
+
+  await phone.doubleTap(phone.getButton('Get started'));
+
+  expect((await phone.getState()).foregroundApp).toBe(PACKAGES.brim);
+});
+
+test('a double tap on Lap records two laps', async ({phone}) => {
+  await phone.start();
+  await phone.pressControls('Stopwatch', 'Start');
+
+  await phone.doubleTap(phone.getButton('Lap'));
+
+  const [{laps}] = await phone.getStoredRecords('stopwatch');
+  expect(laps).toHaveLength(2);
 });

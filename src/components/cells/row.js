@@ -63,6 +63,7 @@ export function ToggleRow({isOn, onChange, ...props}) {
   return (
     <Row
       role="switch"
+      isRepeatable
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={<ToggleTrack isOn={isOn} />}

@@ -10,6 +10,7 @@ function getVariantColors(variant, colors) {
     link: ['transparent', colors.accentText],
     danger: [colors.danger, colors.onDanger],
     onDanger: [colors.onDanger, colors.danger],
+    disabled: [colors.surfaceMuted, colors.textMuted],
   };
   return variants[variant];
 }
@@ -24,7 +25,12 @@ export function Button({
   ...props
 }) {
   const {colors, tw} = useTheme();
-  const [backgroundColor, color] = getVariantColors(variant, colors);
+  // A translucent accent would look brown on a dark surface.
+  const isNeutral = isDisabled && variant === 'primary';
+  const [backgroundColor, color] = getVariantColors(
+    isNeutral ? 'disabled' : variant,
+    colors,
+  );
   const padding = backgroundColor === 'transparent' ? 'px-3' : 'px-5';
   return (
     <Touchable
@@ -33,7 +39,7 @@ export function Button({
       style={[
         tw`min-h-12 min-w-12 flex-row items-center justify-center gap-2 rounded-3xl py-1 ${padding}`,
         {backgroundColor},
-        isDisabled && tw`opacity-40`,
+        isDisabled && !isNeutral && tw`opacity-40`,
         style,
       ]}
       {...props}>

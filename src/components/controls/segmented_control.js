@@ -18,6 +18,7 @@ export function SegmentedControl({label, options, value, onChange}) {
             <Touchable
               key={option.value}
               role="radio"
+              isRepeatable
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               style={tw`min-h-12 grow rounded-[14px] p-1`}>
@@ -28,7 +29,7 @@ export function SegmentedControl({label, options, value, onChange}) {
                 )}>
                 <Text
                   style={tw.style(
-                    'text-[14px] font-medium',
+                    'text-label font-medium',
                     isSelected ? 'text-text' : 'text-textMuted',
                   )}>
                   {option.label}

@@ -33,6 +33,7 @@ export function Toggle({label, isOn, onChange}) {
   return (
     <Touchable
       role="switch"
+      isRepeatable
       aria-label={label}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}

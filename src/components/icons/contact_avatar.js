@@ -1,21 +1,23 @@
 import {Text, View} from 'react-native';
+import {AVATAR_TEXT_COLOR, getAvatarFill} from '../../theme/avatar_colors';
 import {useTheme} from '../../theme/theme_context';
 import {getInitials} from '../../utils/text';
 
-export function ContactAvatar({name, size = 38}) {
-  const {tints, tw} = useTheme();
+export function ContactAvatar({name, lookupKey, size = 38}) {
+  const {tw} = useTheme();
+  const backgroundColor = getAvatarFill(lookupKey ?? name);
   return (
     <View
       aria-hidden
       style={[
         tw`items-center justify-center rounded-full`,
-        {width: size, height: size, backgroundColor: tints.pink.fill},
+        {width: size, height: size, backgroundColor},
       ]}>
       <Text
         allowFontScaling={false}
         style={[
           tw`font-medium`,
-          {color: tints.pink.icon, fontSize: Math.round(size * 0.38)},
+          {color: AVATAR_TEXT_COLOR, fontSize: Math.round(size * 0.38)},
         ]}>
         {getInitials(name)}
       </Text>

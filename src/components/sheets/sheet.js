@@ -3,14 +3,24 @@ import {Text, useWindowDimensions, View} from 'react-native';
 import ActionSheet, {ScrollView} from 'react-native-actions-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../theme/theme_context';
+import {useDoubleTapGuard} from '../controls/use_double_tap_guard';
 
 const MAX_WIDTH = 600;
 const MAX_HEIGHT_FRACTION = 0.8;
 
+// Android cancels presses on a view that a native animation is moving
+// (react-native#36504), so the spring ends when it first reaches its target,
+// after about 210 ms.
+export const OPENING_SPRING = {
+  stiffness: 400,
+  damping: 32,
+  overshootClamping: true,
+};
+
 /**
  * A bottom sheet that opens when mounted. renderContent receives closeAndRun,
- * whose optional callback runs after onClose: the sheet's window would keep the
- * keyboard from a screen opened beneath it.
+ * whose optional callback runs after onClose, because a screen cannot show the
+ * keyboard while the sheet's window has the focus.
  */
 export function Sheet({title, message, renderContent, onClose}) {
   const {tw} = useTheme();
@@ -18,6 +28,7 @@ export function Sheet({title, message, renderContent, onClose}) {
   const {width, height} = useWindowDimensions();
   const sheet = useRef(null);
   const pendingCallback = useRef(null);
+  const backdropPressProps = useDoubleTapGuard(() => sheet.current.hide());
 
   useEffect(() => {
     sheet.current.show();
@@ -41,7 +52,12 @@ export function Sheet({title, message, renderContent, onClose}) {
       gestureEnabled
       keyboardHandlerEnabled={false}
       defaultOverlayOpacity={0.5}
-      backdropProps={{accessibilityRole: 'button', accessibilityLabel: 'Close'}}
+      backdropProps={{
+        accessibilityRole: 'button',
+        accessibilityLabel: 'Close',
+        ...backdropPressProps,
+      }}
+      openAnimationConfig={OPENING_SPRING}
       onClose={finishClosing}
       indicatorStyle={tw`mb-2 mt-2.5 h-1 w-9 bg-outline opacity-60`}
       containerStyle={{
@@ -63,7 +79,7 @@ export function Sheet({title, message, renderContent, onClose}) {
           {message && (
             <Text
               numberOfLines={title ? undefined : 1}
-              style={tw`text-[14px] leading-5 text-textMuted`}>
+              style={tw`text-label text-textMuted`}>
               {message}
             </Text>
           )}

@@ -32,6 +32,7 @@ export const StopwatchControls = observer(function StopwatchControls() {
       <Button
         icon={isRunning ? Pause : Play}
         label={isRunning ? 'Pause' : 'Start'}
+        isRepeatable
         onPress={() => stopwatch.toggleRunning()}
         style={buttonStyle}
       />
@@ -39,6 +40,7 @@ export const StopwatchControls = observer(function StopwatchControls() {
         variant="secondary"
         icon={Flag}
         label="Lap"
+        isRepeatable
         isDisabled={!isRunning}
         onPress={() => stopwatch.addLap()}
         style={buttonStyle}

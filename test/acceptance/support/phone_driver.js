@@ -1,6 +1,7 @@
 import {expect} from '@playwright/test';
 import {PACKAGES} from '../../../dev/fakes';
 import {readStoredRecords} from '../../../dev/sample_data';
+import {doubleTap, paceClicks} from './double_taps';
 import {buildPhoneOptions} from './phone_options';
 import {drag, longPress, performGesture, startDrag} from './pointer';
 import {recordToasts} from './toast_recorder';
@@ -52,6 +53,7 @@ export class PhoneDriver {
     this.capsule = page.getByTestId('capsule');
     this.nativeToast = page.getByTestId('toast');
 
+    this.doubleTap = doubleTap;
     this.drag = drag;
     this.startDrag = startDrag;
     this.longPress = longPress;
@@ -68,6 +70,7 @@ export class PhoneDriver {
       }
     }, buildPhoneOptions(options));
     await this.page.addInitScript(recordToasts);
+    await paceClicks(this.page);
     await this.page.goto('/');
     await this.waitForProcess();
   }
