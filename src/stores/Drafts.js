@@ -9,6 +9,17 @@ const CHUNK_LENGTH = 30_000;
 // The user does not request the write of a draft, so its failure is no toast.
 const SILENT = {isSilent: true};
 
+const LINE_DRAFT_PREFIX = 'line/';
+
+/** Returns the id of the draft in the field that adds a line to noteId. */
+export const getLineDraftId = noteId => LINE_DRAFT_PREFIX + noteId;
+
+/** Reverses getLineDraftId. Returns null for the id of any other draft. */
+export const getLineNoteId = draftId =>
+  draftId.startsWith(LINE_DRAFT_PREFIX)
+    ? draftId.slice(LINE_DRAFT_PREFIX.length)
+    : null;
+
 function splitIntoChunks(draft) {
   const chunkCount = Math.max(Math.ceil(draft.text.length / CHUNK_LENGTH), 1);
   return Array.from({length: chunkCount}, (_, index) => ({
@@ -50,10 +61,20 @@ const prependDrafts = (olderDrafts, chunks) => [
 const removeDraft = (chunks, noteId) =>
   chunks.filter(chunk => chunk.noteId !== noteId);
 
-/** Returns an update for commitUpdates. Text typed since savedText stays. */
-export const removeSavedDraft = (noteId, savedText) => chunks => {
+/**
+ * Returns an update for commitUpdates that gives the draft noteId, if there is
+ * one, the text getText(draft.text). null removes the draft.
+ */
+export const updateDraft = (noteId, getText) => chunks => {
   const [draft] = joinChunks(chunks.filter(chunk => chunk.noteId === noteId));
-  return draft?.text === savedText ? removeDraft(chunks, noteId) : chunks;
+  const text = draft && getText(draft.text);
+  if (text === draft?.text) {
+    return chunks;
+  }
+  const otherChunks = removeDraft(chunks, noteId);
+  return text === null
+    ? otherChunks
+    : [...otherChunks, ...splitIntoChunks({...draft, text})];
 };
 
 const createLegacyProperty = key =>
@@ -64,7 +85,8 @@ const createLegacyProperty = key =>
 
 /**
  * Text that is not saved yet. A draft is {noteId, text, isQuickNote}, where
- * noteId is the id that its note has or will get. Each note has at most one.
+ * noteId is the id that its note has or will get. Each note has at most one,
+ * and one more under getLineDraftId for a line that is not added yet.
  */
 export const DraftsStore = createCollectionModel({
   key: 'drafts',
@@ -94,6 +116,13 @@ export const DraftsStore = createCollectionModel({
         [...removeDraft(self.records, draft.noteId), ...splitIntoChunks(draft)],
         SILENT,
       );
+    },
+
+    changeDraftText(noteId, getText) {
+      const records = updateDraft(noteId, getText)(self.records);
+      if (records !== self.records) {
+        self.writeRecords(records, SILENT);
+      }
     },
 
     clearDraft(noteId) {

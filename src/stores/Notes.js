@@ -1,8 +1,8 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {nanoid} from 'nanoid/non-secure';
+import {isEmptyNote} from '../utils/checklist';
 import {describeCount, formatNumber} from '../utils/format';
-import {isBlank} from '../utils/text';
-import {DraftsStore, removeSavedDraft} from './Drafts';
+import {DraftsStore, getLineDraftId, updateDraft} from './Drafts';
 import {commitUpdates} from './models/Collection';
 import {createTextListModel} from './models/TextList';
 import {MAX_DRAFT_LENGTH, MAX_NOTE_LENGTH, noteSchema} from './schemas/notes';
@@ -16,6 +16,8 @@ export const SAVE_OUTCOMES = {
   limitReached: 'limit_reached',
   writeFailed: 'write_failed',
 };
+
+const NEAR_LIMIT_COUNT = 3;
 
 /** Returns an update for commitUpdates that edits or appends the note id. */
 const storeNoteText = (id, text, nowMs) => notes => {
@@ -44,10 +46,16 @@ export const NotesStore = createTextListModel({
     nextQuickNoteId: nanoid(),
     /** {noteId, outcome} of the last save, or null. */
     lastSave: null,
+    /** The number of successful saves. A list ends its search when it changes. */
+    saveCount: 0,
     /** The draft of the last cancelled quick note, or null. It is never stored. */
     cancelledDraft: null,
   }))
   .views(self => ({
+    get isNearLimit() {
+      const {noteLimit} = getRoot(self).limits;
+      return self.isReady && noteLimit - self.count <= NEAR_LIMIT_COUNT;
+    },
     /** Returns the text that an editor of noteId shows. */
     getEditorText(noteId) {
       return (
@@ -62,12 +70,14 @@ export const NotesStore = createTextListModel({
         return false;
       }
       const note = self.findRecord(noteId);
-      return note ? draft.text !== note.text : !isBlank(draft.text);
+      return note ? draft.text !== note.text : !isEmptyNote(draft.text);
     },
     /** The drafts with text that their note lacks, most recently changed first. */
     get unsavedDrafts() {
       return self.drafts.entries
-        .filter(({noteId, text}) => !isBlank(text) && self.hasChanges(noteId))
+        .filter(
+          ({noteId, text}) => !isEmptyNote(text) && self.hasChanges(noteId),
+        )
         .reverse();
     },
     get hasUnsavedDrafts() {
@@ -83,7 +93,7 @@ export const NotesStore = createTextListModel({
     /** Returns the outcome that prevents saving noteId now, or null. */
     validateSave(noteId) {
       const text = self.getEditorText(noteId);
-      if (isBlank(text)) {
+      if (isEmptyNote(text)) {
         return SAVE_OUTCOMES.emptyText;
       }
       if (text.length > MAX_NOTE_LENGTH) {
@@ -121,7 +131,13 @@ export const NotesStore = createTextListModel({
           collection: self,
           update: storeNoteText(noteId, text, clock.getWallTimeMs()),
         },
-        {collection: self.drafts, update: removeSavedDraft(noteId, text)},
+        {
+          collection: self.drafts,
+          // Text that was typed during the write stays a draft.
+          update: updateDraft(noteId, draftText =>
+            draftText === text ? null : draftText,
+          ),
+        },
       ]);
       return isStored ? SAVE_OUTCOMES.saved : SAVE_OUTCOMES.writeFailed;
     }
@@ -157,6 +173,7 @@ export const NotesStore = createTextListModel({
         yield Promise.all([self.loadRecords(), root.loadLimits()]);
         const outcome = self.validateSave(noteId) ?? (yield storeDraft(noteId));
         self.lastSave = {noteId, outcome};
+        self.saveCount += outcome === SAVE_OUTCOMES.saved ? 1 : 0;
         self.isSaving = false;
         return outcome;
       }),
@@ -178,16 +195,17 @@ export const NotesStore = createTextListModel({
 
       restoreCancelledDraft() {
         if (self.cancelledDraft) {
+          self.clearRedundantDrafts();
           self.drafts.restoreDraft(self.cancelledDraft);
           self.cancelledDraft = null;
         }
       },
 
-      /** Discards a draft, and offers Undo. */
+      /** Discards a draft, and offers Undo if it had changes. */
       deleteDraft(noteId) {
-        const draft = self.drafts.findDraft(noteId);
+        const draft = self.hasChanges(noteId) && self.drafts.findDraft(noteId);
+        self.discardDraft(noteId);
         if (draft) {
-          self.discardDraft(noteId);
           root.toasts.offerUndo({
             kind: self.drafts.storageKey,
             describe: count => describeCount(count, 'draft', 'deleted'),
@@ -199,7 +217,9 @@ export const NotesStore = createTextListModel({
       /** Clears the drafts that are blank or equal their note. */
       clearRedundantDrafts() {
         self.drafts.entries
-          .filter(({noteId, text}) => isBlank(text) || !self.hasChanges(noteId))
+          .filter(
+            ({noteId, text}) => isEmptyNote(text) || !self.hasChanges(noteId),
+          )
           .forEach(({noteId}) => self.drafts.clearDraft(noteId));
       },
 
@@ -207,13 +227,16 @@ export const NotesStore = createTextListModel({
         root.copying.copyText(self.findRecord(noteId).text, 'Note copied');
       },
 
-      /** Removes the note with its draft, and offers Undo for both. */
+      /** Removes the note with its drafts, and offers Undo for all of them. */
       deleteNote(noteId) {
-        const draft = self.drafts.findDraft(noteId);
-        self.discardDraft(noteId);
+        const drafts = [noteId, getLineDraftId(noteId)]
+          .map(self.drafts.findDraft)
+          .filter(Boolean);
+        drafts.forEach(draft => self.discardDraft(draft.noteId));
         self.removeRecords(note => note.id === noteId, {
           describeRemoval: count => describeCount(count, 'note', 'deleted'),
-          onUndo: () => draft && self.drafts.restoreDraft(draft),
+          onUndo: () =>
+            drafts.forEach(draft => self.drafts.restoreDraft(draft)),
         });
       },
     };

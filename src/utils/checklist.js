@@ -4,6 +4,7 @@ import {isBlank} from './text';
 const UNTICKED_MARKER = '☐ ';
 // Keyboards and other apps can add the emoji variation selector to ☑.
 const MARKER_PATTERN = /^[ \t]*(?:[☐☑]\ufe0f?|- \[[ xX]\]) /;
+const EVERY_MARKER_PATTERN = new RegExp(MARKER_PATTERN.source, 'gm');
 const TICK_PATTERN = /[☑xX]/;
 const LINE_BREAK_PATTERN = /(\r\n|[\n\r\u2028\u2029])/;
 
@@ -46,7 +47,8 @@ export const isCheckbox = line => line.marker !== '';
 const isUsed = line => isCheckbox(line) || hasLabel(line);
 
 /** Whether text holds nothing but white space and checkboxes without a label. */
-export const isEmptyNote = text => !parseLines(text).some(hasLabel);
+export const isEmptyNote = text =>
+  isBlank(text.replace(EVERY_MARKER_PATTERN, ''));
 
 /** Returns {tickedCount, itemCount} for the result of parseLines. */
 export function getProgress(lines) {
