@@ -1,5 +1,4 @@
 import {getRoot, types} from 'mobx-state-tree';
-import {nanoid} from 'nanoid/non-secure';
 import {moveItem} from '../utils/arrays';
 import {describeCount} from '../utils/format';
 import {createCollectionModel} from './models/Collection';
@@ -9,6 +8,12 @@ import {
   GESTURES,
   panelSlotSchema,
 } from './schemas/shortcuts';
+import {
+  buildRecords,
+  createAction,
+  createSlot,
+  isSameAction,
+} from './shortcut_records';
 
 const SUGGESTED_ACTION_TYPES = {
   tap: 'panel',
@@ -19,12 +24,16 @@ const SUGGESTED_ACTION_TYPES = {
   swipe_right: 'screenshot',
 };
 
-/** Returns an action with the given fields, or null for the type 'none'. */
-function createAction(fields) {
-  return fields.type === 'none'
-    ? null
-    : actionSchema.parse({...fields, id: nanoid()});
-}
+// Four tools leave two of the six free slots for the user's apps and people.
+const SUGGESTED_SLOT_TYPES = [
+  'show_notes',
+  'stopwatch',
+  'play_pause',
+  'lock_screen',
+];
+
+const SWIPE_DOWN_MESSAGE =
+  'Swipe down now opens notifications, because Brim covers that part of the status bar.';
 
 const createCollectionProperty = (key, recordSchema) =>
   types.optional(createCollectionModel({key, recordSchema}), {});
@@ -38,7 +47,13 @@ export const ShortcutsStore = types
     actions: createCollectionProperty('actions', actionSchema),
     bindings: createCollectionProperty('bindings', bindingSchema),
     panelSlots: createCollectionProperty('panelSlots', panelSlotSchema),
+    /** True from accepting the suggested set until the next gesture. */
+    isAwaitingFirstGesture: false,
   })
+  .volatile(() => ({
+    /** A new {gesture} object for each gesture that ran, or null. */
+    lastGestureEvent: null,
+  }))
   .views(self => ({
     get collections() {
       return [self.actions, self.bindings, self.panelSlots];
@@ -64,6 +79,21 @@ export const ShortcutsStore = types
     get assignedGestures() {
       return GESTURES.filter(gesture => self.gestureActions[gesture] !== null);
     },
+    /** True when the shortcuts are read, and every gesture has No Action. */
+    get hasNoGestures() {
+      return self.isReady && self.assignedGestures.length === 0;
+    },
+    /**
+     * The gestures that receive no default action. Release 1.0.0 stored no
+     * isChosen, so every binding counts once any gesture has an action.
+     */
+    get chosenGestures() {
+      return self.hasNoGestures
+        ? self.bindings.records
+            .filter(binding => binding.isChosen)
+            .map(binding => binding.gesture)
+        : GESTURES;
+    },
     /** Every slot as {id, action}, in order, those beyond the limit included. */
     get slots() {
       return [...self.panelSlots.records]
@@ -74,76 +104,150 @@ export const ShortcutsStore = types
     get unlockedSlots() {
       return self.slots.slice(0, getRoot(self).limits.slotLimit);
     },
+    get freeSlotCount() {
+      return Math.max(getRoot(self).limits.slotLimit - self.slots.length, 0);
+    },
     get canAddSlot() {
-      return self.slots.length < getRoot(self).limits.slotLimit;
+      return self.freeSlotCount > 0;
     },
     getTargetAction({gesture, slotId}) {
       return gesture
         ? self.gestureActions[gesture]
         : (self.slots.find(slot => slot.id === slotId)?.action ?? null);
     },
-    findGesture(actionType) {
-      return GESTURES.find(
+    filterGestures(actionType) {
+      return GESTURES.filter(
         gesture => self.gestureActions[gesture]?.type === actionType,
       );
     },
-  }))
-  .actions(self => {
-    // All three collections are rebuilt in one atomic write, which keeps
-    // positions contiguous and leaves no action without an owner.
-    function writeShortcuts({
+    findGesture(actionType) {
+      return self.filterGestures(actionType)[0];
+    },
+    /** Whether the app or note of action is known to be gone. */
+    isSubjectMissing(action) {
+      const {apps, notes} = getRoot(self);
+      if (action?.type === 'note') {
+        return notes.isReady && !notes.findRecord(action.noteId);
+      }
+      return (
+        action?.type === 'launch_app' &&
+        apps.appInfos.get(action.packageName) === null
+      );
+    },
+    /** Returns the updates for commitUpdates that replace the given parts. */
+    buildUpdates({
       gestureActions = self.gestureActions,
+      chosenGestures = self.chosenGestures,
       slots = self.slots,
     }) {
-      if (!self.isReady) {
-        return;
+      const records = buildRecords({gestureActions, chosenGestures, slots});
+      return self.collections.map(collection => ({
+        collection,
+        update: () => records[collection.storageKey],
+      }));
+    },
+  }))
+  .actions(self => {
+    const {toasts} = getRoot(self);
+
+    // Writes in one synchronous run are stored atomically.
+    function writeShortcuts(parts) {
+      if (self.isReady) {
+        self
+          .buildUpdates(parts)
+          .forEach(({collection, update}) => collection.writeRecords(update()));
       }
-      const ownedActions = [
-        ...Object.values(gestureActions),
-        ...slots.map(slot => slot.action),
-      ];
-      self.actions.writeRecords([...new Set(ownedActions.filter(Boolean))]);
-      self.bindings.writeRecords(
-        GESTURES.map(gesture => ({
-          id: gesture,
-          gesture,
-          actionId: gestureActions[gesture]?.id ?? null,
-        })),
-      );
-      self.panelSlots.writeRecords(
-        slots.map(({id, action}, position) => ({
-          id,
-          position,
-          actionId: action.id,
-        })),
-      );
     }
+
+    function setGestureAction(gesture, action) {
+      const gestureActions = {...self.gestureActions, [gesture]: action};
+      const chosenGestures = [...self.chosenGestures, gesture];
+      // The zone appears with the first action, and intercepts the swipe that
+      // opens the notification shade.
+      if (action && !chosenGestures.includes('swipe_down')) {
+        gestureActions.swipe_down = createAction({type: 'notifications'});
+        toasts.showInfo(SWIPE_DOWN_MESSAGE);
+      }
+      writeShortcuts({gestureActions, chosenGestures});
+    }
+
+    function setTargetAction({gesture, slotId}, action) {
+      if (gesture) {
+        setGestureAction(gesture, action);
+      } else {
+        writeShortcuts({
+          slots: self.slots.map(slot =>
+            slot.id === slotId ? {...slot, action} : slot,
+          ),
+        });
+      }
+    }
+
+    function restoreSlot(slot, index, previousSlotCount) {
+      // A slot added since the removal may have taken the last position.
+      if (self.canAddSlot || self.slots.length < previousSlotCount) {
+        writeShortcuts({slots: self.slots.toSpliced(index, 0, slot)});
+      } else {
+        toasts.showError('The panel is full');
+      }
+    }
+
+    const createFittingSlots = fieldsList =>
+      fieldsList.slice(0, self.freeSlotCount).map(createSlot);
 
     return {
       /** fields holds the type of the action and the values that type needs. */
-      assignAction({gesture, slotId}, fields) {
-        const action = createAction(fields);
-        if (gesture) {
-          writeShortcuts({
-            gestureActions: {...self.gestureActions, [gesture]: action},
-          });
-        } else if (slotId) {
-          writeShortcuts({
-            slots: self.slots.map(slot =>
-              slot.id === slotId ? {...slot, action} : slot,
-            ),
-          });
-        } else if (self.canAddSlot) {
-          writeShortcuts({slots: [...self.slots, {id: nanoid(), action}]});
+      assignAction(target, fields) {
+        if (!target.gesture && !target.slotId) {
+          self.addSlots([fields]);
+          return;
         }
+        if (!self.isReady) {
+          return;
+        }
+        const previousAction = self.getTargetAction(target);
+        const action = createAction(fields);
+        if (previousAction && !isSameAction(previousAction, action)) {
+          toasts.offerUndo({
+            kind: self.actions.storageKey,
+            describe: count => describeCount(count, 'action', 'changed'),
+            undo: () => setTargetAction(target, previousAction),
+          });
+        }
+        setTargetAction(target, action);
       },
 
+      /** Appends a slot for each of fieldsList, up to the limit, in one write. */
+      addSlots(fieldsList) {
+        writeShortcuts({
+          slots: [...self.slots, ...createFittingSlots(fieldsList)],
+        });
+      },
+
+      /** Assigns every gesture and fills an empty panel, unless a gesture is set. */
       assignSuggestedActions() {
+        if (!self.hasNoGestures) {
+          return;
+        }
         const entries = GESTURES.map(gesture => [
           gesture,
           createAction({type: SUGGESTED_ACTION_TYPES[gesture]}),
         ]);
-        writeShortcuts({gestureActions: Object.fromEntries(entries)});
+        // An earlier change would be undone on top of the suggested set.
+        toasts.withdrawUndo(self.actions.storageKey);
+        writeShortcuts({
+          gestureActions: Object.fromEntries(entries),
+          slots:
+            self.slots.length > 0
+              ? self.slots
+              : createFittingSlots(SUGGESTED_SLOT_TYPES.map(type => ({type}))),
+        });
+        self.isAwaitingFirstGesture = true;
+      },
+
+      recordGesture(gesture) {
+        self.lastGestureEvent = {gesture};
+        self.isAwaitingFirstGesture = false;
       },
 
       moveSlot(fromIndex, toIndex) {
@@ -151,29 +255,17 @@ export const ShortcutsStore = types
       },
 
       removeSlot(slotId) {
-        const index = self.slots.findIndex(slot => slot.id === slotId);
+        const {slots} = self;
+        const index = slots.findIndex(slot => slot.id === slotId);
         if (index === -1) {
           return;
         }
-        const slot = self.slots[index];
-        const slotCount = self.slots.length;
-        getRoot(self).toasts.offerUndo({
+        toasts.offerUndo({
           kind: self.panelSlots.storageKey,
           describe: count => describeCount(count, 'shortcut', 'removed'),
-          undo() {
-            // A slot added since the removal may have taken the last position.
-            if (self.canAddSlot || self.slots.length < slotCount) {
-              self.insertSlot(index, slot);
-            } else {
-              getRoot(self).toasts.showError('The panel is full');
-            }
-          },
+          undo: () => restoreSlot(slots[index], index, slots.length),
         });
-        writeShortcuts({slots: self.slots.toSpliced(index, 1)});
-      },
-
-      insertSlot(index, slot) {
-        writeShortcuts({slots: self.slots.toSpliced(index, 0, slot)});
+        writeShortcuts({slots: slots.toSpliced(index, 1)});
       },
     };
   });

@@ -1,17 +1,27 @@
 import {getEnv} from 'mobx-state-tree';
+import {GLOBAL_ACTIONS, MEDIA_KEYS} from '../utils/device_commands';
+import {
+  CONTACT_OUTCOMES,
+  FLASHLIGHT_OUTCOMES,
+  LAUNCH_OUTCOMES,
+} from '../utils/service_outcomes';
+import {CARD_TYPES} from './Cards';
+import {NOTE_MODES} from './schemas/shortcuts';
 
 const FLASHLIGHT_ERRORS = {
-  busy: 'The flashlight is in use by the camera',
-  missing: 'This phone has no flashlight',
+  [FLASHLIGHT_OUTCOMES.busy]: 'The flashlight is in use by the camera',
+  [FLASHLIGHT_OUTCOMES.missing]: 'This phone has no flashlight',
 };
 
 async function launchApp(root, action, target) {
   const outcome = await getEnv(root).apps.launchApp(action.packageName);
-  if (outcome === 'not_found') {
+  if (outcome === LAUNCH_OUTCOMES.notFound) {
     root.apps.setAppInfo(action.packageName, null);
-    root.cards.openCard({type: 'app_not_found', action, target});
+    root.cards.openCard({type: CARD_TYPES.appNotFound, action, target});
   }
-  return outcome === 'failed' ? `Couldn’t open ${action.appLabel}` : null;
+  return outcome === LAUNCH_OUTCOMES.failed
+    ? `Couldn’t open ${action.appLabel}`
+    : null;
 }
 
 async function openContact(root, action) {
@@ -22,10 +32,12 @@ async function openContact(root, action) {
       lookupKey: action.contactLookupKey,
     });
   let outcome = await openInMode(action.contactMode);
-  if (outcome === 'not_found') {
+  if (outcome === CONTACT_OUTCOMES.notFound) {
     outcome = await openInMode('call');
   }
-  return outcome === 'opened' ? null : `Couldn’t open ${action.contactName}`;
+  return outcome === CONTACT_OUTCOMES.opened
+    ? null
+    : `Couldn’t open ${action.contactName}`;
 }
 
 async function toggleFlashlight(root) {
@@ -37,9 +49,25 @@ async function takeScreenshot(root) {
   return isTaken ? null : 'Couldn’t take a screenshot';
 }
 
-async function openNotifications(root) {
-  const isOpen = await getEnv(root).device.openNotifications();
-  return isOpen ? null : 'Couldn’t open notifications';
+async function runNoteAction(root, action, target) {
+  const {cards, notes} = root;
+  // Gestures are enabled before the notes are read.
+  if (!notes.isReady) {
+    await notes.loadRecords();
+  }
+  if (!notes.isReady) {
+    cards.closeCard();
+    return 'Couldn’t open your notes';
+  }
+  if (!notes.findRecord(action.noteId)) {
+    cards.openCard({type: CARD_TYPES.appNotFound, action, target});
+  } else if (action.noteMode === NOTE_MODES.copy) {
+    cards.closeCard();
+    notes.copyNote(action.noteId);
+  } else {
+    cards.toggleCard(CARD_TYPES.note, {noteId: action.noteId});
+  }
+  return null;
 }
 
 async function toggleStopwatch(root) {
@@ -53,20 +81,61 @@ async function toggleStopwatch(root) {
   return null;
 }
 
-const toggleCard = (root, action) => root.cards.toggleCard(action.type);
+const createGlobalBehavior = (globalAction, errorMessage) => ({
+  closesCard: true,
+  async run(root) {
+    const {device} = getEnv(root);
+    const isAccepted = await device.performGlobalAction(globalAction);
+    return isAccepted ? null : errorMessage;
+  },
+});
 
-// run(root, action, target) returns or resolves with an error message, or with
-// nothing. closesCard marks the actions whose result a card would cover.
-const ACTION_RUNNERS = {
-  panel: {run: toggleCard},
-  quick_note: {run: toggleCard},
-  clipboard: {run: toggleCard},
-  stopwatch: {run: toggleStopwatch},
-  flashlight: {run: toggleFlashlight},
+// Android does not report whether a player received the key.
+const createMediaBehavior = mediaKey => ({
+  async run(root) {
+    await getEnv(root).device.sendMediaKey(mediaKey);
+  },
+});
+
+/**
+ * What each action type does.
+ *
+ * - card: the type of the card that it shows, which replaces the panel in its
+ *   window. Without run, the action toggles that card.
+ * - run(root, action, target): resolves with an error message, or with nothing.
+ * - closesCard: an open card would cover the result, or receive it.
+ */
+export const ACTION_BEHAVIORS = {
+  panel: {card: CARD_TYPES.panel},
   launch_app: {run: launchApp, closesCard: true},
   contact: {run: openContact, closesCard: true},
+  quick_note: {card: CARD_TYPES.quickNote},
+  show_notes: {card: CARD_TYPES.notes},
+  note: {card: CARD_TYPES.note, run: runNoteAction},
+  clipboard: {card: CARD_TYPES.clipboard},
+  stopwatch: {run: toggleStopwatch},
+  flashlight: {run: toggleFlashlight},
   screenshot: {run: takeScreenshot, closesCard: true},
-  notifications: {run: openNotifications, closesCard: true},
+  lock_screen: createGlobalBehavior(
+    GLOBAL_ACTIONS.lockScreen,
+    'Couldn’t lock the screen',
+  ),
+  notifications: createGlobalBehavior(
+    GLOBAL_ACTIONS.notifications,
+    'Couldn’t open notifications',
+  ),
+  quick_settings: createGlobalBehavior(
+    GLOBAL_ACTIONS.quickSettings,
+    'Couldn’t open quick settings',
+  ),
+  back: createGlobalBehavior(GLOBAL_ACTIONS.back, 'Couldn’t go back'),
+  recents: createGlobalBehavior(
+    GLOBAL_ACTIONS.recents,
+    'Couldn’t show recent apps',
+  ),
+  play_pause: createMediaBehavior(MEDIA_KEYS.playPause),
+  next_track: createMediaBehavior(MEDIA_KEYS.nextTrack),
+  previous_track: createMediaBehavior(MEDIA_KEYS.previousTrack),
 };
 
 // The functions below are not MobX actions: an action would postpone the
@@ -75,7 +144,11 @@ const ACTION_RUNNERS = {
 /** Runs action for a gesture or a slot. It never rejects: a failure is a toast. */
 async function runAction(root, action, target) {
   try {
-    const {run, closesCard} = ACTION_RUNNERS[action.type];
+    const {card, run, closesCard} = ACTION_BEHAVIORS[action.type];
+    if (!run) {
+      root.cards.toggleCard(card);
+      return;
+    }
     if (closesCard) {
       root.cards.closeCard();
     }
@@ -94,7 +167,8 @@ export async function runGesture(root, gesture) {
   if (!action || !root.service.canShowWindows) {
     return;
   }
-  // The gesture that opened the App not found card also closes it.
+  root.shortcuts.recordGesture(gesture);
+  // The gesture that opened a Not found card also closes it.
   if (root.cards.current?.target?.gesture === gesture) {
     root.cards.closeCard();
   } else {
@@ -103,8 +177,7 @@ export async function runGesture(root, gesture) {
 }
 
 export async function runSlot(root, slot) {
-  // Another card replaces the panel in its window.
-  if (ACTION_RUNNERS[slot.action.type].run !== toggleCard) {
+  if (!ACTION_BEHAVIORS[slot.action.type].card) {
     root.cards.closeCard();
   }
   await runAction(root, slot.action, {slotId: slot.id});
