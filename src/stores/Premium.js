@@ -1,8 +1,16 @@
-import {flow, getEnv, types} from 'mobx-state-tree';
+import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import {PURCHASE_STATUSES} from '../utils/service_outcomes';
 import {createSingleRecordModel} from './models/SingleRecord';
-import {entitlementSchema} from './schemas/premium';
+import {entitlementSchema, PAYMENT_STATES} from './schemas/premium';
 
-const UNAVAILABLE_RESULT = {status: 'unavailable'};
+export const PRICE_STATUSES = {
+  loading: 'loading',
+  ready: 'ready',
+  unavailable: 'unavailable',
+};
+
+/** Each value is the name of a method of the billing service. */
+export const BILLING_OPERATIONS = {buy: 'buy', restore: 'restore'};
 
 /** Stores the entitlement, and runs purchases through the billing service. */
 export const PremiumStore = createSingleRecordModel({
@@ -12,17 +20,12 @@ export const PremiumStore = createSingleRecordModel({
   prepareRecord: (record, {isDamaged}) =>
     isDamaged ? {...record, verifiedAt: null} : record,
 })
-  .props({
-    priceStatus: types.optional(
-      types.enumeration(['loading', 'ready', 'unavailable']),
-      'loading',
-    ),
-    price: types.maybeNull(types.string),
-    operation: types.maybeNull(types.enumeration(['buy', 'restore'])),
-    isPurchasePending: false,
-  })
   .volatile(() => ({
-    /** {operation, status} of the last finished buy or restore, or null. */
+    priceStatus: PRICE_STATUSES.loading,
+    price: null,
+    /** The running one of BILLING_OPERATIONS, or null. */
+    operation: null,
+    /** {operation, status} of the last finished operation, or null. */
     lastOutcome: null,
   }))
   .views(self => ({
@@ -36,19 +39,62 @@ export const PremiumStore = createSingleRecordModel({
         (self.records.length === 0 || self.record.verifiedAt !== null)
       );
     },
+    get hasLapsed() {
+      return self.record.hasLapsed;
+    },
+    get hasUnacknowledgedLapse() {
+      return self.hasLapsed && !self.record.isLapseAcknowledged;
+    },
+    get isPaymentPending() {
+      return self.record.paymentState === PAYMENT_STATES.pending;
+    },
+    get isPaymentDeclined() {
+      return self.record.paymentState === PAYMENT_STATES.declined;
+    },
+    /** True while Premium may still become active without another action. */
+    get isPurchaseInProgress() {
+      return self.isPaymentPending || self.operation !== null;
+    },
   }))
   .actions(self => {
     const {billing, clock, logFailure} = getEnv(self);
+    const {system} = getRoot(self);
+
+    // The user requests no write here, so a failure shows only UnwrittenNotice.
+    const updateEntitlement = changes =>
+      self.updateRecord(changes, {isSilent: true});
+
+    const storeReply = changes =>
+      updateEntitlement({...changes, verifiedAt: clock.getWallTimeMs()});
+
+    function applyNotOwned() {
+      // Play can answer from a stale cache, so Premium ends only while the user
+      // can see the notice. Each start of the Activity queries again.
+      if (!system.display.isActivityVisible || !self.isReady) {
+        return;
+      }
+      if (self.isActive || !self.isTierKnown || self.isPaymentPending) {
+        storeReply({
+          premium: false,
+          productId: null,
+          purchaseToken: null,
+          hasLapsed: self.hasLapsed || self.isActive,
+          paymentState: self.isPaymentPending
+            ? PAYMENT_STATES.declined
+            : PAYMENT_STATES.none,
+        });
+      }
+    }
 
     const runOperation = flow(function* (operation) {
       if (self.operation) {
         return;
       }
+      self.clearOutcome();
       self.operation = operation;
-      self.lastOutcome = null;
       const result = yield billing[operation]().catch(error => {
         logFailure(operation, error);
-        return UNAVAILABLE_RESULT;
+        return {status: PURCHASE_STATUSES.unavailable};
       });
       yield self.applyPurchaseResult(result);
       self.operation = null;
@@ -56,58 +102,59 @@ export const PremiumStore = createSingleRecordModel({
     });
 
     return {
-      /** Only 'purchased' and 'not_owned' change the entitlement. */
       applyPurchaseResult: flow(function* ({status, productId, purchaseToken}) {
         yield self.loadRecords();
-        const verifiedAt = clock.getWallTimeMs();
-        if (status === 'pending') {
-          self.isPurchasePending = true;
-        } else if (status === 'purchased') {
-          self.isPurchasePending = false;
-          self.updateRecord(
-            {
-              premium: true,
-              productId,
-              purchaseToken,
-              verifiedAt,
-            },
-            {isSilent: true},
-          );
-        } else if (status === 'not_owned') {
-          self.isPurchasePending = false;
-          if (self.isActive || !self.isTierKnown) {
-            self.updateRecord(
-              {
-                premium: false,
-                productId: null,
-                purchaseToken: null,
-                verifiedAt,
-              },
-              {isSilent: true},
-            );
-          }
+        if (status === PURCHASE_STATUSES.purchased) {
+          storeReply({
+            premium: true,
+            productId,
+            purchaseToken,
+            paymentState: PAYMENT_STATES.none,
+            hasLapsed: false,
+            isLapseAcknowledged: false,
+          });
+        } else if (status === PURCHASE_STATUSES.pending && !self.isActive) {
+          storeReply({paymentState: PAYMENT_STATES.pending});
+        } else if (status === PURCHASE_STATUSES.notOwned) {
+          applyNotOwned();
         }
       }),
 
       loadPrice: flow(function* () {
-        self.priceStatus = 'loading';
+        self.priceStatus = PRICE_STATUSES.loading;
         const product = yield billing
           .getProduct()
           .catch(error => logFailure('getProduct', error));
         self.price = product?.price ?? null;
-        self.priceStatus = product ? 'ready' : 'unavailable';
+        self.priceStatus = product
+          ? PRICE_STATUSES.ready
+          : PRICE_STATUSES.unavailable;
       }),
 
+      /** Loads the price again, and withdraws the failure that it follows. */
+      retryPrice() {
+        self.lastOutcome = null;
+        return self.loadPrice();
+      },
+
       buyPremium() {
-        return runOperation('buy');
+        return runOperation(BILLING_OPERATIONS.buy);
       },
 
       restorePremium() {
-        return runOperation('restore');
+        return runOperation(BILLING_OPERATIONS.restore);
       },
 
+      /** Withdraws the result of the last operation, and a declined payment. */
       clearOutcome() {
         self.lastOutcome = null;
+        if (self.isPaymentDeclined) {
+          updateEntitlement({paymentState: PAYMENT_STATES.none});
+        }
+      },
+
+      acknowledgeLapse() {
+        updateEntitlement({isLapseAcknowledged: true});
       },
     };
   });

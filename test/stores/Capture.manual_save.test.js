@@ -35,12 +35,17 @@ describe('Save current clipboard', () => {
     [
       'an image',
       phone => phone.copyImage(),
-      'Only text can be saved, not images or files',
+      'Brim keeps only text, not images or files',
     ],
     [
       'sensitive text',
       phone => phone.copyText('hunter2', {isSensitive: true}),
-      'Not saved: this copy is marked as sensitive',
+      'Brim skips this copy: it’s marked as sensitive',
+    ],
+    [
+      'a clip that throws when it is read',
+      phone => phone.update({failsClipboardReads: true}),
+      'Couldn’t read your clipboard. Try again.',
     ],
   ])(
     'explains a clipboard that holds %s',
@@ -51,6 +56,26 @@ describe('Save current clipboard', () => {
       expect(clips.count).toBe(0);
     },
   );
+
+  it('refuses a copy that capture refused as a password', async () => {
+    const {clips, toasts} = await saveAfter(
+      phone => phone.copyText('hunter2', {isFromPasswordField: true}),
+      {settings: {clipCaptureEnabled: true}},
+    );
+
+    expect(toasts.current.message).toBe(
+      'Brim skips this copy: it came from a password field',
+    );
+    expect(clips.count).toBe(0);
+  });
+
+  it('keeps the source app of a saved text', async () => {
+    const {clips} = await saveAfter(phone => phone.copyText('Clip 1'), {
+      clips: buildClips(1, () => ({sourcePackage: 'com.example.maps'})),
+    });
+
+    expect(clips.records[0].sourcePackage).toBe('com.example.maps');
+  });
 
   it('does not confirm a save whose write failed', async () => {
     const {toasts} = await saveAfter(phone => phone.copyText('manual'), {

@@ -36,9 +36,16 @@ export async function copyInOtherApp(phone, text, options) {
   await flushPromises();
 }
 
+/**
+ * Changes the purchase, and lets Brim learn of it. Premium ends only while the
+ * Activity is visible, so a hidden Activity opens for that time.
+ */
 export async function setPurchaseStatus(phone, purchaseStatus) {
+  const {foregroundApp} = phone.state;
+  phone.update(BRIM_IN_FRONT);
   phone.setPurchaseStatus(purchaseStatus);
   await flushPromises();
+  phone.update({foregroundApp});
 }
 
 /** Runs callback, and resolves with the keys of each storage write it causes. */

@@ -13,10 +13,10 @@ import {IconTile} from '../../components/icons/icon_tile';
 import {Group} from '../../components/layout/group';
 import {HeroCard} from '../../components/layout/hero_card';
 import {Screen, ScrollContent} from '../../components/layout/screen';
+import {UnsavedNoteNotice} from '../../components/notes/unsaved_note_notice';
 import {useStore} from '../../components/store_context';
-import {PREMIUM_SLOT_LIMIT} from '../../stores/Root';
+import {PREMIUM_SLOT_LIMIT} from '../../stores/schemas/premium';
 import {useTheme} from '../../theme/theme_context';
-import {KeptNoteNotice} from './kept_note_notice';
 import {PurchaseControls} from './purchase_controls';
 
 function Headline({isActive}) {
@@ -79,7 +79,7 @@ export const PremiumScreen = observer(function PremiumScreen() {
   const {tints} = useTheme();
   const {freeLimits, notes, premium} = useStore();
   const {isActive} = premium;
-  const keptDraft =
+  const unsavedDraft =
     isActive && notes.unsavedDrafts.find(draft => draft.isQuickNote);
 
   useEffect(() => {
@@ -93,7 +93,7 @@ export const PremiumScreen = observer(function PremiumScreen() {
         <HeroCard>
           <Headline isActive={isActive} />
         </HeroCard>
-        {keptDraft && <KeptNoteNotice noteId={keptDraft.noteId} />}
+        {unsavedDraft && <UnsavedNoteNotice noteId={unsavedDraft.noteId} />}
         <Group>
           {listBenefits(freeLimits).map(({icon, tint, title, subtitle}) => (
             <Row

@@ -49,14 +49,14 @@ const NOTICES = {
   },
 };
 
-function selectNotice({isActive, isPurchasePending, lastOutcome, priceStatus}) {
+function selectNotice({isActive, isPaymentPending, lastOutcome, priceStatus}) {
   if (isActive) {
     const isRestored =
       lastOutcome?.operation === 'restore' &&
       lastOutcome.status === 'purchased';
     return isRestored ? NOTICES.restored : null;
   }
-  if (isPurchasePending) {
+  if (isPaymentPending) {
     return NOTICES.pending;
   }
   const outcomeNotice =
@@ -101,7 +101,7 @@ export const PurchaseControls = observer(function PurchaseControls() {
       )}
       {!premium.isActive && (
         <>
-          {!premium.isPurchasePending && (
+          {!premium.isPaymentPending && (
             <Button {...getBuyButtonProps(premium)} />
           )}
           <Button

@@ -1,5 +1,5 @@
 import {z} from 'zod/v3';
-import {flag, id, optionalText, timestamp} from './fields';
+import {flag, id, integer, optionalText, timestamp} from './fields';
 
 export const MAX_CLIP_LENGTH = 10_000;
 
@@ -12,4 +12,11 @@ export const clipSchema = z.object({
   sourcePackage: optionalText,
   capturedAt: timestamp,
   lastUsedAt: timestamp,
+});
+
+export const trimmedClipSchema = z.object({
+  clip: clipSchema,
+  trimmedAt: timestamp,
+  /** The clip can return once the limit exceeds this value. */
+  clipLimit: integer.default(0),
 });
