@@ -5,6 +5,7 @@ import {CardsStore} from './Cards';
 import {ClipsStore} from './Clips';
 import {ContactsStore} from './Contacts';
 import {CopyingStore} from './Copying';
+import {NoteLinesStore} from './NoteLines';
 import {NotesStore} from './Notes';
 import {PersistenceStore} from './Persistence';
 import {PremiumStore} from './Premium';
@@ -46,6 +47,7 @@ export const RootStore = types
     contacts: types.optional(ContactsStore, {}),
     stopwatch: types.optional(StopwatchStore, {}),
     notes: types.optional(NotesStore, {}),
+    noteLines: types.optional(NoteLinesStore, {}),
     clips: types.optional(ClipsStore, {}),
     capture: types.optional(CaptureStore, {}),
     shortcuts: types.optional(ShortcutsStore, {}),
