@@ -7,6 +7,5 @@ export function createDeviceService() {
     takeScreenshot: () => BrimDevice.takeScreenshot(),
     performGlobalAction: action => BrimDevice.performGlobalAction(action),
     sendMediaKey: key => BrimDevice.sendMediaKey(key),
-    openNotifications: () => BrimDevice.openNotifications(),
   };
 }

@@ -55,13 +55,5 @@ export function createFakeDevice(phone) {
       }
       phone.logs.mediaKeys.push(key);
     },
-
-    async openNotifications() {
-      if (!isServiceConnected(phone.state)) {
-        return false;
-      }
-      phone.openShade();
-      return true;
-    },
   };
 }
