@@ -4,6 +4,7 @@ import {DeviceEventEmitter, NativeModules} from 'react-native';
 import {buildContactAction} from '../../dev/sample_data';
 import {SAMPLE_CONTACTS} from '../../dev/sample_data/contacts';
 import {createContactsService} from '../../src/platform/contacts';
+import {createDocumentsService} from '../../src/platform/documents';
 import {EVENTS} from '../../src/platform/events';
 import {createNotchService} from '../../src/platform/notch';
 import {createOverlayService} from '../../src/platform/overlay';
@@ -105,6 +106,7 @@ beforeAll(async () => {
   });
   await emitGesture('tap');
   await emitGesture('swipe_left');
+  await createDocumentsService().saveDocument({name: 'notes.json', text: '{}'});
 });
 
 it('calls every Kotlin method that takes a map', () => {

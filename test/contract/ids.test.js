@@ -3,6 +3,7 @@ import {GESTURES} from '../../src/stores/schemas/shortcuts';
 import {TOAST_TONES} from '../../src/stores/Toasts';
 import {getCapsulePosition} from '../../src/utils/capsule_geometry';
 import {GLOBAL_ACTIONS, MEDIA_KEYS} from '../../src/utils/device_commands';
+import {DOCUMENT_STATUSES} from '../../src/utils/document_statuses';
 import {
   CONTACT_OUTCOMES,
   DISMISS_REASONS,
@@ -19,6 +20,7 @@ const ENUM_PATTERN = /^enum class (\w+)\(val id: String.*?\{$(.*?)^\}/gms;
 /** The JavaScript counterpart of each Kotlin enum class that has an id. */
 const IDS_BY_ENUM_NAME = {
   DismissReason: DISMISS_REASONS,
+  DocumentStatus: DOCUMENT_STATUSES,
   FlashlightResult: FLASHLIGHT_OUTCOMES,
   Gesture: GESTURES,
   GlobalAction: GLOBAL_ACTIONS,

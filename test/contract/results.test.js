@@ -32,7 +32,7 @@ function listKeyLists(value) {
 // A new mapOf in Kotlin needs a call here that returns the fakes' counterpart.
 async function collectFakeResults() {
   const phone = createPhone({...BRIM_IN_FRONT, canReadContacts: true});
-  const {apps, billing, clipboard, contacts, display, permissions} =
+  const {apps, billing, clipboard, contacts, display, documents, permissions} =
     createFakeServices(phone);
   const copies = [];
   clipboard.setCaptureEnabled(true);
@@ -47,6 +47,7 @@ async function collectFakeResults() {
     await clipboard.getClipDescription(),
     await contacts.listContacts(),
     await display.getState(),
+    await documents.saveDocument({name: 'notes.json', text: '{}'}),
     await permissions.getStatus(),
     copies,
   ];
