@@ -20,7 +20,7 @@ export const PersistenceStore = types
     },
     get deferredCollections() {
       const {clips, notes} = getRoot(self);
-      return [...notes.drafts.collections, notes, clips];
+      return [...notes.drafts.collections, notes, ...clips.collections];
     },
     get collections() {
       return [...self.startupCollections, ...self.deferredCollections];

@@ -10,6 +10,7 @@ import {NotesStore} from './Notes';
 import {PersistenceStore} from './Persistence';
 import {PremiumStore} from './Premium';
 import {RemoteLimitsStore} from './RemoteLimits';
+import {PREMIUM_SLOT_LIMIT} from './schemas/premium';
 import {ServiceStore} from './Service';
 import {SettingsStore} from './Settings';
 import {ShortcutsStore} from './Shortcuts';
@@ -18,7 +19,7 @@ import {SystemStore} from './System';
 import {ToastsStore} from './Toasts';
 import {ZoneStore} from './Zone';
 
-export const PREMIUM_SLOT_LIMIT = 16;
+export {PREMIUM_SLOT_LIMIT};
 
 const CARD_FAILURE_MESSAGES = {
   blocked: 'Android doesn’t allow cards over this screen',
@@ -66,7 +67,7 @@ export const RootStore = types
       return {
         noteLimit: freeNoteLimit,
         clipLimit: freeClipLimit,
-        slotLimit: Math.min(freePanelSlots, PREMIUM_SLOT_LIMIT),
+        slotLimit: freePanelSlots,
       };
     },
     /** An entitlement that could not be read may be Premium, so it limits nothing. */

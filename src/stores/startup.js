@@ -35,6 +35,20 @@ function startStorageRetries({cards, persistence, system}) {
   }
 }
 
+// Without timers, trimmed clips expire when they are read or the user returns.
+function startTrimmedClipReactions({cards, clips, system}) {
+  const conditions = [
+    () => clips.trimmed.isReady,
+    () => cards.current !== null,
+    () => !system.display.isLocked,
+    () => system.display.isActivityVisible,
+  ];
+  for (const condition of conditions) {
+    runOnCondition(condition, clips.trimmed.removeExpiredClips);
+  }
+  runOnCondition(() => clips.hasLimitRisen, clips.restoreTrimmedClips);
+}
+
 function startReactions(root, services) {
   const {apps, capture, cards, premium, remoteLimits} = root;
   const {service, settings, stopwatch, system, toasts} = root;
@@ -61,6 +75,7 @@ function startReactions(root, services) {
     {fireImmediately: true},
   );
   startStorageRetries(root);
+  startTrimmedClipReactions(root);
   syncWindows(root, services);
 }
 
