@@ -77,3 +77,8 @@ textarea {
 .keyboard div:last-child span:nth-child(3) {
   flex: 4;
 }
+
+/* react-native-gesture-handler would block scrolling that starts on a slider. */
+[role='slider'] {
+  touch-action: pan-y !important;
+}

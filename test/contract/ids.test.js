@@ -33,7 +33,7 @@ const kotlinEnums = kotlinFiles
   .flatMap(file => [...file.text.matchAll(ENUM_PATTERN)])
   .map(([, name, body]) => ({
     name,
-    ids: listMatches(body, /^ +[A-Z_]+\("(\w+)"/gm),
+    ids: listMatches(body, /^ +[A-Z\d_]+\("(\w+)"/gm),
   }));
 
 const getValueSet = ids => new Set(Object.values(ids));
