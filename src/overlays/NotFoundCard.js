@@ -6,23 +6,17 @@ import {useStore} from '../components/store_context';
 import {useTheme} from '../theme/theme_context';
 import {CardHeader} from './card_frame';
 
-function describeProblem({type, appLabel}, target) {
-  const owner = target.gesture ? 'gesture' : 'shortcut';
-  return type === 'note'
-    ? `The note for this ${owner} was deleted. Choose another one.`
-    : `${appLabel} is no longer on this phone. Choose another app for this ${owner}.`;
-}
-
 /** Says that the app or note of an action is gone, and offers to choose another. */
 export function NotFoundCard({card: {action, target}}) {
   const {tw} = useTheme();
   const root = useStore();
-  const {missingIcon, missingLabel} = getActionType(action);
+  const {describeMissing, missingIcon, missingLabel} = getActionType(action);
   return (
     <>
       <CardHeader icon={missingIcon} tint="red" title={missingLabel} />
       <Text style={tw`shrink px-4.5 text-body text-textMuted`}>
-        {describeProblem(action, target)}
+        {describeMissing(action)} Choose another for this{' '}
+        {target.gesture ? 'gesture' : 'shortcut'}.
       </Text>
       <View style={tw`flex-row flex-wrap justify-end gap-1 p-3.5`}>
         <Button

@@ -47,7 +47,7 @@ export const ShortcutsStore = types
     actions: createCollectionProperty('actions', actionSchema),
     bindings: createCollectionProperty('bindings', bindingSchema),
     panelSlots: createCollectionProperty('panelSlots', panelSlotSchema),
-    /** True from accepting the suggested set until the next gesture. */
+    /** True from accepting the suggested set until a gesture runs or changes. */
     isAwaitingFirstGesture: false,
   })
   .volatile(() => ({
@@ -169,6 +169,7 @@ export const ShortcutsStore = types
         toasts.showInfo(SWIPE_DOWN_MESSAGE);
       }
       writeShortcuts({gestureActions, chosenGestures});
+      self.isAwaitingFirstGesture = false;
     }
 
     function setTargetAction({gesture, slotId}, action) {
@@ -222,6 +223,20 @@ export const ShortcutsStore = types
         writeShortcuts({
           slots: [...self.slots, ...createFittingSlots(fieldsList)],
         });
+      },
+
+      /** Merges changes into a stored action, without a toast or an Undo. */
+      updateAction(actionId, changes) {
+        if (self.isReady && self.findAction(actionId)) {
+          self.actions.writeRecords(
+            self.actions.records.map(action =>
+              action.id === actionId
+                ? actionSchema.parse({...action, ...changes})
+                : action,
+            ),
+            {isSilent: true},
+          );
+        }
       },
 
       /** Assigns every gesture and fills an empty panel, unless a gesture is set. */

@@ -76,9 +76,9 @@ function describeNote({noteMode}, note) {
  * How each action type is shown, in the picker's order. label is for lists,
  * shortLabel for panel slots, and effect completes the sentence "Double tap …".
  *
- * A type with required fields has a chooser screen that supplies them, a
- * describe(action, note) that returns its texts, and a missingLabel and
- * missingIcon if its subject can disappear.
+ * A type with required fields has the chooser screen that supplies them, and a
+ * describe(action, note) that returns its texts. If its subject can disappear,
+ * it has missingLabel, missingIcon and describeMissing(action).
  */
 export const ACTION_TYPES = {
   none: {label: 'No Action', icon: Ban, tint: 'neutral'},
@@ -98,6 +98,7 @@ export const ACTION_TYPES = {
     describe: describeApp,
     missingLabel: 'App not found',
     missingIcon: PackageX,
+    describeMissing: ({appLabel}) => `${appLabel} is no longer on this phone.`,
     icon: AppWindow,
     tint: 'blue',
   },
@@ -132,6 +133,7 @@ export const ACTION_TYPES = {
     describe: describeNote,
     missingLabel: 'Note not found',
     missingIcon: FileX,
+    describeMissing: () => 'The note was deleted.',
     icon: StickyNote,
     tint: 'amber',
   },

@@ -82,15 +82,6 @@ export const ActionPickerScreen = observer(function ActionPickerScreen({
             />
           </Group>
         )}
-        {Object.entries(ACTION_SECTIONS).map(([sectionName, title]) => (
-          <View key={sectionName} style={tw`-mt-2`}>
-            <SectionHeader title={title} style={tw`min-h-8 pt-1`} />
-            <ActionGrid
-              types={getSectionTypes(sectionName, target)}
-              renderTile={renderTile}
-            />
-          </View>
-        ))}
         {target.slotId && (
           <Group>
             <Row
@@ -102,6 +93,15 @@ export const ActionPickerScreen = observer(function ActionPickerScreen({
             />
           </Group>
         )}
+        {Object.entries(ACTION_SECTIONS).map(([sectionName, title]) => (
+          <View key={sectionName} style={tw`-mt-2`}>
+            <SectionHeader title={title} style={tw`min-h-8 pt-1`} />
+            <ActionGrid
+              types={getSectionTypes(sectionName, target)}
+              renderTile={renderTile}
+            />
+          </View>
+        ))}
       </ScrollContent>
     </Screen>
   );

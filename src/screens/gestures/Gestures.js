@@ -1,8 +1,5 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import {observer} from 'mobx-react-lite';
-import {describeAction} from '../../components/actions/action_types';
-import {GESTURE_TYPES} from '../../components/actions/gesture_types';
-import {Row} from '../../components/cells/row';
 import {Notice} from '../../components/feedback/notice';
 import {PermissionBanner} from '../../components/feedback/permission_banner';
 import {StorageGate} from '../../components/feedback/storage_gate';
@@ -11,9 +8,6 @@ import {
   useIsScreenInView,
   useZoneHighlight,
 } from '../../components/hooks/screen_focus';
-import {useAppInfo} from '../../components/hooks/use_app_info';
-import {ActionIcon} from '../../components/icons/action_icon';
-import {IconTile} from '../../components/icons/icon_tile';
 import {Group} from '../../components/layout/group';
 import {HeroCard} from '../../components/layout/hero_card';
 import {Screen, ScrollContent} from '../../components/layout/screen';
@@ -22,6 +16,8 @@ import {useDemoGesture} from '../../components/notch/use_demo_gesture';
 import {useStore} from '../../components/store_context';
 import {SERVICE_STATES} from '../../stores/Service';
 import {GESTURES} from '../../stores/schemas/shortcuts';
+import {GestureRow} from './gesture_row';
+import {useLitGesture} from './use_lit_gesture';
 
 const ZoneHero = observer(function ZoneHero() {
   const {service, shortcuts} = useStore();
@@ -54,27 +50,9 @@ const ZoneHero = observer(function ZoneHero() {
   );
 });
 
-const GestureRow = observer(function GestureRow({gesture, onPress}) {
-  const action = useStore().shortcuts.gestureActions[gesture];
-  const isAppMissing = useAppInfo(action?.packageName) === null;
-  const {icon, label} = GESTURE_TYPES[gesture];
-  return (
-    <Row
-      leading={<IconTile icon={icon} tint="neutral" size={40} />}
-      title={label}
-      subtitle={
-        isAppMissing ? 'App not found. Reassign' : describeAction(action).label
-      }
-      hasError={isAppMissing}
-      trailing={action && <ActionIcon action={action} size={32} />}
-      hasChevron
-      onPress={onPress}
-    />
-  );
-});
-
-export const GesturesScreen = observer(function GesturesScreen({navigation}) {
+export const GesturesScreen = observer(function GesturesScreen() {
   const {shortcuts} = useStore();
+  const litGesture = useLitGesture();
   useZoneHighlight();
   return (
     <Screen title="Gestures">
@@ -83,7 +61,7 @@ export const GesturesScreen = observer(function GesturesScreen({navigation}) {
           <PermissionBanner />
           <UnwrittenNotice collections={shortcuts.collections} />
           <ZoneHero />
-          {shortcuts.assignedGestures.length === 0 && (
+          {shortcuts.hasNoGestures && (
             <Notice
               icon={Sparkles}
               title="Start with a suggested set"
@@ -100,9 +78,7 @@ export const GesturesScreen = observer(function GesturesScreen({navigation}) {
               <GestureRow
                 key={gesture}
                 gesture={gesture}
-                onPress={() =>
-                  navigation.navigate('ActionPicker', {target: {gesture}})
-                }
+                isLit={gesture === litGesture}
               />
             ))}
           </Group>

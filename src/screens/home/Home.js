@@ -1,8 +1,10 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Crown from 'lucide-react-native/icons/crown';
 import {observer} from 'mobx-react-lite';
 import {Text, View} from 'react-native';
 import {Row} from '../../components/cells/row';
 import {ClipLimitNotice} from '../../components/clips/clip_limit_notice';
+import {IconButton} from '../../components/controls/icon_button';
 import {PermissionBanner} from '../../components/feedback/permission_banner';
 import {IconTile} from '../../components/icons/icon_tile';
 import {Logo} from '../../components/icons/logo';
@@ -11,35 +13,40 @@ import {Screen, ScrollContent} from '../../components/layout/screen';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
 import {FeatureTiles} from './feature_tiles';
+import {MissingSubjectNotices} from './missing_subject_notices';
 import {ServiceCard} from './service_card';
 import {StorageNotice} from './storage_notice';
+import {summarizePremium} from './summaries';
 
 export const HomeScreen = observer(function HomeScreen({navigation}) {
-  const {tw} = useTheme();
+  const {colors, tw} = useTheme();
   const {premium} = useStore();
   return (
     <Screen>
-      <View style={tw`min-h-14 flex-row items-center gap-2.5 px-4.5`}>
+      <View style={tw`min-h-14 flex-row items-center gap-2.5 pl-4.5 pr-1.5`}>
         <Logo />
-        <Text role="heading" style={tw`text-title font-bold text-text`}>
+        <Text role="heading" style={tw`flex-1 text-title font-bold text-text`}>
           Brim
         </Text>
+        <IconButton
+          icon={CircleQuestionMark}
+          label="Help and privacy"
+          color={colors.textMuted}
+          onPress={() => navigation.navigate('Help')}
+        />
       </View>
       <ScrollContent>
         <PermissionBanner />
         <StorageNotice />
         <ClipLimitNotice />
         <ServiceCard />
+        <MissingSubjectNotices />
         <FeatureTiles />
         <Group>
           <Row
             leading={<IconTile icon={Crown} tint="orange" />}
             title="Premium"
-            subtitle={
-              premium.isActive
-                ? 'Active. Thank you!'
-                : 'Unlimited notes and clipboard'
-            }
+            subtitle={summarizePremium(premium)}
             hasChevron
             onPress={() => navigation.navigate('Premium')}
           />

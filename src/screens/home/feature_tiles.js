@@ -12,15 +12,22 @@ import {useIsScreenInView} from '../../components/hooks/screen_focus';
 import {IconTile} from '../../components/icons/icon_tile';
 import {useElapsedMs} from '../../components/stopwatch/use_elapsed_ms';
 import {useStore} from '../../components/store_context';
-import {GESTURES} from '../../stores/schemas/shortcuts';
 import {useTheme} from '../../theme/theme_context';
-import {formatShortDuration, formatUsage} from '../../utils/format';
+import {ActionIconStack} from './action_icon_stack';
+import {
+  summarizeClips,
+  summarizeGestures,
+  summarizeNotes,
+  summarizePanel,
+  summarizeStopwatch,
+} from './summaries';
 
 const TICK_INTERVAL_MS = 500;
 // With a large font, the tiles take one column rather than break a word.
 const MIN_TILE_WIDTH = 115;
 
-function Tile({screen, title = screen, summary, icon, tint}) {
+/** actions, when given, are previewed beside the icon. */
+function Tile({screen, title = screen, summary, icon, tint, actions}) {
   const {tw} = useTheme();
   const navigation = useNavigation();
   const {fontScale} = useWindowDimensions();
@@ -31,7 +38,10 @@ function Tile({screen, title = screen, summary, icon, tint}) {
         tw`grow basis-2/5 rounded-[20px] bg-surface p-3.5`,
         {minWidth: MIN_TILE_WIDTH * fontScale},
       ]}>
-      <IconTile icon={icon} tint={tint} size={36} />
+      <View style={tw`flex-row items-center justify-between`}>
+        <IconTile icon={icon} tint={tint} size={36} />
+        {actions && <ActionIconStack actions={actions} />}
+      </View>
       <Text style={tw`mt-1 text-row font-medium text-text`}>{title}</Text>
       <Text style={tw`text-secondary tabular-nums text-textMuted`}>
         {summary}
@@ -42,75 +52,49 @@ function Tile({screen, title = screen, summary, icon, tint}) {
 
 const StopwatchTile = observer(function StopwatchTile() {
   const {stopwatch} = useStore();
-  const time = formatShortDuration(
-    useElapsedMs(TICK_INTERVAL_MS, useIsScreenInView()),
-  );
-  const summaries = {
-    idle: 'Ready',
-    running: `Running, ${time}`,
-    paused: `Paused, ${time}`,
-  };
+  const elapsedMs = useElapsedMs(TICK_INTERVAL_MS, useIsScreenInView());
   return (
     <Tile
       screen="Stopwatch"
       icon={Timer}
       tint="green"
-      summary={summaries[stopwatch.record.state]}
+      summary={summarizeStopwatch(stopwatch, elapsedMs)}
     />
   );
 });
 
-/** Returns summary once collection is read. */
-function summarizeCollection(collection, summary) {
-  if (collection.isReady) {
-    return summary;
-  }
-  return collection.isLoading ? 'Loading…' : 'Couldn’t open';
-}
-
 export const FeatureTiles = observer(function FeatureTiles() {
   const {tw} = useTheme();
-  const {clips, limits, notes, settings, shortcuts} = useStore();
-  const isClipboardUnused =
-    clips.count === 0 && !settings.record.clipCaptureEnabled;
-  const clipUsage = isClipboardUnused
-    ? 'Not saving yet'
-    : formatUsage(clips.count, limits.clipLimit, 'item');
+  const root = useStore();
+  const {assignedGestures, gestureActions, unlockedSlots} = root.shortcuts;
   return (
     <View style={tw`flex-row flex-wrap gap-2.5`}>
       <Tile
         screen="Gestures"
         icon={Pointer}
         tint="orange"
-        summary={summarizeCollection(
-          shortcuts.bindings,
-          `${shortcuts.assignedGestures.length} of ${GESTURES.length} assigned`,
-        )}
+        summary={summarizeGestures(root)}
+        actions={assignedGestures.map(gesture => gestureActions[gesture])}
       />
       <Tile
         screen="Panel"
         title="Shortcut panel"
         icon={LayoutGrid}
         tint="violet"
-        summary={summarizeCollection(
-          shortcuts.panelSlots,
-          `${shortcuts.unlockedSlots.length} of ${limits.slotLimit} slots`,
-        )}
+        summary={summarizePanel(root)}
+        actions={unlockedSlots.map(slot => slot.action)}
       />
       <Tile
         screen="Notes"
         icon={NotebookPen}
         tint="amber"
-        summary={summarizeCollection(
-          notes,
-          formatUsage(notes.count, limits.noteLimit, 'note'),
-        )}
+        summary={summarizeNotes(root)}
       />
       <Tile
         screen="Clipboard"
         icon={ClipboardList}
         tint="blue"
-        summary={summarizeCollection(clips, clipUsage)}
+        summary={summarizeClips(root)}
       />
       <StopwatchTile />
       <Tile
