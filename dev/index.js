@@ -1,4 +1,5 @@
 // Entry point of the app's process, which is an iframe of the simulated phone.
+import {BROWSER_DOCUMENT_PICKER} from './process/document_picker';
 import './process/process.css';
 import {registerApp} from '../src';
 import {createLimitsFetcher} from '../src/api/LimitsApi';
@@ -21,7 +22,10 @@ async function fetchLimits() {
 }
 
 registerApp(
-  {...createFakeServices(phone), fetchLimits},
+  {
+    ...createFakeServices(phone, {documentPicker: BROWSER_DOCUMENT_PICKER}),
+    fetchLimits,
+  },
   {
     InsetsProvider: createInsetsProvider(phone),
     NavigationContainer: createNavigationContainer(phone),

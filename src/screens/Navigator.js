@@ -13,11 +13,16 @@ import {ActionPickerScreen} from './gestures/ActionPicker';
 import {AppChooserScreen} from './gestures/AppChooser';
 import {ContactChooserScreen} from './gestures/ContactChooser';
 import {GesturesScreen} from './gestures/Gestures';
+import {HelpScreen} from './help/Help';
+import {HelpAnswerScreen} from './help/HelpAnswer';
+import {PrivacyScreen} from './help/Privacy';
+import {RestoreBackupScreen} from './help/RestoreBackup';
+import {SaveBackupScreen} from './help/SaveBackup';
 import {HomeScreen} from './home/Home';
 import {NoteEditorScreen} from './notes/NoteEditor';
 import {NotesScreen} from './notes/Notes';
 import {AccessibilityScreen} from './onboarding/Accessibility';
-import {OnboardingScreen} from './onboarding/Onboarding';
+import {buildOnboardingState, OnboardingScreen} from './onboarding/Onboarding';
 import {PanelScreen} from './panel/Panel';
 import {PremiumScreen} from './premium/Premium';
 import {StopwatchScreen} from './stopwatch/Stopwatch';
@@ -39,6 +44,11 @@ const SCREENS = {
   Stopwatch: StopwatchScreen,
   Appearance: AppearanceScreen,
   Premium: PremiumScreen,
+  Help: HelpScreen,
+  HelpAnswer: HelpAnswerScreen,
+  Privacy: PrivacyScreen,
+  SaveBackup: SaveBackupScreen,
+  RestoreBackup: RestoreBackupScreen,
 };
 
 export const Navigator = observer(function Navigator({NavigationContainer}) {
@@ -65,11 +75,14 @@ export const Navigator = observer(function Navigator({NavigationContainer}) {
   return (
     <NavigationContainer
       ref={navigationRef}
+      initialState={
+        needsOnboarding
+          ? buildOnboardingState(settings.record.onboardingStepIndex)
+          : undefined
+      }
       theme={theme}
       onReady={() => setIsReady(true)}>
-      <Stack.Navigator
-        initialRouteName={needsOnboarding ? 'Onboarding' : 'Home'}
-        screenOptions={{headerShown: false}}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -1,10 +1,12 @@
 import {flow, getEnv, types} from 'mobx-state-tree';
 import {AppsStore} from './Apps';
+import {BackupStore} from './Backup';
 import {CaptureStore} from './Capture';
 import {CardsStore} from './Cards';
 import {ClipsStore} from './Clips';
 import {ContactsStore} from './Contacts';
 import {CopyingStore} from './Copying';
+import {HelpStore} from './Help';
 import {NoteLinesStore} from './NoteLines';
 import {NotesStore} from './Notes';
 import {PersistenceStore} from './Persistence';
@@ -52,6 +54,8 @@ export const RootStore = types
     clips: types.optional(ClipsStore, {}),
     capture: types.optional(CaptureStore, {}),
     shortcuts: types.optional(ShortcutsStore, {}),
+    backup: types.optional(BackupStore, {}),
+    help: types.optional(HelpStore, {}),
     persistence: types.optional(PersistenceStore, {}),
     /** True once everything that a gesture needs has been read. */
     isStarted: false,

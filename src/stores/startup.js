@@ -23,34 +23,24 @@ function subscribeToServices(root, services) {
   );
 }
 
-// Timers stop in the background, so failures are retried when the user acts.
-function startStorageRetries({cards, persistence, system}) {
+/**
+ * Calls effect on each card, unlock and Activity start. Timers stop in the
+ * background, so work that is due runs when the user returns.
+ */
+function runOnUserReturn({cards, system}, effect) {
   const conditions = [
     () => cards.current !== null,
     () => !system.display.isLocked,
     () => system.display.isActivityVisible,
   ];
   for (const condition of conditions) {
-    reaction(condition, isTrue => isTrue && persistence.retryFailures());
+    reaction(condition, isTrue => isTrue && effect());
   }
-}
-
-// Without timers, trimmed clips expire when they are read or the user returns.
-function startTrimmedClipReactions({cards, clips, system}) {
-  const conditions = [
-    () => clips.trimmed.isReady,
-    () => cards.current !== null,
-    () => !system.display.isLocked,
-    () => system.display.isActivityVisible,
-  ];
-  for (const condition of conditions) {
-    runOnCondition(condition, clips.trimmed.removeExpiredClips);
-  }
-  runOnCondition(() => clips.hasLimitRisen, clips.restoreTrimmedClips);
 }
 
 function startReactions(root, services) {
-  const {apps, capture, cards, premium, remoteLimits} = root;
+  const {apps, capture, cards, clips, persistence, premium, remoteLimits} =
+    root;
   const {service, settings, stopwatch, system, toasts} = root;
   const isActivityVisible = () => system.display.isActivityVisible;
   const isCardOpen = () => cards.current !== null;
@@ -74,8 +64,10 @@ function startReactions(root, services) {
     isActive => services.clipboard.setCaptureEnabled(isActive),
     {fireImmediately: true},
   );
-  startStorageRetries(root);
-  startTrimmedClipReactions(root);
+  runOnCondition(() => clips.hasLimitRisen, clips.restoreTrimmedClips);
+  runOnCondition(() => clips.trimmed.isReady, clips.trimmed.removeExpiredClips);
+  runOnUserReturn(root, clips.trimmed.removeExpiredClips);
+  runOnUserReturn(root, persistence.retryFailures);
   syncWindows(root, services);
 }
 

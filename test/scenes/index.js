@@ -2,6 +2,7 @@ import {APPEARANCE_SCENES} from './appearance_scenes';
 import {CHOOSER_SCENES} from './chooser_scenes';
 import {CLIP_SCENES} from './clip_scenes';
 import {GESTURE_SCENES} from './gesture_scenes';
+import {HELP_SCENES} from './help_scenes';
 import {HOME_SCENES} from './home_scenes';
 import {NOTE_SCENES} from './note_scenes';
 import {ONBOARDING_SCENES} from './onboarding_scenes';
@@ -26,6 +27,7 @@ export const SCENES = Object.entries({
   ...STOPWATCH_SCENES,
   ...APPEARANCE_SCENES,
   ...PREMIUM_SCENES,
+  ...HELP_SCENES,
 }).map(([name, scene]) => ({
   name,
   steps: [],
