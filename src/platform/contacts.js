@@ -10,6 +10,7 @@ export function createContactsService() {
       return result === PermissionsAndroid.RESULTS.GRANTED;
     },
     listContacts: () => BrimContacts.listContacts(),
+    getContact: lookupKey => BrimContacts.getContact(lookupKey),
     openContact: contact => BrimContacts.openContact(contact),
   };
 }

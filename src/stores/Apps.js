@@ -1,8 +1,14 @@
 import {observable} from 'mobx';
 import {flow, getEnv, types} from 'mobx-state-tree';
-import {createSearch} from '../utils/search';
+import {createNameRanker, normalizeName, rankItems} from '../utils/name_search';
+import {createSearchIndex} from '../utils/search_index';
+import {isBlank} from '../utils/text';
 
-const appSearch = createSearch(app => app.label);
+export const APP_LIST_STATUSES = {
+  loading: 'loading',
+  ready: 'ready',
+  failed: 'failed',
+};
 
 /** Sorts apps by label, and marks those that share one. */
 function prepareApps(apps) {
@@ -26,20 +32,31 @@ function prepareApps(apps) {
 export const AppsStore = types
   .model('Apps', {
     listStatus: types.optional(
-      types.enumeration(['loading', 'ready', 'failed']),
-      'loading',
+      types.enumeration(Object.values(APP_LIST_STATUSES)),
+      APP_LIST_STATUSES.loading,
     ),
     /** Increases when the loaded app info may be out of date. */
     infoRevision: 0,
   })
   .volatile(() => ({
     installedApps: [],
+    searchIndex: createSearchIndex(app => normalizeName(app.label)),
     /** Maps a package name to {label, iconUri}, or to null when it is gone. */
     appInfos: observable.map({}, {deep: false}),
   }))
   .views(self => ({
+    /** Returns the apps of packageNames in that order, except uninstalled ones. */
+    findApps(packageNames) {
+      return packageNames.flatMap(
+        name => self.installedApps.find(app => app.packageName === name) ?? [],
+      );
+    },
     searchApps(query) {
-      return appSearch.filterItems(self.installedApps, query);
+      if (isBlank(query)) {
+        return self.installedApps;
+      }
+      const entries = self.searchIndex.getEntries(self.installedApps);
+      return rankItems(self.installedApps, entries, createNameRanker(query));
     },
   }))
   .actions(self => {
@@ -48,17 +65,25 @@ export const AppsStore = types
 
     return {
       loadApps: flow(function* () {
-        if (self.listStatus === 'failed') {
-          self.listStatus = 'loading';
+        if (self.listStatus === APP_LIST_STATUSES.failed) {
+          self.listStatus = APP_LIST_STATUSES.loading;
         }
         try {
           self.installedApps = prepareApps(yield apps.listApps());
-          self.listStatus = 'ready';
+          self.listStatus = APP_LIST_STATUSES.ready;
         } catch (error) {
           logFailure('listApps', error);
-          self.listStatus = 'failed';
+          self.listStatus = APP_LIST_STATUSES.failed;
         }
       }),
+
+      prepareSearch() {
+        self.searchIndex.getEntries(self.installedApps);
+      },
+
+      releaseSearch() {
+        self.searchIndex.releaseEntries();
+      },
 
       loadAppInfo: flow(function* (packageName) {
         if (requestedPackages.has(packageName)) {

@@ -5,7 +5,9 @@ import {
   expectFirstTitle,
   expectTitles,
   getSampleApp,
+  PACKAGES,
   SAMPLE_APPS,
+  SAMPLE_CONTACTS,
   test,
 } from './support';
 
@@ -81,6 +83,70 @@ test.describe('app chooser', () => {
   });
 });
 
+test.describe('app chooser for a new slot', () => {
+  const getAppRow = (phone, label) => phone.getControl('checkbox', label);
+
+  async function tickApps(phone, labels, slots = []) {
+    await phone.start({slots});
+    await phone.pressControls('Shortcut panel', 'Add', 'Launch app');
+    for (const label of labels) {
+      await getAppRow(phone, label).click();
+    }
+  }
+
+  const expectSlots = (phone, labels) =>
+    expect
+      .poll(async () =>
+        (await phone.getStoredRecords('actions')).map(
+          action => action.appLabel,
+        ),
+      )
+      .toEqual(labels);
+
+  test('adds the apps in the order of ticking', async ({phone}) => {
+    await tickApps(phone, ['Maps', 'Calculator', 'Camera']);
+
+    await phone.pressControls('Add 3 apps');
+
+    await expectSlots(phone, ['Maps', 'Calculator', 'Camera']);
+  });
+
+  test('keeps a ticked app that a search hides', async ({phone}) => {
+    await tickApps(phone, ['Camera']);
+    await phone.getControl('textbox', 'Search apps').fill('maps');
+    await getAppRow(phone, 'Maps').click();
+
+    await phone.pressControls('Add 2 apps');
+
+    await expectSlots(phone, ['Camera', 'Maps']);
+  });
+
+  test('refuses more apps than there are free slots', async ({phone}) => {
+    await tickApps(phone, ['Camera', 'Maps'], Array(5).fill('flashlight'));
+
+    await expect(phone.app.getByText(/Untick an app/)).toBeVisible();
+    await expect(getAppRow(phone, 'Maps')).not.toBeChecked();
+  });
+
+  test('frees the slot of an unticked app', async ({phone}) => {
+    await tickApps(
+      phone,
+      ['Camera', 'Camera', 'Maps'],
+      Array(5).fill('flashlight'),
+    );
+
+    await expect(getAppRow(phone, 'Maps')).toBeChecked();
+  });
+
+  test('adds nothing when it is left with Back', async ({phone}) => {
+    await tickApps(phone, ['Camera']);
+
+    await phone.pressControls('Back', 'Back');
+
+    await expectSlots(phone, []);
+  });
+});
+
 test.describe('contact chooser', () => {
   const openGranted = (phone, options) =>
     openChooser(phone, 'Open contact', {canReadContacts: true, ...options});
@@ -97,14 +163,63 @@ test.describe('contact chooser', () => {
     );
   });
 
-  test('asks for access on first use only', async ({phone}) => {
+  test('asks again after one denial', async ({phone}) => {
     await openChooser(phone, 'Open contact');
     await phone.dialog.getByRole('button', {name: 'Don’t allow'}).click();
 
     await phone.pressControls('Back', 'Open contact');
 
-    await expect(phone.getButton('Settings')).toBeVisible();
-    await expect(phone.dialog).toBeHidden();
+    await expect(phone.dialog).toBeVisible();
+  });
+
+  test('asks again after Back dismissed the dialog', async ({phone}) => {
+    await openChooser(phone, 'Open contact');
+    await phone.dialog.waitFor();
+    await phone.pressBack();
+
+    await phone.pressControls('Back', 'Open contact');
+
+    await expect(phone.dialog).toBeVisible();
+  });
+
+  test('shows a contact added elsewhere, under the same search', async ({
+    phone,
+  }) => {
+    await openGranted(phone);
+    await phone.getControl('textbox', 'Search').fill('zoe');
+    await phone.update({foregroundApp: PACKAGES.browser});
+    await phone.update({
+      contacts: [{...SAMPLE_CONTACTS[0], lookupKey: 'zoe', name: 'Zoë'}],
+    });
+
+    await phone.update({foregroundApp: PACKAGES.brim});
+
+    await expect(phone.getControl('radio', 'Zoë')).toBeVisible();
+    await expect(phone.getControl('textbox', 'Search')).toHaveValue('zoe');
+  });
+
+  test('keeps the Work number when Call changes to Message', async ({
+    phone,
+  }) => {
+    await openGranted(phone);
+    await phone.pressControls('Ana Kowalski', '+1 202 555 0187', 'Call');
+
+    await phone.pressControls('Tap', 'Open contact', 'Ana Kowalski', 'Message');
+
+    await expect(phone.getButton('Tap')).toContainText(
+      'Message Ana Kowalski (Work)',
+    );
+  });
+
+  test('calls the number that was searched for', async ({phone}) => {
+    await openGranted(phone);
+    await phone.getControl('textbox', 'Search').fill('555 0187');
+    await phone.pressControls('Ana Kowalski', 'Call');
+    await phone.getButton('Tap').getByText('Call Ana').waitFor();
+
+    await phone.performGesture('tap');
+
+    await expect(phone.getPage('Phone')).toContainText('+1 202 555 0187');
   });
 
   test('picks up access granted in Settings after a permanent denial', async ({
@@ -139,20 +254,20 @@ test.describe('contact chooser', () => {
     await expect(phone.getPage('Phone')).toContainText('*86#');
   });
 
-  test('finds one of 5,000 contacts by name and by number', async ({phone}) => {
-    await openGranted(phone, {contacts: buildContacts(5000)});
-    const rows = phone.app.getByRole('radio');
-    const searchField = phone.getControl('textbox', 'Search');
+  for (const [query, expectedName] of [
+    ['chloe 4996', 'Chloé Martin 4996'],
+    ['555 000-4999', 'Mei Tanaka 4999'],
+  ]) {
+    test(`finds one of 5,000 contacts by "${query}"`, async ({phone}) => {
+      await openGranted(phone, {contacts: buildContacts(5000)});
 
-    await searchField.fill('chloe 4996');
-    await expectTitles(phone.getControl('radio', 'Chloé').getByText(/^Chloé/), [
-      'Chloé Martin 4996',
-    ]);
+      await phone.getControl('textbox', 'Search').fill(query);
 
-    await searchField.fill('555 000-4999');
-    await expect(rows).toContainText(['Mei Tanaka 4999']);
-    await expect(rows).toHaveCount(1);
-  });
+      await expect(phone.app.getByRole('radio')).toHaveText([
+        new RegExp(expectedName),
+      ]);
+    });
+  }
 
   test('backing out of the mode sheet changes nothing', async ({phone}) => {
     await openGranted(phone);

@@ -42,6 +42,28 @@ it('searches labels, ignoring case, accents and stray spaces', async () => {
   expect(getLabels(apps.searchApps('  METEO '))).toEqual(['Météo France']);
 });
 
+it('lists the labels that start with the query first', async () => {
+  const apps = await loadApps(['Gmail', 'Mail', 'Acme Mail']);
+
+  expect(getLabels(apps.searchApps('mail'))).toEqual([
+    'Mail',
+    'Acme Mail',
+    'Gmail',
+  ]);
+});
+
+it('finds apps in the given order, without uninstalled ones', async () => {
+  const apps = await loadApps(['Clock', 'Maps']);
+
+  const foundApps = apps.findApps([
+    'com.example.app1',
+    'gone',
+    'com.example.app0',
+  ]);
+
+  expect(getLabels(foundApps)).toEqual(['Maps', 'Clock']);
+});
+
 it('reports a failed list and loads it on retry', async () => {
   const listApps = jest
     .fn()

@@ -1,9 +1,4 @@
-import {
-  BRIM_IN_FRONT,
-  createTestStore,
-  restartProcess,
-  SAMPLE_CONTACTS,
-} from '../support';
+import {BRIM_IN_FRONT, createTestStore, SAMPLE_CONTACTS} from '../support';
 
 async function openChooser(phoneState) {
   const store = await createTestStore({
@@ -38,11 +33,23 @@ describe('permission', () => {
     expect(contacts.status).toBe('denied');
   });
 
-  it('is requested on first use only', async () => {
-    const {phone} = await openChooser({contactsDialogAnswer: 'deny'});
-    const {contacts} = await restartProcess(phone);
+  it.each([
+    ['one denial', 'deny'],
+    ['a dismissed dialog', null],
+  ])('is requested again after %s', async (_, contactsDialogAnswer) => {
+    const {contacts, phone} = await openChooser({contactsDialogAnswer});
+    contacts.clearContacts();
+    phone.update({contactsDialogAnswer: 'allow'});
 
     await contacts.loadContacts();
+
+    expect(contacts.status).toBe('ready');
+  });
+
+  it('is not requested by a refresh', async () => {
+    const {contacts, phone} = await openChooser({contactsDialogAnswer: 'deny'});
+
+    await contacts.refreshContacts();
 
     expect(phone.state.contactsDenialCount).toBe(1);
   });
@@ -51,7 +58,7 @@ describe('permission', () => {
     const {contacts, phone} = await openChooser({contactsDialogAnswer: 'deny'});
     phone.update({canReadContacts: true});
 
-    await contacts.loadContacts();
+    await contacts.refreshContacts();
 
     expect(contacts.status).toBe('ready');
   });
@@ -71,7 +78,7 @@ describe('list', () => {
   it('lists a number once when accounts format it differently', async () => {
     const {contacts} = await openChooser({
       canReadContacts: true,
-      contacts: [ANA, {...ANA, number: '+1 (202) 555-0114'}],
+      contacts: [ANA, {...ANA, number: '(202) 555-0114'}],
     });
 
     expect(contacts.contacts[0].numbers).toHaveLength(1);
@@ -99,6 +106,26 @@ describe('list', () => {
     expect(contacts.searchContacts(query).map(contact => contact.name)).toEqual(
       [expectedName],
     );
+  });
+
+  it('gains a contact that was added elsewhere', async () => {
+    const {contacts, phone} = await openChooser({
+      canReadContacts: true,
+      contacts: [],
+    });
+    phone.update({contacts: [ANA]});
+
+    await contacts.refreshContacts();
+
+    expect(contacts.contacts).toMatchObject([{name: ANA.name}]);
+  });
+
+  it('stays shown while it is refreshed', async () => {
+    const {contacts} = await openChooser({canReadContacts: true});
+
+    contacts.refreshContacts();
+
+    expect(contacts.status).toBe('ready');
   });
 
   it('reports a failed query', async () => {

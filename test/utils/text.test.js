@@ -10,16 +10,25 @@ import {
 import {assertProperty} from '../support/properties';
 
 describe('isBlank', () => {
-  it.each(['', ' \t\r\n', '\u00a0\u3000', '\u200b\u200f\ufeff'])(
-    'is true for %j',
+  it.each([
+    '',
+    ' \t\r\n',
+    '\u00a0\u3000',
+    '\u200b\u200f\ufeff',
+    '\u00ad\u2066\u2069\u061c',
+    '\u3164\u2800\ufe0f',
+    '\u0640\u0640',
+    '\u{e0067}',
+  ])('is true for %j', text => {
+    expect(isBlank(text)).toBe(true);
+  });
+
+  it.each([' . ', '—', '😀', '❤️', 'ि', 'ש', '\ud83d'])(
+    'is false for %j',
     text => {
-      expect(isBlank(text)).toBe(true);
+      expect(isBlank(text)).toBe(false);
     },
   );
-
-  it.each([' . ', '😀', 'ש', '\ud83d'])('is false for %j', text => {
-    expect(isBlank(text)).toBe(false);
-  });
 });
 
 describe('hashText', () => {

@@ -1,3 +1,4 @@
+import {CONTACT_OUTCOMES} from '../../../src/utils/service_outcomes';
 import {PACKAGES} from '../phone/packages';
 import {isActivityResumed} from '../phone/selectors';
 import {launchPackage, promptDialog} from './helpers';
@@ -6,14 +7,20 @@ const MAX_DENIAL_COUNT = 2;
 const collator = new Intl.Collator('en');
 
 export function createFakeContacts(phone, runtime) {
+  function requireAccess() {
+    if (!phone.state.canReadContacts) {
+      throw new Error('READ_CONTACTS is not granted.');
+    }
+  }
+
   function viewContact(lookupKey) {
     const {canReadContacts, contacts} = phone.state;
     const isStored = contacts.some(contact => contact.lookupKey === lookupKey);
     if (!canReadContacts || !isStored) {
-      return 'not_found';
+      return CONTACT_OUTCOMES.notFound;
     }
     launchPackage(phone, PACKAGES.contacts, {lookupKey});
-    return 'opened';
+    return CONTACT_OUTCOMES.opened;
   }
 
   return {
@@ -39,24 +46,34 @@ export function createFakeContacts(phone, runtime) {
     },
 
     async listContacts() {
-      if (!phone.state.canReadContacts) {
-        throw new Error('READ_CONTACTS is not granted.');
-      }
+      requireAccess();
       return Array.from(phone.state.contacts, contact => ({...contact})).sort(
         (first, second) => collator.compare(first.name, second.name),
       );
     },
 
+    async getContact(lookupKey) {
+      requireAccess();
+      const rows = phone.state.contacts.filter(
+        row => row.lookupKey === lookupKey,
+      );
+      const numbers = rows.map(({number, numberLabel}) => ({
+        number,
+        numberLabel,
+      }));
+      return rows.length > 0 ? {lookupKey, name: rows[0].name, numbers} : null;
+    },
+
     async openContact({mode, number, lookupKey}) {
-      if (phone.state.blocksLaunches) {
-        return 'failed';
+      if (phone.state.failsLaunches) {
+        return CONTACT_OUTCOMES.failed;
       }
       if (mode === 'view') {
         return viewContact(lookupKey);
       }
       const packageName = mode === 'call' ? PACKAGES.dialer : PACKAGES.messages;
       launchPackage(phone, packageName, {number});
-      return 'opened';
+      return CONTACT_OUTCOMES.opened;
     },
   };
 }

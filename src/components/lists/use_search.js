@@ -8,8 +8,8 @@ import {isBlank} from '../../utils/text';
  * store has the actions prepareSearch and releaseSearch. Spread fieldProps on a
  * SearchField.
  */
-export function useSearch(store) {
-  const [query, setQuery] = useState('');
+export function useSearch(store, initialQuery = '') {
+  const [query, setQuery] = useState(initialQuery);
   useEffect(() => () => store.releaseSearch(), [store]);
   return {
     query,

@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {observer} from 'mobx-react-lite';
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {ChoiceRow} from '../../components/cells/row';
 import {EmptyState, LoadingState} from '../../components/feedback/empty_state';
@@ -9,24 +9,58 @@ import {ContactAvatar} from '../../components/icons/contact_avatar';
 import {Screen} from '../../components/layout/screen';
 import {ChooserList} from '../../components/lists/chooser_list';
 import {useStore} from '../../components/store_context';
+import {CONTACT_LIST_STATUSES} from '../../stores/Contacts';
+import {getOfferedNumber} from '../../utils/contact_numbers';
 import {ContactModeSheet} from './contact_mode_sheet';
 import {useActionTarget} from './use_action_target';
 
-function describeNumbers([{number}, ...otherNumbers]) {
-  return otherNumbers.length > 0
-    ? `${number} and ${otherNumbers.length} more`
-    : number;
-}
+const getLookupKey = contact => contact.lookupKey;
+
+const ContactRow = memo(function ContactRow({
+  contact,
+  offeredNumber,
+  isSelected,
+  onSelect,
+}) {
+  const {lookupKey, name, numbers} = contact;
+  const {number, numberLabel} = offeredNumber;
+  return (
+    <ChoiceRow
+      leading={<ContactAvatar name={name} lookupKey={lookupKey} size={40} />}
+      title={name}
+      subtitle={
+        numbers.length > 1
+          ? `${numberLabel} ${number} and ${numbers.length - 1} more`
+          : number
+      }
+      isSelected={isSelected}
+      onPress={() => onSelect({contact, offeredNumber})}
+    />
+  );
+});
 
 const ContactList = observer(function ContactList() {
   const {contacts} = useStore();
   const {currentAction, assignAction} = useActionTarget();
-  const [query, setQuery] = useState('');
-  const [selectedContact, setSelectedContact] = useState(null);
+  // {contact, offeredNumber} while the sheet is open.
+  const [selection, setSelection] = useState(null);
 
-  function selectContact(contact) {
+  function openSheet(newSelection) {
     Keyboard.dismiss();
-    setSelectedContact(contact);
+    setSelection(newSelection);
+  }
+
+  function renderRow(contact, query) {
+    const isAssigned = contact.lookupKey === currentAction?.contactLookupKey;
+    const assignedAction = isAssigned ? currentAction : null;
+    return (
+      <ContactRow
+        contact={contact}
+        offeredNumber={getOfferedNumber(contact.numbers, query, assignedAction)}
+        isSelected={isAssigned}
+        onSelect={openSheet}
+      />
+    );
   }
 
   if (contacts.contacts.length === 0) {
@@ -44,26 +78,16 @@ const ContactList = observer(function ContactList() {
     <>
       <ChooserList
         label="Search name or number"
-        query={query}
-        onChangeQuery={setQuery}
-        onFocus={() => contacts.prepareSearch()}
-        items={contacts.searchContacts(query)}
-        keyExtractor={contact => contact.lookupKey}
-        renderRow={contact => (
-          <ChoiceRow
-            leading={<ContactAvatar name={contact.name} size={40} />}
-            title={contact.name}
-            subtitle={describeNumbers(contact.numbers)}
-            isSelected={contact.lookupKey === currentAction?.contactLookupKey}
-            onPress={() => selectContact(contact)}
-          />
-        )}
+        store={contacts}
+        searchItems={contacts.searchContacts}
+        keyExtractor={getLookupKey}
+        renderRow={renderRow}
       />
-      {selectedContact && (
+      {selection && (
         <ContactModeSheet
-          contact={selectedContact}
+          {...selection}
           onChoose={assignAction}
-          onClose={() => setSelectedContact(null)}
+          onClose={() => setSelection(null)}
         />
       )}
     </>
@@ -73,25 +97,26 @@ const ContactList = observer(function ContactList() {
 export const ContactChooserScreen = observer(function ContactChooserScreen() {
   const {contacts, system} = useStore();
   const {status} = contacts;
-  const wasGrantedInSettings =
-    status === 'denied' && system.permissions.canReadContacts;
+  const {canReadContacts} = system.permissions;
+  const {isActivityVisible} = system.display;
 
   useEffect(() => {
     contacts.loadContacts();
     return contacts.clearContacts;
   }, [contacts]);
 
+  // The user may return from editing a contact, or from granting access.
   useEffect(() => {
-    if (wasGrantedInSettings) {
-      contacts.loadContacts();
+    if (isActivityVisible) {
+      contacts.refreshContacts();
     }
-  }, [contacts, wasGrantedInSettings]);
+  }, [contacts, canReadContacts, isActivityVisible]);
 
   return (
     <Screen title="Choose a contact">
-      {status === 'loading' && <LoadingState />}
-      {status === 'ready' && <ContactList />}
-      {status === 'denied' && (
+      {status === CONTACT_LIST_STATUSES.loading && <LoadingState />}
+      {status === CONTACT_LIST_STATUSES.ready && <ContactList />}
+      {status === CONTACT_LIST_STATUSES.denied && (
         <EmptyState
           icon={UserRound}
           tint="pink"
@@ -100,7 +125,7 @@ export const ContactChooserScreen = observer(function ContactChooserScreen() {
           action={{label: 'Settings', onPress: () => system.openAppSettings()}}
         />
       )}
-      {status === 'failed' && (
+      {status === CONTACT_LIST_STATUSES.failed && (
         <EmptyState
           icon={TriangleAlert}
           tint="red"

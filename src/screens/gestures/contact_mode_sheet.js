@@ -6,11 +6,9 @@ import {OptionsSheet} from '../../components/sheets/options_sheet';
 import {useTheme} from '../../theme/theme_context';
 
 /** Asks for the number and the mode, and gives onChoose the action's fields. */
-export function ContactModeSheet({contact, onChoose, onClose}) {
+export function ContactModeSheet({contact, offeredNumber, onChoose, onClose}) {
   const {tw} = useTheme();
-  const [selectedNumber, setSelectedNumber] = useState(
-    contact.numbers[0].number,
-  );
+  const [selectedEntry, setSelectedEntry] = useState(offeredNumber);
   const hasSeveralNumbers = contact.numbers.length > 1;
   const options = Object.entries(CONTACT_MODES).map(
     ([contactMode, {label, icon}]) => ({
@@ -21,7 +19,8 @@ export function ContactModeSheet({contact, onChoose, onClose}) {
           type: 'contact',
           contactLookupKey: contact.lookupKey,
           contactName: contact.name,
-          contactNumber: selectedNumber,
+          contactNumber: selectedEntry.number,
+          contactNumberLabel: selectedEntry.numberLabel,
           contactMode,
         }),
     }),
@@ -29,7 +28,7 @@ export function ContactModeSheet({contact, onChoose, onClose}) {
   return (
     <OptionsSheet
       title={contact.name}
-      message={hasSeveralNumbers ? null : selectedNumber}
+      message={hasSeveralNumbers ? null : selectedEntry.number}
       options={options}
       onClose={onClose}>
       {hasSeveralNumbers && (
@@ -37,13 +36,14 @@ export function ContactModeSheet({contact, onChoose, onClose}) {
           role="radiogroup"
           aria-label="Number"
           style={tw`mb-1 border-b border-border px-3 pb-3`}>
-          {contact.numbers.map(({number, numberLabel}) => (
+          {contact.numbers.map(entry => (
             <ChoiceRow
-              key={number}
-              title={number}
-              subtitle={numberLabel}
-              isSelected={number === selectedNumber}
-              onPress={() => setSelectedNumber(number)}
+              key={entry.number}
+              title={entry.number}
+              subtitle={entry.numberLabel}
+              isSelected={entry === selectedEntry}
+              isRepeatable
+              onPress={() => setSelectedEntry(entry)}
               style={tw`min-h-14 rounded-2xl px-3`}
             />
           ))}
