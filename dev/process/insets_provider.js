@@ -13,9 +13,10 @@ import {keyboardEvents} from './keyboard';
  */
 export function createInsetsProvider(phone) {
   const {runtime} = phone;
-  const subscribe = listener => runtime.addListener('stateChange', listener);
+  const subscribeToState = listener =>
+    runtime.addListener('stateChange', listener);
   const useField = name =>
-    useSyncExternalStore(subscribe, () => phone.state[name]);
+    useSyncExternalStore(subscribeToState, () => phone.state[name]);
 
   return function InsetsProvider({children}) {
     const screenSize = useField('screenSize');
