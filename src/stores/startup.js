@@ -2,6 +2,7 @@ import {reaction} from 'mobx';
 import {createDatabase} from '../storage/database';
 import {runGesture} from './action_runners';
 import {CARD_TYPES} from './Cards';
+import {refreshContactActions} from './contact_runner';
 import {RootStore} from './Root';
 import {syncWindows} from './windows';
 
@@ -56,6 +57,10 @@ function startReactions(root, services) {
   runOnCondition(() => stopwatch.isScreenInView, stopwatch.clearMinimized);
   runOnCondition(() => premium.isActive, settings.applyRequestedStyle);
   runOnCondition(isActivityVisible, remoteLimits.refreshLimits);
+  runOnCondition(
+    () => isActivityVisible() && root.shortcuts.isReady,
+    () => refreshContactActions(root),
+  );
   // Apps can be installed or removed only while the user is elsewhere.
   runOnCondition(isActivityVisible, apps.invalidateAppInfos);
   runOnCondition(isCardOpen, apps.invalidateAppInfos);
