@@ -1,6 +1,7 @@
 import {AppRegistry} from 'react-native';
 import {getGeometry} from '../fakes/phone/geometry';
 import {isActivityVisible} from '../fakes/phone/selectors';
+import {suppressClicksAfterDrags} from './drag_clicks';
 import {attachKeyboard, hideKeyboard} from './keyboard';
 
 /** Runs a fresh root of componentName for each window id other than null. */
@@ -68,5 +69,6 @@ export function attachWindows(phone) {
   // service that changes the phone's state.
   phone.runtime.addListener('stateChange', () => queueMicrotask(syncWindows));
   syncWindows();
+  suppressClicksAfterDrags();
   documentElement.dataset.processId = phone.state.processId;
 }

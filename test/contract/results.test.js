@@ -45,6 +45,7 @@ async function collectFakeResults() {
     await billing.restore(),
     await billing.buy(),
     await clipboard.getClipDescription(),
+    await contacts.getContact(phone.state.contacts[0].lookupKey),
     await contacts.listContacts(),
     await display.getState(),
     await documents.saveDocument({name: 'notes.json', text: '{}'}),

@@ -40,13 +40,13 @@ export async function startDrag(locator, {deltaX = 0, deltaY = 0, holdMs = 0}) {
   }
 }
 
-export async function drag(locator, options) {
+export async function dragElement(locator, options) {
   await startDrag(locator, options);
   await locator.page().mouse.up();
 }
 
-export const longPress = locator =>
-  drag(locator, {holdMs: LONG_PRESS_DURATION_MS});
+export const longPressElement = locator =>
+  dragElement(locator, {holdMs: LONG_PRESS_DURATION_MS});
 
 // The events are sent in one batch: a round trip between the press and the
 // move can exceed the long press timeout on a busy machine.
@@ -87,3 +87,5 @@ export async function performGestureAt(page, {x, y}, gesture) {
     throw new Error(`Unknown gesture "${gesture}".`);
   }
 }
+
+export {dragElement as drag, longPressElement as longPress};
