@@ -95,13 +95,7 @@ test.describe('app chooser for a new slot', () => {
   }
 
   const expectSlots = (phone, labels) =>
-    expect
-      .poll(async () =>
-        (await phone.getStoredRecords('actions')).map(
-          action => action.appLabel,
-        ),
-      )
-      .toEqual(labels);
+    phone.expectStored('actions', 'appLabel', labels);
 
   test('adds the apps in the order of ticking', async ({phone}) => {
     await tickApps(phone, ['Maps', 'Calculator', 'Camera']);

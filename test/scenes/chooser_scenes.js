@@ -14,7 +14,6 @@ const tickApps = labels => async phone => {
 };
 
 const THREE_SLOTS = {
-  collections: {},
   slots: [buildLaunchAction(SAMPLE_APPS[0]), 'flashlight', 'stopwatch'],
 };
 
@@ -38,6 +37,7 @@ export const CHOOSER_SCENES = {
   },
   app_chooser_several_none: {options: THREE_SLOTS, steps: [openSlotApps]},
   app_chooser_several_search: {
+    isMain: true,
     options: THREE_SLOTS,
     steps: [openSlotApps, tickApps(['Browser']), typeText('ma')],
   },
@@ -51,6 +51,7 @@ export const CHOOSER_SCENES = {
   },
   contact_chooser: {options: {canReadContacts: true}, steps: [openContacts]},
   contact_chooser_mode: {
+    isMain: true,
     options: {canReadContacts: true},
     steps: [openContacts, pressControls('Ana')],
   },
