@@ -5,13 +5,14 @@ const NO_PERMISSIONS = {isAccessibilityEnabled: false, canDrawOverlays: false};
 const FRESH_INSTALL = {isOnboarded: false, ...NO_PERMISSIONS};
 
 export const ONBOARDING_SCENES = {
-  onboarding_zone: {options: FRESH_INSTALL},
+  onboarding_zone: {isMain: true, options: FRESH_INSTALL},
   onboarding_accessibility: {
     isMain: true,
     options: FRESH_INSTALL,
     steps: [pressControls('Get started')],
   },
   onboarding_restricted: {
+    isMain: true,
     options: FRESH_INSTALL,
     steps: [
       pressControls('Get started', 'Agree and open settings'),
@@ -19,6 +20,7 @@ export const ONBOARDING_SCENES = {
     ],
   },
   onboarding_overlay: {
+    isMain: true,
     options: FRESH_INSTALL,
     steps: [pressControls('Get started', 'Not now')],
   },

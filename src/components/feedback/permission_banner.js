@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {observer} from 'mobx-react-lite';
 import {Text, View} from 'react-native';
 import {Button} from '../controls/button';
+import {Touchable} from '../controls/touchable';
 import {useStore} from '../store_context';
 import {useTheme} from '../../theme/theme_context';
 
@@ -11,7 +12,7 @@ function describeMissingPermission({accessibilityStatus, permissions}) {
     return 'Android stopped Brim. Turn it off and on in Accessibility.';
   }
   if (accessibilityStatus === 'granted') {
-    return 'Allow Brim to display over other apps.';
+    return 'Allow Brim to display over other apps. Choose Brim in the list.';
   }
   return permissions.canDrawOverlays
     ? 'Turn on Brim in Accessibility to use the notch.'
@@ -35,24 +36,35 @@ export const PermissionBanner = observer(function PermissionBanner() {
   }
 
   return (
-    <View
-      aria-live="polite"
-      style={tw`flex-row items-center gap-3 rounded-[20px] bg-danger p-4`}>
-      <TriangleAlert size={22} color={colors.onDanger} />
-      <View style={tw`flex-1`}>
-        <Text style={tw`text-row font-medium text-onDanger`}>
-          Gestures are off
-        </Text>
-        <Text style={tw`text-secondary text-onDanger`}>
-          {describeMissingPermission(system)}
-        </Text>
+    <View aria-live="polite" style={tw`rounded-[20px] bg-danger p-4`}>
+      <View style={tw`flex-row items-center gap-3`}>
+        <TriangleAlert size={22} color={colors.onDanger} />
+        <View style={tw`flex-1`}>
+          <Text style={tw`text-row font-medium text-onDanger`}>
+            Gestures are off
+          </Text>
+          <Text style={tw`text-secondary text-onDanger`}>
+            {describeMissingPermission(system)}
+          </Text>
+        </View>
+        <Button
+          variant="onDanger"
+          label="Fix"
+          onPress={fixPermission}
+          style={tw`px-4`}
+        />
       </View>
-      <Button
-        variant="onDanger"
-        label="Fix"
-        onPress={fixPermission}
-        style={tw`px-4`}
-      />
+      {system.accessibilityStatus === 'stopped' && (
+        <Touchable
+          onPress={() =>
+            navigation.navigate('HelpAnswer', {topic: 'stopped_service'})
+          }
+          style={tw`-mb-3 ml-5.5 min-h-12 justify-center self-start rounded-3xl px-3`}>
+          <Text style={tw`text-label font-medium text-onDanger underline`}>
+            Keep it from happening
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 });

@@ -1,4 +1,6 @@
+import {useFocusEffect} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import {useCallback} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../components/controls/button';
 import {IconButton} from '../../components/controls/icon_button';
@@ -32,12 +34,28 @@ function PageIndicator({stepIndex}) {
   );
 }
 
+/** Returns the navigation state that shows stepIndex above the earlier steps. */
+export function buildOnboardingState(stepIndex) {
+  const routes = STEPS.slice(0, stepIndex + 1).map((_, index) => ({
+    name: 'Onboarding',
+    params: {stepIndex: index},
+  }));
+  return {index: routes.length - 1, routes};
+}
+
 /** Each step is its own route, so that Back returns to the previous step. */
 export function OnboardingScreen({navigation, route}) {
   const {tw} = useTheme();
   const {settings} = useStore();
   const stepIndex = route.params?.stepIndex ?? 0;
   const Step = STEPS[stepIndex];
+
+  // Android can end the process while the user is in the system settings.
+  useFocusEffect(
+    useCallback(() => {
+      settings.setOnboardingStepIndex(stepIndex);
+    }, [settings, stepIndex]),
+  );
 
   function finishOnboarding() {
     settings.completeOnboarding();

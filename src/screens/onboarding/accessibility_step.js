@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Accessibility from 'lucide-react-native/icons/accessibility';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -7,11 +8,12 @@ import {Button} from '../../components/controls/button';
 import {Notice} from '../../components/feedback/notice';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
-import {SettingsSwitchHero, StatusRow, StepLayout} from './step_layout';
+import {SettingsHero} from './settings_hero';
+import {StatusRow, StepLayout} from './step_layout';
 
 const DISCLOSURE = [
-  'Brim uses Android’s accessibility service to sense gestures around the camera and run your shortcuts.',
-  'If you turn on clipboard history, it also sees which window opens, which field you select and the text you tap, to notice copies and skip passwords. It keeps only copied text and its app. Nothing leaves your phone.',
+  'Brim uses Android’s accessibility service to sense gestures around the camera and run the actions you choose: Back, Recent apps, Lock screen, Screenshot, notifications and Quick settings.',
+  'If you turn on clipboard history, it also sees which window opens, which field you select and the text you tap, to notice copies and password fields. It keeps only copied text and its app, on this phone.',
 ];
 
 const RESTRICTED_STEPS = [
@@ -27,7 +29,7 @@ const RESTART_STEPS = [
 
 function StepsNotice({steps, children, ...props}) {
   const {tw} = useTheme();
-  const stepStyle = tw`text-[14px] leading-5 text-text`;
+  const stepStyle = tw`text-label text-text`;
   return (
     <Notice {...props}>
       <View style={tw`ml-8.5 mt-2 items-start gap-1`}>
@@ -76,11 +78,17 @@ export const AccessibilityStep = observer(function AccessibilityStep({
   onNext,
 }) {
   const {system} = useStore();
+  const navigation = useNavigation();
   const isGranted = system.accessibilityStatus === 'granted';
   const isStopped = system.accessibilityStatus === 'stopped';
   return (
     <StepLayout
-      hero={<SettingsSwitchHero settingName="Accessibility" />}
+      hero={
+        <SettingsHero
+          settingName="Accessibility"
+          isOn={system.permissions.isAccessibilityEnabled}
+        />
+      }
       notice={
         isStopped || system.wasAccessibilityRefused ? <Troubleshooting /> : null
       }
@@ -95,7 +103,10 @@ export const AccessibilityStep = observer(function AccessibilityStep({
               onPress: () => system.openAccessibilitySettings(),
             }
       }
-      secondaryAction={!isGranted && {label: 'Not now', onPress: onNext}}>
+      secondaryActions={[
+        {label: 'Privacy', onPress: () => navigation.navigate('Privacy')},
+        !isGranted && {label: 'Not now', onPress: onNext},
+      ]}>
       <StatusRow
         icon={Accessibility}
         tint="blue"

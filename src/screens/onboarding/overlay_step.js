@@ -1,7 +1,13 @@
 import Layers from 'lucide-react-native/icons/layers';
 import {observer} from 'mobx-react-lite';
+import {NotchIllustration} from '../../components/notch/notch_illustration';
 import {useStore} from '../../components/store_context';
-import {SettingsSwitchHero, StatusRow, StepLayout} from './step_layout';
+import {SettingsHero} from './settings_hero';
+import {StatusRow, StepLayout} from './step_layout';
+
+// From Android 11, the settings page lists every app and not only Brim.
+const INSTRUCTION =
+  'Settings opens a list of apps. Choose Brim, turn on its switch and come back.';
 
 export const OverlayStep = observer(function OverlayStep({
   pageIndicator,
@@ -11,10 +17,15 @@ export const OverlayStep = observer(function OverlayStep({
   const isGranted = system.permissions.canDrawOverlays;
   return (
     <StepLayout
-      hero={<SettingsSwitchHero settingName="Display over apps" />}
+      hero={
+        <SettingsHero settingName="Display over other apps" isOn={isGranted}>
+          <NotchIllustration />
+        </SettingsHero>
+      }
       title="Open your cards over any app"
       paragraphs={[
         'Quick notes, your shortcut panel, clipboard history and the stopwatch drop down over the app you are in. They never show on the lock screen.',
+        ...(isGranted ? [] : [INSTRUCTION]),
       ]}
       pageIndicator={pageIndicator}
       primaryAction={
@@ -25,7 +36,7 @@ export const OverlayStep = observer(function OverlayStep({
               onPress: () => system.openOverlaySettings(),
             }
       }
-      secondaryAction={!isGranted && {label: 'Not now', onPress: onNext}}>
+      secondaryActions={[!isGranted && {label: 'Not now', onPress: onNext}]}>
       <StatusRow
         icon={Layers}
         tint="violet"
