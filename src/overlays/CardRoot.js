@@ -9,15 +9,21 @@ import {useStore} from '../components/store_context';
 import {CARD_TYPES} from '../stores/Cards';
 import {TOAST_HOSTS} from '../stores/Toasts';
 import {ThemeProvider, useTheme} from '../theme/theme_context';
+import {DISMISS_REASONS} from '../utils/service_outcomes';
 import {AppNotFoundCard} from './AppNotFoundCard';
 import {CardFrame} from './card_frame';
 import {ClipboardCard} from './ClipboardCard';
+import {NoteCard} from './NoteCard';
+import {NotesCard} from './NotesCard';
 import {PanelCard} from './PanelCard';
-import {QuickNoteCard} from './QuickNoteCard';
+import {NoteEditorCard, QuickNoteCard} from './QuickNoteCard';
 import {StopwatchCard} from './StopwatchCard';
 
 const CARDS = {
   [CARD_TYPES.quickNote]: {label: 'Quick note', Card: QuickNoteCard},
+  [CARD_TYPES.notes]: {label: 'Notes', Card: NotesCard},
+  [CARD_TYPES.note]: {label: 'Note', Card: NoteCard},
+  [CARD_TYPES.noteEditor]: {label: 'Note editor', Card: NoteEditorCard},
   [CARD_TYPES.panel]: {label: 'Shortcut panel', Card: PanelCard},
   [CARD_TYPES.clipboard]: {label: 'Clipboard', Card: ClipboardCard},
   [CARD_TYPES.stopwatch]: {label: 'Stopwatch', Card: StopwatchCard},
@@ -56,7 +62,7 @@ const CardWindow = observer(function CardWindow() {
           style={tw`absolute inset-0`}
         />
         {windowSize && (
-          <CardFrame label={label} width={cardWidth}>
+          <CardFrame key={cards.stack[0].type} label={label} width={cardWidth}>
             <Card
               key={card.noteId}
               card={card}
@@ -80,7 +86,7 @@ export const CardRoot = observer(function CardRoot() {
     <ThemeProvider
       scheme={useCardScheme()}
       accentName={root.settings.accentName}>
-      <ErrorBoundary onError={() => root.dismissCard('failed')}>
+      <ErrorBoundary onError={() => root.dismissCard(DISMISS_REASONS.failed)}>
         <CardWindow />
       </ErrorBoundary>
     </ThemeProvider>

@@ -1,6 +1,8 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import {observer} from 'mobx-react-lite';
 import {Animated, Text, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {IconButton} from '../components/controls/icon_button';
 import {useAnimatedNumber} from '../components/hooks/use_animated_number';
 import {IconTile} from '../components/icons/icon_tile';
 import {interpolateRange} from '../components/motion';
@@ -38,20 +40,43 @@ export const CardFrame = observer(function CardFrame({label, width, children}) {
   );
 });
 
-export function CardHeader({icon, tint, title, children}) {
+export function CardBackButton({onPress, style}) {
+  return (
+    <IconButton icon={ArrowLeft} label="Back" onPress={onPress} style={style} />
+  );
+}
+
+/** With onBack, an arrow replaces the icon. */
+export function CardHeader({
+  icon,
+  tint,
+  title,
+  titleLineCount = 1,
+  onBack,
+  children,
+}) {
   const {tw} = useTheme();
   return (
     <View style={tw`min-h-15 flex-row items-center gap-2.5 px-4`}>
-      <IconTile icon={icon} tint={tint} size={32} />
+      {onBack ? (
+        <CardBackButton onPress={onBack} style={tw`-ml-3.5 -mr-2.5`} />
+      ) : (
+        <IconTile icon={icon} tint={tint} size={32} />
+      )}
       <Text
         role="heading"
-        numberOfLines={1}
+        numberOfLines={titleLineCount}
         style={tw`flex-1 text-row font-medium text-text`}>
         {title}
       </Text>
       {children}
     </View>
   );
+}
+
+export function CardHeaderButton(props) {
+  const {colors} = useTheme();
+  return <IconButton size={20} color={colors.textMuted} {...props} />;
 }
 
 /** The bottom of a card, with a handle. A swipe up on it closes the card. */

@@ -56,6 +56,9 @@ export const NotesStore = createTextListModel({
       const {noteLimit} = getRoot(self).limits;
       return self.isReady && noteLimit - self.count <= NEAR_LIMIT_COUNT;
     },
+    get hasUnwrittenChanges() {
+      return self.hasFailedWrite || self.drafts.hasFailedWrite;
+    },
     /** Returns the text that an editor of noteId shows. */
     getEditorText(noteId) {
       return (

@@ -7,7 +7,14 @@ import {MAX_NOTE_LENGTH} from '../../stores/schemas/notes';
 import {useTheme} from '../../theme/theme_context';
 import {formatCount, formatNumber} from '../../utils/format';
 import {Notice} from '../feedback/notice';
+import {UnwrittenNotice} from '../feedback/unwritten_notice';
 import {useStore} from '../store_context';
+
+const UNWRITTEN_DESCRIPTION = {
+  tint: 'red',
+  title: 'Some changes aren’t saved yet',
+  message: 'Brim keeps trying.',
+};
 
 function describeError({errorCode, text}, noteCount, noteLimit) {
   const excessCount = noteCount - noteLimit + 1;
@@ -34,31 +41,53 @@ function describeError({errorCode, text}, noteCount, noteLimit) {
   return {icon: CircleAlert, tint: 'red', ...descriptions[errorCode]};
 }
 
-/** Says why a useNoteForm form was not saved. isCompact keeps it to two lines. */
+function CompactMessage({tint, title, message, style}) {
+  const {tints, tw} = useTheme();
+  return (
+    <Text
+      accessibilityLiveRegion="polite"
+      numberOfLines={2}
+      style={[
+        tw`shrink-0 text-secondary font-medium`,
+        {color: tints[tint].icon},
+        style,
+      ]}>
+      {title}. {message}
+    </Text>
+  );
+}
+
+/** Says why form, {errorCode, text}, was not saved. isCompact keeps it to two lines. */
 export const NoteError = observer(function NoteError({
   form,
   isCompact = false,
   style,
 }) {
-  const {tints, tw} = useTheme();
   const {limits, notes} = useStore();
   if (!form.errorCode) {
     return null;
   }
   const description = describeError(form, notes.count, limits.noteLimit);
-  if (isCompact) {
-    return (
-      <Text
-        accessibilityLiveRegion="polite"
-        numberOfLines={2}
-        style={[
-          tw`shrink text-secondary font-medium`,
-          {color: tints[description.tint].icon},
-          style,
-        ]}>
-        {description.title}. {description.message}
-      </Text>
-    );
+  const Message = isCompact ? CompactMessage : Notice;
+  return <Message {...description} style={style} />;
+});
+
+/** Shows the error of form, or else that notes or drafts exist only in memory. */
+export const NoteStatus = observer(function NoteStatus({
+  form,
+  isCompact,
+  style,
+}) {
+  const {notes} = useStore();
+  if (form?.errorCode) {
+    return <NoteError form={form} isCompact={isCompact} style={style} />;
   }
-  return <Notice {...description} style={style} />;
+  if (!notes.hasUnwrittenChanges) {
+    return null;
+  }
+  return isCompact ? (
+    <CompactMessage {...UNWRITTEN_DESCRIPTION} style={style} />
+  ) : (
+    <UnwrittenNotice collections={[notes, notes.drafts]} style={style} />
+  );
 });

@@ -7,7 +7,7 @@ import {TextField} from '../controls/text_field';
 const COUNTER_START_LENGTH = 4500;
 
 /** The text field of a note. It has no maxLength, which would cut a paste. */
-export function NoteInput({text, onChangeText, style}) {
+export function NoteInput({text, style, ...props}) {
   const {tw} = useTheme();
   const {length} = text;
   return (
@@ -19,8 +19,8 @@ export function NoteInput({text, onChangeText, style}) {
         placeholder="Write a note…"
         textAlignVertical="top"
         value={text}
-        onChangeText={onChangeText}
         style={[tw`text-input`, style]}
+        {...props}
       />
       {length >= COUNTER_START_LENGTH && (
         <Text

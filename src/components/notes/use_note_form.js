@@ -1,5 +1,5 @@
 import {SAVE_OUTCOMES} from '../../stores/Notes';
-import {isBlank} from '../../utils/text';
+import {isEmptyNote} from '../../utils/checklist';
 import {useStore} from '../store_context';
 
 /** Binds a view to the draft of noteId. onSaved runs once the note is stored. */
@@ -16,7 +16,7 @@ export function useNoteForm({noteId, onSaved}) {
   return {
     text,
     errorCode: notes.getSaveError(noteId),
-    canSave: !isBlank(text),
+    canSave: !isEmptyNote(text),
     setText: newText => notes.setDraftText(noteId, newText),
     saveNote,
   };

@@ -7,9 +7,12 @@ import {useEffect, useState} from 'react';
 import {Keyboard, View} from 'react-native';
 import {useIsShortWindow} from '../../components/hooks/use_is_short_window';
 import {Screen, useContentPadding} from '../../components/layout/screen';
-import {NoteError} from '../../components/notes/note_error';
+import {ChecklistButton} from '../../components/notes/checklist_button';
+import {CancelledDraftChip} from '../../components/notes/note_chips';
+import {NoteStatus} from '../../components/notes/note_error';
 import {NoteInput} from '../../components/notes/note_input';
 import {SaveNoteButton} from '../../components/notes/save_note_button';
+import {useNoteEditing} from '../../components/notes/use_note_editing';
 import {useNoteForm} from '../../components/notes/use_note_form';
 import {OptionsSheet} from '../../components/sheets/options_sheet';
 import {useStore} from '../../components/store_context';
@@ -26,6 +29,9 @@ export const NoteEditorScreen = observer(function NoteEditorScreen({
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState(null);
   const form = useNoteForm({noteId, onSaved: () => setIsSaved(true)});
+  const editing = useNoteEditing(form);
+  // The Quick note card can cancel the draft that this screen shows.
+  const isCancelled = notes.cancelledDraft?.noteId === noteId && !form.canSave;
 
   usePreventRemove(notes.hasChanges(noteId) && !isSaved, ({data}) => {
     Keyboard.dismiss();
@@ -51,23 +57,30 @@ export const NoteEditorScreen = observer(function NoteEditorScreen({
     <Screen
       title={notes.findRecord(noteId) ? 'Edit note' : 'New note'}
       trailing={
-        <SaveNoteButton
-          form={form}
-          onUpgrade={() => navigation.navigate('Premium')}
-        />
+        <>
+          <ChecklistButton text={form.text} onPress={editing.toggleChecklist} />
+          <SaveNoteButton
+            form={form}
+            onUpgrade={() => navigation.navigate('Premium')}
+          />
+        </>
       }>
       <View style={[tw`flex-1 gap-2.5 pt-2`, useContentPadding()]}>
-        <NoteError form={form} isCompact={isShortWindow} />
+        <NoteStatus form={form} isCompact={isShortWindow} />
         <View
           style={tw.style(
             'flex-1 rounded-[20px] bg-noteSurface px-4',
             isShortWindow ? 'py-2' : 'py-4',
           )}>
-          <NoteInput
-            text={form.text}
-            onChangeText={form.setText}
-            style={tw`flex-1`}
-          />
+          <NoteInput {...editing.inputProps} style={tw`flex-1`} />
+          {isCancelled && (
+            <View style={tw`items-start`}>
+              <CancelledDraftChip
+                text={notes.cancelledDraft.text}
+                onPress={editing.restoreCancelledDraft}
+              />
+            </View>
+          )}
         </View>
       </View>
       {blockedAction && (

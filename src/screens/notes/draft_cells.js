@@ -1,33 +1,65 @@
-import {useIsFocused} from '@react-navigation/native';
-import {observer} from 'mobx-react-lite';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {autorun} from 'mobx';
+import {useLayoutEffect, useState} from 'react';
 import {NoteCell} from '../../components/cells/note_cell';
 import {SectionHeader} from '../../components/layout/section_header';
 import {useStore} from '../../components/store_context';
+import {getNoteTitle} from '../../utils/note_summary';
 
-/** The unsaved texts of the card and the editor. onEdit receives {noteId}. */
-export const DraftCells = observer(function DraftCells({onEdit}) {
+/**
+ * Returns the unsaved drafts. While another screen or a card covers the list it
+ * returns the last ones seen, so that a keystroke there renders nothing here.
+ */
+export function useListedDrafts() {
   const {cards, notes} = useStore();
   const isFocused = useIsFocused();
-  // While the editor or the card covers the list, a keystroke renders nothing here.
-  if (
-    !isFocused ||
-    cards.current?.type === 'quick_note' ||
-    !notes.hasUnsavedDrafts
-  ) {
+  const [drafts, setDrafts] = useState([]);
+  useLayoutEffect(
+    () =>
+      autorun(() => {
+        if (isFocused && !cards.current) {
+          setDrafts(notes.unsavedDrafts);
+        }
+      }),
+    [cards, isFocused, notes],
+  );
+  return drafts;
+}
+
+function DraftCell({draft: {noteId, text}, query}) {
+  const {noteLines, notes} = useStore();
+  const navigation = useNavigation();
+  const lineNote = noteLines.findLineNote(noteId);
+  return (
+    <NoteCell
+      isDraft
+      text={text}
+      query={query}
+      footnote={
+        lineNote
+          ? `Draft line for “${getNoteTitle(lineNote.text)}”`
+          : 'Draft. Tap to continue.'
+      }
+      onPress={() =>
+        lineNote
+          ? navigation.navigate('Note', {noteId: lineNote.id, isAdding: true})
+          : navigation.navigate('NoteEditor', {noteId})
+      }
+      onCornerPress={() => notes.deleteDraft(noteId)}
+    />
+  );
+}
+
+export function DraftCells({drafts, query = ''}) {
+  if (drafts.length === 0) {
     return null;
   }
   return (
     <>
       <SectionHeader title="Not saved yet" />
-      {notes.unsavedDrafts.map(({noteId, text}) => (
-        <NoteCell
-          key={noteId}
-          isDraft
-          text={text}
-          footnote="Draft. Tap to continue."
-          onPress={() => onEdit({noteId})}
-        />
+      {drafts.map(draft => (
+        <DraftCell key={draft.noteId} draft={draft} query={query} />
       ))}
     </>
   );
-});
+}

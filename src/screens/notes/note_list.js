@@ -1,109 +1,116 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Pin from 'lucide-react-native/icons/pin';
-import PinOff from 'lucide-react-native/icons/pin-off';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {Keyboard, Text} from 'react-native';
 import {NoteCell} from '../../components/cells/note_cell';
 import {SearchField} from '../../components/controls/search_field';
-import {getAccessibilityActionProps} from '../../components/controls/accessibility_actions';
 import {NoResultsState} from '../../components/feedback/empty_state';
 import {useIsScreenInView} from '../../components/hooks/screen_focus';
 import {useNowMs} from '../../components/hooks/use_now_ms';
 import {useContentPadding} from '../../components/layout/screen';
 import {SectionHeader} from '../../components/layout/section_header';
 import {SectionedList} from '../../components/lists/sectioned_list';
+import {
+  getNoteMenuOptions,
+  getNoteMenuProps,
+} from '../../components/notes/note_menu';
+import {useNoteSearch} from '../../components/notes/use_note_search';
 import {OptionsSheet} from '../../components/sheets/options_sheet';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
 import {formatTimestamp} from '../../utils/format';
-import {getTitleAndBody} from '../../utils/text';
+import {getNoteTitle} from '../../utils/note_summary';
+import {matchesQuery} from '../../utils/search';
 import {DraftCells} from './draft_cells';
 
 const FLOATING_BUTTON_SPACE = 72;
-// Shorter than the default, since the sheet library adds 300 ms on Android.
-const MENU_PRESS_DURATION_MS = 350;
 
-/** onEdit receives {noteId}. */
-export const NoteList = observer(function NoteList({onEdit}) {
+function useMenuOptions(note) {
+  const {notes} = useStore();
+  const navigation = useNavigation();
+  return getNoteMenuOptions(notes, note, noteId =>
+    navigation.navigate('NoteEditor', {noteId}),
+  );
+}
+
+function NoteMenu({note, onClose}) {
+  return (
+    <OptionsSheet
+      message={getNoteTitle(note.text)}
+      options={useMenuOptions(note)}
+      onClose={onClose}
+    />
+  );
+}
+
+const NoteRow = memo(function NoteRow({note, query, date, onOpenMenu}) {
+  const {notes} = useStore();
+  const navigation = useNavigation();
+
+  function openMenu() {
+    Keyboard.dismiss();
+    onOpenMenu(note);
+  }
+
+  function openNote() {
+    Keyboard.dismiss();
+    navigation.navigate('Note', {noteId: note.id});
+  }
+
+  return (
+    <NoteCell
+      text={note.text}
+      query={query}
+      footnote={date}
+      isPinned={note.pinned}
+      onPress={() => notes.copyNote(note.id)}
+      onCornerPress={openNote}
+      {...getNoteMenuProps(useMenuOptions(note), openMenu)}
+    />
+  );
+});
+
+export const NoteList = observer(function NoteList({drafts}) {
   const {tw} = useTheme();
   const {notes} = useStore();
   const nowMs = useNowMs(useIsScreenInView());
   const contentPadding = useContentPadding(FLOATING_BUTTON_SPACE);
-  const [query, setQuery] = useState('');
+  const {query, isSearching, fieldProps} = useNoteSearch();
   const [menuNote, setMenuNote] = useState(null);
   const {pinned, recent} = notes.searchRecords(query);
-  const isSearching = query.trim() !== '';
-
-  const getMenuOptions = ({id, pinned: isPinned}) => [
-    {
-      label: 'Edit',
-      icon: Pencil,
-      onSelect: () => onEdit({noteId: id}),
-    },
-    {
-      label: isPinned ? 'Unpin' : 'Pin',
-      icon: isPinned ? PinOff : Pin,
-      onSelect: () => notes.togglePin(id),
-    },
-    {
-      label: 'Delete',
-      icon: Trash2,
-      isDestructive: true,
-      onSelect: () => notes.deleteNote(id),
-    },
-  ];
-
-  function openMenu(note) {
-    Keyboard.dismiss();
-    setMenuNote(note);
-  }
-
-  const renderNote = note => (
-    <NoteCell
-      text={note.text}
-      footnote={formatTimestamp(note.createdAt, nowMs)}
-      isPinned={note.pinned}
-      accessibilityHint="Copies this note"
-      onPress={() => notes.copyNote(note.id)}
-      delayLongPress={MENU_PRESS_DURATION_MS}
-      onLongPress={() => openMenu(note)}
-      {...getAccessibilityActionProps(
-        getMenuOptions(note).map(({label, onSelect}) => ({
-          name: label,
-          label,
-          onAction: onSelect,
-        })),
-      )}
-    />
-  );
+  const matchingDrafts = drafts.filter(({text}) => matchesQuery(text, query));
+  const hasTitles = !isSearching || matchingDrafts.length > 0;
 
   return (
     <>
       <SearchField
         label="Search notes"
-        query={query}
-        onChangeQuery={setQuery}
-        onFocus={() => notes.prepareSearch()}
-        style={tw`mx-4 mb-1`}
+        style={tw.style('mx-4', hasTitles ? 'mb-1' : 'mb-2.5')}
+        {...fieldProps}
       />
-      {isSearching && pinned.length + recent.length === 0 ? (
+      {matchingDrafts.length + pinned.length + recent.length === 0 ? (
         <NoResultsState />
       ) : (
         <SectionedList
           query={query}
           sections={[
-            {title: 'Pinned', records: pinned},
-            {title: 'Recent', records: recent},
+            {key: 'pinned', title: hasTitles && 'Pinned', records: pinned},
+            {key: 'recent', title: hasTitles && 'Recent', records: recent},
           ]}
           renderTitle={title => <SectionHeader title={title} />}
-          renderRecord={renderNote}
+          renderRecord={note => (
+            <NoteRow
+              note={note}
+              query={query}
+              date={formatTimestamp(note.createdAt, nowMs)}
+              onOpenMenu={setMenuNote}
+            />
+          )}
           ListHeaderComponent={
-            isSearching ? null : <DraftCells onEdit={onEdit} />
+            <DraftCells drafts={matchingDrafts} query={query} />
           }
           ListFooterComponent={
-            notes.count > 0 ? (
+            notes.count > 0 && !isSearching ? (
               <Text style={tw`py-2 text-center text-secondary text-textMuted`}>
                 Tap to copy. Hold to edit, pin or delete.
               </Text>
@@ -113,11 +120,7 @@ export const NoteList = observer(function NoteList({onEdit}) {
         />
       )}
       {menuNote && (
-        <OptionsSheet
-          message={getTitleAndBody(menuNote.text).title}
-          options={getMenuOptions(menuNote)}
-          onClose={() => setMenuNote(null)}
-        />
+        <NoteMenu note={menuNote} onClose={() => setMenuNote(null)} />
       )}
     </>
   );

@@ -1,0 +1,104 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import {observer} from 'mobx-react-lite';
+import {useWindowDimensions, View} from 'react-native';
+import {StorageGate} from '../components/feedback/storage_gate';
+import {NoteButtons} from '../components/notes/note_buttons';
+import {NoteReader} from '../components/notes/note_reader';
+import {DeletedNoteState} from '../components/notes/note_states';
+import {useStore} from '../components/store_context';
+import {CARD_TYPES} from '../stores/Cards';
+import {useTheme} from '../theme/theme_context';
+import {hasLabel, isCheckbox, parseLines} from '../utils/checklist';
+import {CardHeader, SwipeUpArea} from './card_frame';
+
+// The number of characters that fit two lines of the header at 320 dp.
+const MAX_HEADER_TITLE_LENGTH = 16;
+// Heights at font scale 1, below which the card drops its header, and shortens
+// its notice.
+const MIN_HEIGHT_WITH_HEADER = 190;
+const MIN_HEIGHT_WITH_NOTICE = 370;
+
+/** Returns the first line if the header can show it whole and more lines follow. */
+function getHeaderTitle([firstLine, ...otherLines], fontScale) {
+  const title = firstLine.label.trim();
+  const fitsHeader =
+    hasLabel(firstLine) &&
+    !isCheckbox(firstLine) &&
+    title.length * fontScale <= MAX_HEADER_TITLE_LENGTH;
+  return fitsHeader && otherLines.some(hasLabel) ? title : null;
+}
+
+function NoteHeader({title = 'Note', children}) {
+  const {cards} = useStore();
+  return (
+    <CardHeader
+      icon={NotebookPen}
+      tint="amber"
+      title={title}
+      titleLineCount={2}
+      onBack={cards.hasPreviousView && (() => cards.goBack())}>
+      {children}
+    </CardHeader>
+  );
+}
+
+function OpenedNote({note, isAdding, maxHeight}) {
+  const {tw} = useTheme();
+  const {cards, notes} = useStore();
+  const {fontScale} = useWindowDimensions();
+  const lines = parseLines(note.text);
+  const hasHeader = maxHeight >= MIN_HEIGHT_WITH_HEADER * fontScale;
+  const headerTitle = hasHeader ? getHeaderTitle(lines, fontScale) : null;
+  const editNote = () =>
+    cards.showView({type: CARD_TYPES.noteEditor, noteId: note.id});
+  return (
+    <>
+      {hasHeader && (
+        <NoteHeader title={headerTitle ?? undefined}>
+          <NoteButtons
+            note={note}
+            onCopy={() => cards.closeCardAndRun(() => notes.copyNote(note.id))}
+            onEdit={editNote}
+            style={tw`-ml-2 -mr-3`}
+          />
+        </NoteHeader>
+      )}
+      <NoteReader
+        note={note}
+        lines={lines}
+        isTitleInHeader={headerTitle !== null}
+        onEdit={editNote}
+        listStyle={tw.style('max-h-102 grow-0', !hasHeader && 'mt-2')}
+        fieldProps={{
+          autoFocus: isAdding,
+          isCompact: maxHeight < MIN_HEIGHT_WITH_NOTICE * fontScale,
+          style: tw`mx-3.5 mt-2`,
+        }}
+      />
+      {hasHeader ? <SwipeUpArea /> : <View style={tw`h-2`} />}
+    </>
+  );
+}
+
+export const NoteCard = observer(function NoteCard({
+  card: {noteId, isAdding},
+  maxHeight,
+}) {
+  const {cards, notes} = useStore();
+  const note = notes.findRecord(noteId);
+  if (note) {
+    return <OpenedNote note={note} isAdding={isAdding} maxHeight={maxHeight} />;
+  }
+  return (
+    <>
+      <NoteHeader />
+      <StorageGate collections={[notes]} subject="your notes" isCompact>
+        <DeletedNoteState
+          isCompact
+          onShowNotes={() => cards.openCard({type: CARD_TYPES.notes})}
+        />
+      </StorageGate>
+      <SwipeUpArea />
+    </>
+  );
+});

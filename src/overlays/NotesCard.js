@@ -1,0 +1,104 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import {observer} from 'mobx-react-lite';
+import {useState} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {SearchField} from '../components/controls/search_field';
+import {NoteStatus} from '../components/notes/note_error';
+import {useNoteSearch} from '../components/notes/use_note_search';
+import {useStore} from '../components/store_context';
+import {CARD_TYPES} from '../stores/Cards';
+import {useTheme} from '../theme/theme_context';
+import {
+  CardBackButton,
+  CardHeader,
+  CardHeaderButton,
+  SwipeUpArea,
+} from './card_frame';
+import {NoteCardRows} from './note_card_rows';
+
+// Heights at font scale 1. Above a landscape keyboard, rows take the space of
+// the handle and the notice.
+const MIN_HEIGHT_WITH_HANDLE = 190;
+const MIN_HEIGHT_WITH_NOTICE = 370;
+
+const NotesHeader = observer(function NotesHeader({onSearch, onNewNote}) {
+  const {tw} = useTheme();
+  const root = useStore();
+  const {cards, notes} = root;
+  return (
+    <CardHeader
+      icon={NotebookPen}
+      tint="amber"
+      title="Notes"
+      onBack={cards.hasPreviousView && (() => cards.goBack())}>
+      <View style={tw`-ml-2 -mr-3 flex-row`}>
+        {notes.count > 0 && (
+          <CardHeaderButton icon={Search} label="Search" onPress={onSearch} />
+        )}
+        <CardHeaderButton icon={Plus} label="New note" onPress={onNewNote} />
+        <CardHeaderButton
+          icon={ExternalLink}
+          label="Open in Brim"
+          onPress={() => root.openScreens([{name: 'Notes'}])}
+        />
+      </View>
+    </CardHeader>
+  );
+});
+
+/** card.query returns with Back, unless a note was saved since card.saveCount. */
+export const NotesCard = observer(function NotesCard({card, maxHeight}) {
+  const {tw} = useTheme();
+  const {cards, notes} = useStore();
+  const {fontScale} = useWindowDimensions();
+  const {query, setQuery, isSearching, fieldProps} = useNoteSearch(
+    card.saveCount === notes.saveCount ? card.query : '',
+  );
+  const [isSearchOpen, setIsSearchOpen] = useState(isSearching);
+
+  function showView(view) {
+    cards.updateView({query, saveCount: notes.saveCount});
+    cards.showView(view);
+  }
+
+  function closeSearch() {
+    setQuery('');
+    setIsSearchOpen(false);
+  }
+
+  const writeNote = () => showView({type: CARD_TYPES.quickNote});
+
+  return (
+    <>
+      {isSearchOpen ? (
+        <View style={tw`min-h-15 flex-row items-center pl-0.5 pr-2.5`}>
+          <CardBackButton onPress={closeSearch} />
+          <SearchField
+            autoFocus={!isSearching}
+            label="Search notes"
+            style={tw`flex-1`}
+            {...fieldProps}
+          />
+        </View>
+      ) : (
+        <NotesHeader
+          onSearch={() => setIsSearchOpen(true)}
+          onNewNote={writeNote}
+        />
+      )}
+      <NoteStatus
+        isCompact={maxHeight < MIN_HEIGHT_WITH_NOTICE * fontScale}
+        style={tw`mx-3.5 mb-1`}
+      />
+      <NoteCardRows query={query} onShowView={showView} onNewNote={writeNote} />
+      {maxHeight >= MIN_HEIGHT_WITH_HANDLE * fontScale ? (
+        <SwipeUpArea />
+      ) : (
+        <View style={tw`h-2`} />
+      )}
+    </>
+  );
+});
