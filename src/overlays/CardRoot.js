@@ -2,6 +2,7 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {Pressable, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {useDoubleTapGuard} from '../components/controls/use_double_tap_guard';
 import {ErrorBoundary} from '../components/error_boundary';
 import {ToastHost} from '../components/feedback/toast_host';
 import {useCardScheme} from '../components/hooks/color_schemes';
@@ -10,11 +11,11 @@ import {CARD_TYPES} from '../stores/Cards';
 import {TOAST_HOSTS} from '../stores/Toasts';
 import {ThemeProvider, useTheme} from '../theme/theme_context';
 import {DISMISS_REASONS} from '../utils/service_outcomes';
-import {AppNotFoundCard} from './AppNotFoundCard';
 import {CardFrame} from './card_frame';
 import {ClipboardCard} from './ClipboardCard';
 import {NoteCard} from './NoteCard';
 import {NotesCard} from './NotesCard';
+import {NotFoundCard} from './NotFoundCard';
 import {PanelCard} from './PanelCard';
 import {NoteEditorCard, QuickNoteCard} from './QuickNoteCard';
 import {StopwatchCard} from './StopwatchCard';
@@ -24,10 +25,17 @@ const CARDS = {
   [CARD_TYPES.notes]: {label: 'Notes', Card: NotesCard},
   [CARD_TYPES.note]: {label: 'Note', Card: NoteCard},
   [CARD_TYPES.noteEditor]: {label: 'Note editor', Card: NoteEditorCard},
-  [CARD_TYPES.panel]: {label: 'Shortcut panel', Card: PanelCard},
+  [CARD_TYPES.panel]: {
+    label: 'Shortcut panel',
+    Card: PanelCard,
+    fitsContent: true,
+  },
   [CARD_TYPES.clipboard]: {label: 'Clipboard', Card: ClipboardCard},
+  // The same component, so that the search outlives the view of one clip.
+  [CARD_TYPES.clip]: {label: 'Clipboard', Card: ClipboardCard},
   [CARD_TYPES.stopwatch]: {label: 'Stopwatch', Card: StopwatchCard},
-  [CARD_TYPES.appNotFound]: {label: 'App not found', Card: AppNotFoundCard},
+  [CARD_TYPES.appNotFound]: {label: 'App not found', Card: NotFoundCard},
+  [CARD_TYPES.noteNotFound]: {label: 'Note not found', Card: NotFoundCard},
 };
 
 const MARGIN = 10;
@@ -37,11 +45,12 @@ const CardWindow = observer(function CardWindow() {
   const {tw} = useTheme();
   const {cards} = useStore();
   const [windowSize, setWindowSize] = useState(null);
+  const backdropProps = useDoubleTapGuard(() => cards.closeCard());
   const card = cards.current;
   if (!card) {
     return null;
   }
-  const {label, Card} = CARDS[card.type];
+  const {label, Card, fitsContent} = CARDS[card.type];
 
   // Android lays out a new surface with width 0 before its first measure.
   function measureWindow({nativeEvent: {layout}}) {
@@ -58,11 +67,15 @@ const CardWindow = observer(function CardWindow() {
         <Pressable
           role="button"
           aria-label="Close"
-          onPress={() => cards.closeCard()}
+          {...backdropProps}
           style={tw`absolute inset-0`}
         />
         {windowSize && (
-          <CardFrame key={cards.stack[0].type} label={label} width={cardWidth}>
+          <CardFrame
+            key={cards.stack[0].type}
+            label={label}
+            width={cardWidth}
+            fitsContent={fitsContent}>
             <Card
               key={card.noteId}
               card={card}

@@ -12,8 +12,16 @@ import {getZoneBounds} from '../utils/zone_geometry';
 
 const CLOSE_DISTANCE = 20;
 
-/** The surface of a card, which grows out of the zone. */
-export const CardFrame = observer(function CardFrame({label, width, children}) {
+/**
+ * The surface of a card, which grows out of the zone. With fitsContent, width is
+ * its maximum width.
+ */
+export const CardFrame = observer(function CardFrame({
+  label,
+  width,
+  fitsContent,
+  children,
+}) {
   const {colors, tw} = useTheme();
   const {system, zone} = useStore();
   const progress = useAnimatedNumber(1, 0);
@@ -27,8 +35,8 @@ export const CardFrame = observer(function CardFrame({label, width, children}) {
       aria-label={label}
       style={[
         tw`shrink rounded-[28px] border border-border bg-overlaySurface`,
+        fitsContent ? {maxWidth: width} : {width},
         {
-          width,
           boxShadow: `0 12px 32px ${colors.shadow}`,
           opacity: progress,
           transformOrigin: `${originPercent}% 0%`,

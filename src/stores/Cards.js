@@ -9,9 +9,13 @@ export const CARD_TYPES = {
   noteEditor: 'note_editor',
   panel: 'panel',
   clipboard: 'clipboard',
+  /** With clipId. */
+  clip: 'clip',
   stopwatch: 'stopwatch',
   /** With action and target. */
   appNotFound: 'app_not_found',
+  /** With action and target. */
+  noteNotFound: 'note_not_found',
 };
 
 // A type that is not declared here opens without the keyboard.

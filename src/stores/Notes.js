@@ -83,9 +83,6 @@ export const NotesStore = createTextListModel({
         )
         .reverse();
     },
-    get hasUnsavedDrafts() {
-      return self.unsavedDrafts.length > 0;
-    },
     /** The id of the note that the Quick note card edits. */
     get quickNoteId() {
       const draft = self.drafts.entries.findLast(

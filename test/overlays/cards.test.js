@@ -86,8 +86,9 @@ describe('an error in a card', () => {
     const {phone, services} = await renderOverLauncher({gestures});
     jest.spyOn(services.overlay, 'openActivity').mockImplementation(throwError);
     await openCard(phone, 'double_tap');
-
     await pressButton('Open list');
+
+    await pressButton('Open in Brim');
 
     await expectRecovery(phone);
   });

@@ -23,6 +23,7 @@ const CheckboxRow = memo(function CheckboxRow({
   const {noteLines} = useStore();
   return (
     <Touchable
+      isRepeatable
       role="checkbox"
       aria-checked={isTicked}
       onPress={() => noteLines.setTicks(noteId, [lineKey], !isTicked)}
