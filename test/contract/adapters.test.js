@@ -37,6 +37,7 @@ const SAMPLE_ARGUMENTS = {
   showToast: 'Note saved',
   getApp: 'org.example.calculator',
   launchApp: 'org.example.calculator',
+  getContact: 'ana',
   openContact: {},
   performGlobalAction: GLOBAL_ACTIONS.back,
   sendMediaKey: MEDIA_KEYS.playPause,
