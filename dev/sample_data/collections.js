@@ -19,15 +19,25 @@ const NOTES = [
   {ageMs: 31 * DAY_MS, text: 'Bike tyres: 700 x 32, 70 psi'},
   {ageMs: 24 * DAY_MS, text: 'Gift ideas\nTeapot for Mei, field guide for Dad'},
   {ageMs: 20 * DAY_MS, text: 'Guest Wi-Fi: harbour-guest'},
-  {ageMs: 16 * DAY_MS, text: 'Pancakes\n2 eggs, 250 ml milk, 125 g flour'},
-  {ageMs: 13 * DAY_MS, text: 'Shelf is 84 cm wide, 30 cm deep'},
-  {ageMs: 11 * DAY_MS, text: 'Return the library books'},
+  {
+    ageMs: 16 * DAY_MS,
+    text: 'Pancakes\n2 eggs, 250 ml milk, 125 g flour\nWhisk until smooth, rest for ten minutes, then heat a little oil in the pan',
+  },
   {ageMs: 9 * DAY_MS, text: 'Gate code 4471#', pinned: true},
+  {
+    ageMs: 8 * DAY_MS,
+    text: 'Shopping\n☑ milk\n☐ eggs\n☐ sourdough bread\n☑ tomatoes\n☐ olive oil',
+    pinned: true,
+  },
   {ageMs: 6 * DAY_MS, text: 'Ask about the boiler service'},
-  {ageMs: DAY_MS, text: 'Books to find\nThe Overstory, Piranesi, Stoner'},
+  {ageMs: DAY_MS, text: 'Books to find\nThe Overstory\nPiranesi\nStoner'},
   {
     ageMs: 86 * MINUTE_MS,
     text: 'Parking: level 3, row F\nTicket is in the glovebox',
+  },
+  {
+    ageMs: HOUR_MS,
+    text: 'Home address\n14 Harbour Lane, Flat 3\nBristol BS1 4XY',
   },
   {ageMs: 0, text: 'buy milk'},
 ];

@@ -19,6 +19,8 @@ import {PrivacyScreen} from './help/Privacy';
 import {RestoreBackupScreen} from './help/RestoreBackup';
 import {SaveBackupScreen} from './help/SaveBackup';
 import {HomeScreen} from './home/Home';
+import {NoteScreen} from './notes/Note';
+import {NoteChooserScreen} from './notes/NoteChooser';
 import {NoteEditorScreen} from './notes/NoteEditor';
 import {NotesScreen} from './notes/Notes';
 import {AccessibilityScreen} from './onboarding/Accessibility';
@@ -39,7 +41,9 @@ const SCREENS = {
   ContactChooser: ContactChooserScreen,
   Panel: PanelScreen,
   Notes: NotesScreen,
+  Note: NoteScreen,
   NoteEditor: NoteEditorScreen,
+  NoteChooser: NoteChooserScreen,
   Clipboard: ClipboardScreen,
   Stopwatch: StopwatchScreen,
   Appearance: AppearanceScreen,
