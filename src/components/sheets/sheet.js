@@ -11,18 +11,19 @@ const MAX_HEIGHT_FRACTION = 0.8;
 // Android cancels presses on a view that a native animation is moving
 // (react-native#36504), so the spring ends when it first reaches its target,
 // after about 210 ms.
-export const OPENING_SPRING = {
+const OPENING_SPRING = {
   stiffness: 400,
   damping: 32,
   overshootClamping: true,
 };
 
 /**
- * A bottom sheet that opens when mounted. renderContent receives closeAndRun,
- * whose optional callback runs after onClose, because a screen cannot show the
- * keyboard while the sheet's window has the focus.
+ * A bottom sheet that opens when mounted. Its content scrolls above an optional
+ * footer. Both render functions receive closeAndRun, whose optional callback runs
+ * after onClose, because a screen cannot show the keyboard while the sheet's
+ * window has the focus.
  */
-export function Sheet({title, message, renderContent, onClose}) {
+export function Sheet({title, message, renderContent, renderFooter, onClose}) {
   const {tw} = useTheme();
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
@@ -64,28 +65,33 @@ export function Sheet({title, message, renderContent, onClose}) {
         ...tw`rounded-t-[28px] bg-surface`,
         width: Math.min(width, MAX_WIDTH),
       }}>
-      <ScrollView
-        style={{maxHeight: height * MAX_HEIGHT_FRACTION}}
-        contentContainerStyle={{paddingBottom: insets.bottom + 8}}>
-        <View style={tw`gap-1 px-6 py-2`}>
-          {title && (
-            <Text
-              role="heading"
-              numberOfLines={2}
-              style={tw`text-title font-medium text-text`}>
-              {title}
-            </Text>
-          )}
-          {message && (
-            <Text
-              numberOfLines={title ? undefined : 1}
-              style={tw`text-label text-textMuted`}>
-              {message}
-            </Text>
-          )}
-        </View>
-        {renderContent(closeAndRun)}
-      </ScrollView>
+      <View
+        style={{
+          maxHeight: height * MAX_HEIGHT_FRACTION,
+          paddingBottom: insets.bottom + 8,
+        }}>
+        <ScrollView style={tw`shrink grow-0`}>
+          <View style={tw`gap-1 px-6 py-2`}>
+            {title && (
+              <Text
+                role="heading"
+                numberOfLines={2}
+                style={tw`text-title font-medium text-text`}>
+                {title}
+              </Text>
+            )}
+            {message && (
+              <Text
+                numberOfLines={title ? undefined : 1}
+                style={tw`text-label text-textMuted`}>
+                {message}
+              </Text>
+            )}
+          </View>
+          {renderContent(closeAndRun)}
+        </ScrollView>
+        {renderFooter?.(closeAndRun)}
+      </View>
     </ActionSheet>
   );
 }
