@@ -1,31 +1,12 @@
 import {getEnv, getRoot} from 'mobx-state-tree';
+import {buildLapRows} from '../utils/laps';
 import {createSingleRecordModel} from './models/SingleRecord';
-import {stopwatchSchema} from './schemas/stopwatch';
+import {STOPWATCH_STATES, stopwatchSchema} from './schemas/stopwatch';
 
 const IDLE_RECORD = stopwatchSchema.parse({});
 
-/** Returns laps (cumulative totals) as rows with splits, newest first. */
-function buildLapRows(laps) {
-  const rows = laps.map((totalMs, index) => ({
-    number: index + 1,
-    totalMs,
-    splitMs: totalMs - (laps[index - 1] ?? 0),
-    rank: null,
-  }));
-  if (rows.length > 1) {
-    const fastest = rows.reduce((best, row) =>
-      row.splitMs < best.splitMs ? row : best,
-    );
-    const slowest = rows.reduce((worst, row) =>
-      row.splitMs > worst.splitMs ? row : worst,
-    );
-    if (fastest !== slowest) {
-      fastest.rank = 'fastest';
-      slowest.rank = 'slowest';
-    }
-  }
-  return rows.reverse();
-}
+// A longer run comes from a damaged start field or a clock that was at 1970.
+const MAX_RUNNING_MS = 10 * 365 * 24 * 60 * 60 * 1000;
 
 /** Returns the start fields for a run that began runningMs ago. */
 function getStartFields(runningMs, clock) {
@@ -36,27 +17,38 @@ function getStartFields(runningMs, clock) {
   };
 }
 
+/** Returns nowMs - startMs, or null when startMs cannot be the start of a run. */
+function measureRun(startMs, nowMs) {
+  const runningMs = Math.round(nowMs) - startMs;
+  return startMs !== null && runningMs >= 0 && runningMs <= MAX_RUNNING_MS
+    ? runningMs
+    : null;
+}
+
 function getRunningMs(
   {startedAt, startedAtRealtimeMs, bootCount, accumulatedMs, laps},
   clock,
 ) {
-  if (bootCount === clock.getBootCount()) {
-    return Math.round(clock.getElapsedRealtimeMs()) - startedAtRealtimeMs;
-  }
-  // A clock that went back during the reboot cannot undo a recorded lap.
-  const recordedMs = (laps.at(-1) ?? 0) - accumulatedMs;
-  return Math.max(clock.getWallTimeMs() - startedAt, recordedMs, 0);
+  const realtimeRunMs =
+    bootCount === clock.getBootCount()
+      ? measureRun(startedAtRealtimeMs, clock.getElapsedRealtimeMs())
+      : null;
+  const runningMs =
+    realtimeRunMs ?? measureRun(startedAt, clock.getWallTimeMs()) ?? 0;
+  // The elapsed time is never less than the total of the last lap.
+  return Math.max(runningMs, (laps.at(-1) ?? 0) - accumulatedMs);
 }
 
 function alignRecord(record, clock) {
-  return record.state === 'running'
+  return record.state === STOPWATCH_STATES.running
     ? {...record, ...getStartFields(getRunningMs(record, clock), clock)}
     : record;
 }
 
 /**
  * The running time is measured on the realtime clock, which the user cannot
- * set. That clock restarts at boot, so startedAt carries the time across one.
+ * set. That clock restarts at boot, after which the wall clock and startedAt
+ * measure the time.
  */
 export const StopwatchStore = createSingleRecordModel({
   key: 'stopwatch',
@@ -67,7 +59,7 @@ export const StopwatchStore = createSingleRecordModel({
   .props({isScreenFocused: false})
   .views(self => ({
     get isRunning() {
-      return self.record.state === 'running';
+      return self.record.state === STOPWATCH_STATES.running;
     },
     get isScreenInView() {
       return (
@@ -110,7 +102,7 @@ export const StopwatchStore = createSingleRecordModel({
         if (self.isRunning) {
           self.updateRecord({
             ...IDLE_RECORD,
-            state: 'paused',
+            state: STOPWATCH_STATES.paused,
             accumulatedMs: self.getElapsedMs(),
             laps: self.laps,
             minimized: !self.isScreenInView,
@@ -118,7 +110,7 @@ export const StopwatchStore = createSingleRecordModel({
         } else {
           getRoot(self).toasts.withdrawUndo(self.storageKey);
           self.updateRecord({
-            state: 'running',
+            state: STOPWATCH_STATES.running,
             minimized: false,
             ...getStartFields(0, clock),
           });

@@ -1,4 +1,4 @@
-import {pressControls, withSampleData} from './steps';
+import {pressControls, updatePhone, withSampleData} from './steps';
 
 const buildStopwatch = fields => ({
   state: 'running',
@@ -17,6 +17,21 @@ async function openStopwatchCard(phone) {
 
 export const STOPWATCH_SCENES = {
   stopwatch_idle: {steps: [openStopwatch]},
+  stopwatch_permission_missing: {
+    options: {canDrawOverlays: false},
+    steps: [openStopwatch],
+  },
+  stopwatch_hidden_in_landscape: {
+    options: {rotation: 90, collections: {settings: {hidesInLandscape: true}}},
+    steps: [openStopwatch],
+  },
+  stopwatch_unwritten: {
+    steps: [
+      openStopwatch,
+      updatePhone({failsStorageWrites: true}),
+      pressControls('Start', 'Lap'),
+    ],
+  },
   stopwatch_running: {
     isMain: true,
     options: {collections: {stopwatch: buildStopwatch()}},
@@ -33,6 +48,12 @@ export const STOPWATCH_SCENES = {
   card_stopwatch: {
     isMain: true,
     options: withSampleData({stopwatch: buildStopwatch()}),
+    steps: [openStopwatchCard],
+  },
+  card_stopwatch_paused: {
+    options: withSampleData({
+      stopwatch: buildStopwatch({state: 'paused', minimized: true, laps: []}),
+    }),
     steps: [openStopwatchCard],
   },
   capsule_paused: {

@@ -127,6 +127,60 @@ describe.each([HOUR_MS, -HOUR_MS])('a system time change of %i ms', shiftMs => {
   });
 });
 
+describe('a stored run with damaged start fields', () => {
+  /** Runs for 10 seconds after a paused 5, then restarts with changes stored. */
+  async function restartWithFields(changes) {
+    const {phone, stopwatch} = await runStopwatch(5000);
+    stopwatch.toggleRunning();
+    stopwatch.toggleRunning();
+    await flushPromises();
+    phone.advanceTime(10_000);
+    const record = {...stopwatch.record, ...changes};
+    phone.storageRows.set(
+      'stopwatch',
+      JSON.stringify({version: 1, records: [record]}),
+    );
+    return restartProcess(phone);
+  }
+
+  it.each([
+    {startedAtRealtimeMs: undefined},
+    {startedAtRealtimeMs: 'soon'},
+    {startedAtRealtimeMs: -1e15},
+    {startedAtRealtimeMs: 1e15},
+    {bootCount: undefined},
+    {startedAt: undefined},
+  ])('is measured on the other clock with %p', async changes => {
+    const {stopwatch} = await restartWithFields(changes);
+
+    expect(stopwatch.getElapsedMs()).toBe(15_000);
+  });
+
+  it.each([undefined, null, 'yesterday', 0, -1, 1e15])(
+    'continues from the accumulated time with only a startedAt of %p',
+    async startedAt => {
+      const {phone, stopwatch} = await restartWithFields({
+        startedAt,
+        startedAtRealtimeMs: undefined,
+      });
+
+      phone.advanceTime(1000);
+
+      expect(stopwatch.getElapsedMs()).toBe(6000);
+    },
+  );
+});
+
+it('includes a clock change made between a force-stop and a reboot', async () => {
+  const {phone} = await runStopwatch(10_000);
+  phone.forceStop();
+  await shiftSystemTime(phone, HOUR_MS);
+
+  const {stopwatch} = await rebootPhone(phone, 0);
+
+  expect(stopwatch.getElapsedMs()).toBe(HOUR_MS + 10_000);
+});
+
 describe('laps', () => {
   it('lists split, total and rank, newest first', async () => {
     const {stopwatch} = await createTestStore({
@@ -190,6 +244,23 @@ describe('Reset', () => {
       accumulatedMs: 0,
       laps: [],
     });
+  });
+
+  it.each([
+    ['its button', ({stopwatch}) => stopwatch.toggleRunning()],
+    ['a gesture', ({phone}) => performGesture(phone, 'tap')],
+  ])('cannot be undone after a start from %s', async (_, startStopwatch) => {
+    const store = await createTestStore({
+      gestures: {tap: 'stopwatch'},
+      stopwatch: {state: 'paused', accumulatedMs: 9000},
+      phoneState: BRIM_IN_FRONT,
+    });
+    store.stopwatch.resetTime();
+    expect(store.toasts.undoMessage).toBe('Stopwatch reset');
+
+    await startStopwatch(store);
+
+    expect(store.toasts.undoMessage).toBeNull();
   });
 
   it('continues the run and its laps on Undo', async () => {

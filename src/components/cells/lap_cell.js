@@ -1,11 +1,12 @@
 import {Text, View} from 'react-native';
 import {useTheme} from '../../theme/theme_context';
 import {formatDuration} from '../../utils/format';
+import {LAP_RANKS} from '../../utils/laps';
 import {Badge} from '../feedback/badge';
 
 const RANK_BADGES = {
-  fastest: {label: 'Fastest', tint: 'green'},
-  slowest: {label: 'Slowest', tint: 'orange'},
+  [LAP_RANKS.fastest]: {label: 'Fastest', tint: 'green'},
+  [LAP_RANKS.slowest]: {label: 'Slowest', tint: 'orange'},
 };
 
 export function LapCell({lap}) {

@@ -2,8 +2,6 @@ import {Text} from 'react-native';
 import {useTheme} from '../../theme/theme_context';
 import {formatDuration} from '../../utils/format';
 
-export const FRAME_INTERVAL_MS = 30;
-
 const TWO_DIGIT_HOURS_LENGTH = '00:00:00.00'.length;
 
 /** Shows elapsedMs as hh:mm:ss.cs, in the same width past 100 hours. */
@@ -23,14 +21,4 @@ export function ElapsedTime({elapsedMs, fontSize}) {
       </Text>
     </Text>
   );
-}
-
-/** Returns the line that accompanies the time. */
-export function describeStopwatch({record, laps}) {
-  const descriptions = {
-    idle: 'Ready',
-    running: `Lap ${laps.length + 1}`,
-    paused: 'Paused',
-  };
-  return descriptions[record.state];
 }

@@ -4,11 +4,12 @@ import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {observer} from 'mobx-react-lite';
 import {useWindowDimensions, View} from 'react-native';
+import {STOPWATCH_STATES} from '../../stores/schemas/stopwatch';
 import {useTheme} from '../../theme/theme_context';
 import {Button} from '../controls/button';
 import {useStore} from '../store_context';
 
-const MIN_BUTTON_WIDTH = 82;
+const MIN_BUTTON_WIDTH = 80;
 
 export const StopwatchControls = observer(function StopwatchControls() {
   const {tw} = useTheme();
@@ -25,7 +26,7 @@ export const StopwatchControls = observer(function StopwatchControls() {
         variant="secondary"
         icon={RotateCcw}
         label="Reset"
-        isDisabled={stopwatch.record.state === 'idle'}
+        isDisabled={stopwatch.record.state === STOPWATCH_STATES.idle}
         onPress={() => stopwatch.resetTime()}
         style={buttonStyle}
       />

@@ -1,8 +1,14 @@
 import {z} from 'zod/v3';
 import {flag, integer, optionalInteger} from './fields';
 
+export const STOPWATCH_STATES = {
+  idle: 'idle',
+  running: 'running',
+  paused: 'paused',
+};
+
 export const stopwatchSchema = z.object({
-  state: z.enum(['idle', 'running', 'paused']).default('idle'),
+  state: z.enum(Object.values(STOPWATCH_STATES)).default(STOPWATCH_STATES.idle),
   startedAt: optionalInteger,
   startedAtRealtimeMs: optionalInteger,
   bootCount: optionalInteger,
