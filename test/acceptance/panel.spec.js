@@ -192,6 +192,18 @@ test.describe('card', () => {
     await expect(phone.getPage('Messages')).toContainText(ben.number);
   });
 
+  test('a contact slot shows the first name', async ({phone}) => {
+    await openPanel(phone, [buildContactAction(SAMPLE_CONTACTS[0], 'call')]);
+
+    await expect(phone.card.getByText('Ana', {exact: true})).toBeVisible();
+  });
+
+  test('is only as wide as six slots in landscape', async ({phone}) => {
+    await openPanel(phone, buildSlots(6), {rotation: 90});
+
+    await expect(phone.card.getByRole('dialog')).toHaveCSS('width', '340px');
+  });
+
   test('a Quick note slot replaces the panel', async ({phone}) => {
     await openPanel(phone, ['quick_note']);
 

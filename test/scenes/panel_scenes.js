@@ -1,4 +1,11 @@
-import {openCard, pressControls, withSampleData, withTapAction} from './steps';
+import {buildContactAction, SAMPLE_CONTACTS} from '../../dev/sample_data';
+import {
+  openCard,
+  pressControls,
+  withSampleData,
+  updatePhone,
+  withTapAction,
+} from './steps';
 
 const FULL_PANEL = Array.from(
   {length: 16},
@@ -13,6 +20,14 @@ const FULL_PANEL = Array.from(
     ][index % 6],
 );
 
+const [ANA, , BEN] = SAMPLE_CONTACTS;
+const NAMESAKE_SLOTS = [
+  buildContactAction(ANA, 'call'),
+  buildContactAction({...ANA, lookupKey: 'silva', name: 'Ana Silva'}, 'view'),
+  buildContactAction(BEN, 'call'),
+  buildContactAction(BEN, 'message'),
+];
+
 const openPanel = pressControls('Shortcut panel');
 
 export const PANEL_SCENES = {
@@ -26,7 +41,23 @@ export const PANEL_SCENES = {
     options: {slots: FULL_PANEL.slice(0, 6)},
     steps: [pressControls('Shortcut panel', 'Add')],
   },
-  card_panel: {options: withSampleData(), steps: [openCard('tap')]},
+  panel_editor_unwritten: {
+    options: {slots: FULL_PANEL.slice(0, 4)},
+    steps: [
+      openPanel,
+      updatePhone({failsStorageWrites: true}),
+      pressControls('Remove Clipboard'),
+    ],
+  },
+  card_panel_namesakes: {
+    options: withTapAction('panel', {}, {slots: NAMESAKE_SLOTS}),
+    steps: [openCard('tap')],
+  },
+  card_panel: {
+    isMain: true,
+    options: withSampleData(),
+    steps: [openCard('tap')],
+  },
   card_panel_full: {
     isMain: true,
     options: withTapAction('panel', {}, {isPremium: true, slots: FULL_PANEL}),

@@ -1,29 +1,29 @@
-import X from 'lucide-react-native/icons/x';
 import {useEffect, useRef, useState} from 'react';
 import {Animated, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useTheme} from '../../theme/theme_context';
-import {describeAction} from '../actions/action_types';
-import {IconButton} from '../controls/icon_button';
 import {getAccessibilityActionProps} from '../controls/accessibility_actions';
 import {useAnimatedNumber} from '../hooks/use_animated_number';
 import {animateTo} from '../motion';
-import {SLOT_ICON_SIZE, SlotTile} from './slot_tile';
+import {RemoveBadge} from './remove_badge';
+import {SlotTile} from './slot_tile';
 
 const HOLD_DURATION_MS = 250;
-const REMOVE_HIT_SLOP = {top: 16, right: 16, bottom: 8, left: 8};
 
 /**
- * A slot of the editor at position. onDrag receives its position while it
- * follows a finger. moveActions are the TalkBack equivalents of dragging.
+ * A slot of the editor at position. When onDragStart returns true, the slot
+ * follows the finger and onDrag receives its position. moveActions are the
+ * TalkBack equivalents of dragging.
  */
 export function DraggableSlot({
   slot,
+  slots,
   position: {x, y},
   cellSize,
   isDragged,
   isLocked,
   moveActions,
+  onDragStart,
   onDrag,
   onDrop,
   onPress,
@@ -44,10 +44,12 @@ export function DraggableSlot({
     .runOnJS(true)
     .activateAfterLongPress(HOLD_DURATION_MS)
     .onStart(() => {
-      dragOrigin.current = {x, y};
-      onDrag({x, y});
+      dragOrigin.current = onDragStart() ? {x, y} : null;
     })
     .onUpdate(({translationX, translationY}) => {
+      if (!dragOrigin.current) {
+        return;
+      }
       const position = {
         x: dragOrigin.current.x + translationX,
         y: dragOrigin.current.y + translationY,
@@ -55,7 +57,11 @@ export function DraggableSlot({
       offset.setValue(position);
       onDrag(position);
     })
-    .onEnd(onDrop);
+    .onEnd(() => {
+      if (dragOrigin.current) {
+        onDrop();
+      }
+    });
 
   return (
     <Animated.View
@@ -67,6 +73,7 @@ export function DraggableSlot({
         <View>
           <SlotTile
             action={slot.action}
+            slots={slots}
             isLocked={isLocked}
             onPress={onPress}
             // A press that is held this long is a drag, and must not also be a tap.
@@ -80,16 +87,10 @@ export function DraggableSlot({
           />
         </View>
       </GestureDetector>
-      <IconButton
-        icon={X}
-        size={13}
-        label={`Remove ${describeAction(slot.action).shortLabel}`}
-        hitSlop={REMOVE_HIT_SLOP}
+      <RemoveBadge
+        action={slot.action}
+        cellWidth={cellSize.width}
         onPress={onRemove}
-        style={[
-          tw`absolute top-0.5 h-6 w-6 border-2 border-overlaySurface bg-surfaceMuted`,
-          {left: (cellSize.width + SLOT_ICON_SIZE) / 2 - 17},
-        ]}
       />
     </Animated.View>
   );

@@ -1,14 +1,19 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react-lite';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
-import {PREMIUM_SLOT_LIMIT} from '../../stores/Root';
+import {PREMIUM_SLOT_LIMIT} from '../../stores/schemas/premium';
 import {useTheme} from '../../theme/theme_context';
 import {moveItem} from '../../utils/arrays';
 import {useStore} from '../store_context';
 import {DraggableSlot} from './draggable_slot';
-import {createGridLayout, GRID_PADDING} from './grid_layout';
-import {GridTile, SLOT_ICON_SIZE} from './slot_tile';
+import {createGridLayout, getColumnCount, SLOT_ICON_SIZE} from './grid_layout';
+import {GridTile} from './slot_tile';
+import {useSlotMove} from './use_slot_move';
+
+const MIN_COLUMN_COUNT = 3;
+// The remove badges' targets extend into this gap.
+const ROW_GAP = 16;
 
 function AddTile({position, cellSize, onPress}) {
   const {colors, tw} = useTheme();
@@ -29,33 +34,22 @@ function AddTile({position, cellSize, onPress}) {
 }
 
 const SlotGrid = observer(function SlotGrid({width, onAdd, onPressSlot}) {
+  const {tw} = useTheme();
   const {limits, shortcuts} = useStore();
-  const {slots} = shortcuts;
-  const [move, setMove] = useState(null);
-  // The drop can arrive before the last move has rendered.
-  const latestMove = useRef(null);
-  const layout = createGridLayout(width);
+  const {slots, unlockedSlots} = shortcuts;
+  const {move, startMove, updateMove, finishMove} = useSlotMove();
+  const layout = createGridLayout({
+    maxWidth: width,
+    columnCount: getColumnCount(
+      Math.max(unlockedSlots.length, MIN_COLUMN_COUNT),
+      width,
+    ),
+    rowGap: ROW_GAP,
+  });
   const hasAddTile = slots.length < PREMIUM_SLOT_LIMIT;
   const displayedSlots = move
     ? moveItem(slots, move.fromIndex, move.toIndex)
     : slots;
-
-  function updateMove(fromIndex, position) {
-    const toIndex = layout.findIndex(position, slots.length);
-    if (toIndex !== latestMove.current?.toIndex) {
-      latestMove.current = {fromIndex, toIndex};
-      setMove(latestMove.current);
-    }
-  }
-
-  function finishMove() {
-    shortcuts.moveSlot(
-      latestMove.current.fromIndex,
-      latestMove.current.toIndex,
-    );
-    latestMove.current = null;
-    setMove(null);
-  }
 
   const getMoveActions = index =>
     [
@@ -70,10 +64,13 @@ const SlotGrid = observer(function SlotGrid({width, onAdd, onPressSlot}) {
 
   return (
     <View
-      style={{
-        margin: GRID_PADDING,
-        height: layout.getHeight(slots.length + Number(hasAddTile)),
-      }}>
+      style={[
+        tw`mb-3 mt-4 self-center`,
+        {
+          width: layout.width,
+          height: layout.getHeight(slots.length + Number(hasAddTile)),
+        },
+      ]}>
       {slots.map((slot, index) => {
         const displayedIndex = displayedSlots.indexOf(slot);
         const isLocked = displayedIndex >= limits.slotLimit;
@@ -81,12 +78,16 @@ const SlotGrid = observer(function SlotGrid({width, onAdd, onPressSlot}) {
           <DraggableSlot
             key={slot.id}
             slot={slot}
+            slots={slots}
             position={layout.getPosition(displayedIndex)}
             cellSize={layout.cellSize}
             isDragged={move?.fromIndex === index}
             isLocked={isLocked}
             moveActions={getMoveActions(index)}
-            onDrag={position => updateMove(index, position)}
+            onDragStart={() => startMove(slot.id)}
+            onDrag={position =>
+              updateMove(layout.findIndex(position, slots.length))
+            }
             onDrop={finishMove}
             onPress={() => onPressSlot(slot, isLocked)}
             onRemove={() => shortcuts.removeSlot(slot.id)}

@@ -4,9 +4,11 @@ import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
 import {Text} from 'react-native';
 import {GESTURE_TYPES} from '../../components/actions/gesture_types';
+import {useOpenTarget} from '../../components/actions/use_open_target';
 import {Row} from '../../components/cells/row';
 import {Badge} from '../../components/feedback/badge';
 import {StorageGate} from '../../components/feedback/storage_gate';
+import {UnwrittenNotice} from '../../components/feedback/unwritten_notice';
 import {useCardScheme} from '../../components/hooks/color_schemes';
 import {IconTile} from '../../components/icons/icon_tile';
 import {Group} from '../../components/layout/group';
@@ -14,7 +16,7 @@ import {Screen, ScrollContent} from '../../components/layout/screen';
 import {SlotGridEditor} from '../../components/panel/slot_grid_editor';
 import {PromptSheet} from '../../components/sheets/prompt_sheet';
 import {useStore} from '../../components/store_context';
-import {PREMIUM_SLOT_LIMIT} from '../../stores/Root';
+import {PREMIUM_SLOT_LIMIT} from '../../stores/schemas/premium';
 import {ThemeProvider, useTheme} from '../../theme/theme_context';
 
 function getHint(slotCount, slotLimit) {
@@ -29,6 +31,7 @@ function getHint(slotCount, slotLimit) {
 export const PanelScreen = observer(function PanelScreen({navigation}) {
   const {tw} = useTheme();
   const {limits, shortcuts} = useStore();
+  const openTarget = useOpenTarget();
   const cardScheme = useCardScheme();
   const [isPromptOpen, setIsPromptOpen] = useState(false);
   const {slotLimit} = limits;
@@ -40,7 +43,7 @@ export const PanelScreen = observer(function PanelScreen({navigation}) {
     if (isLocked) {
       setIsPromptOpen(true);
     } else {
-      navigation.navigate('ActionPicker', {target: {slotId}});
+      openTarget({slotId});
     }
   }
 
@@ -54,6 +57,7 @@ export const PanelScreen = observer(function PanelScreen({navigation}) {
     <Screen title="Shortcut panel" trailing={usageBadge}>
       <StorageGate collections={shortcuts.collections} subject="your panel">
         <ScrollContent>
+          <UnwrittenNotice collections={shortcuts.collections} />
           <ThemeProvider scheme={cardScheme}>
             <SlotGridEditor
               onAdd={() => openPicker(null, !shortcuts.canAddSlot)}
