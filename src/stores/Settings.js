@@ -18,7 +18,7 @@ export const SettingsStore = createSingleRecordModel({
     requestedStyle: null,
   }))
   .views(self => ({
-    // Premium choices stay stored after a downgrade, and the defaults show.
+    // Without Premium, FREE_STYLE applies and the stored style fields are unchanged.
     get style() {
       return getRoot(self).premium.isActive ? self.record : FREE_STYLE;
     },

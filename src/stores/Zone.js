@@ -1,7 +1,11 @@
 import {getRoot, types} from 'mobx-state-tree';
-import {detectZoneSettings} from '../utils/zone_geometry';
+import {
+  detectZoneSettings,
+  getZoneOffsetRange,
+  getZoneRanges,
+} from '../utils/zone_geometry';
 
-/** The size and offset of the touch zone, and whether it is lit. */
+/** The size and offset of the touch zone, and whether it is highlighted. */
 export const ZoneStore = types
   .model('Zone', {highlightCount: 0})
   .volatile(() => ({
@@ -19,6 +23,14 @@ export const ZoneStore = types
         : detectZoneSettings(system.display);
       return {...savedDimensions, ...self.previewDimensions};
     },
+    /** {min, max} for each field of dimensions. */
+    get ranges() {
+      const {display} = getRoot(self).system;
+      return {
+        ...getZoneRanges(display),
+        zoneOffsetDp: getZoneOffsetRange(display, self.dimensions.zoneWidthDp),
+      };
+    },
     get isHighlighted() {
       return (
         self.highlightCount > 0 &&
@@ -31,13 +43,18 @@ export const ZoneStore = types
       self.previewDimensions = changes;
     },
 
+    cancelPreview() {
+      self.previewDimensions = null;
+    },
+
     saveZone(changes) {
       const dimensions = {...self.dimensions, ...changes};
-      self.previewDimensions = null;
+      self.cancelPreview();
       getRoot(self).settings.setZoneDimensions(dimensions);
     },
 
     detectZone() {
+      self.cancelPreview();
       getRoot(self).settings.clearZoneDimensions();
     },
 

@@ -56,6 +56,29 @@ test('the zone moves during a drag, and is stored on release', async ({
   expect(await countSettingsWrites(phone)).toBe(1);
 });
 
+test('the whole offset track moves the zone beside a corner hole', async ({
+  phone,
+}) => {
+  await openAppearance(phone, {cutoutShape: 'corner_hole'});
+  const {x} = await getZoneBounds(phone);
+
+  await getSlider(phone, 'Horizontal offset').click({position: {x: 30, y: 24}});
+
+  await expect
+    .poll(async () => (await getZoneBounds(phone)).x)
+    .toBeGreaterThan(x);
+});
+
+test('leaving during a drag restores the stored zone', async ({phone}) => {
+  await openAppearance(phone);
+  await phone.startDrag(getSlider(phone, 'Width'), {deltaX: 160});
+  await expect(phone.zone).toHaveCSS('width', '280px');
+
+  await phone.pressBack();
+
+  await expect(phone.zone).toHaveCSS('width', '120px');
+});
+
 test('Detect again restores the detected zone', async ({phone}) => {
   await openAppearance(phone);
   await phone.drag(getSlider(phone, 'Height'), {deltaX: 160});

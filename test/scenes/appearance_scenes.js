@@ -11,6 +11,14 @@ export const APPEARANCE_SCENES = {
     options: withSampleData(),
     steps: [pressControls('Appearance')],
   },
+  appearance_paused: {
+    options: {collections: {settings: {serviceEnabled: false}}},
+    steps: [pressControls('Appearance')],
+  },
+  appearance_corner_hole: {
+    options: {cutoutShape: 'corner_hole'},
+    steps: [pressControls('Appearance')],
+  },
   appearance_styles: {steps: [pressControls('Appearance'), scrollToEnd]},
   appearance_premium: {
     options: {isPremium: true},

@@ -45,3 +45,12 @@ it('returns to the detected zone on Detect again', async () => {
 
   expect(phone.windows.zone.zoneBounds).toEqual(detectedBounds);
 });
+
+it('discards a previewed value on Detect again', async () => {
+  const {phone, zone} = await createZoneStore();
+  zone.previewZone({zoneWidthDp: 200});
+
+  zone.detectZone();
+
+  expect(phone.windows.zone.zoneBounds.width).toBe(120);
+});

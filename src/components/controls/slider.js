@@ -4,18 +4,33 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useTheme} from '../../theme/theme_context';
 import {clamp} from '../../utils/math';
 import {getAccessibilityActionProps} from './accessibility_actions';
+import {isSecondTap} from './use_double_tap_guard';
 
 const THUMB_SIZE = 20;
 const ACTIVATION_DISTANCE = 8;
 const ACCESSIBILITY_STEP = 4;
 
-/** Calls onChange while the thumb moves, and onCommit once on release. */
-export function Slider({label, value, min, max, unit, onChange, onCommit}) {
+/**
+ * Calls onChange while the thumb moves, then onCommit on release, or onCancel
+ * when the system ends the drag.
+ */
+export function Slider({
+  label,
+  value: unclampedValue,
+  min,
+  max,
+  unit,
+  onChange,
+  onCommit,
+  onCancel,
+}) {
   const {tw} = useTheme();
   const [width, setWidth] = useState(0);
+  const value = clamp(unclampedValue, min, max);
   const draggedValue = useRef(value);
+  const ignoresTap = useRef(false);
   const trackLength = Math.max(width - THUMB_SIZE, 1);
-  const thumbX = clamp((value - min) / (max - min), 0, 1) * trackLength;
+  const thumbX = ((value - min) / Math.max(max - min, 1)) * trackLength;
 
   const getValueAt = x =>
     Math.round(
@@ -27,6 +42,13 @@ export function Slider({label, value, min, max, unit, onChange, onCommit}) {
   };
   const commitStep = step => onCommit(clamp(value + step, min, max));
 
+  // Gesture handler events have no time stamp, so the double tap guard reads
+  // React Native's event for the same touch, without becoming its responder.
+  function inspectTouch(event) {
+    ignoresTap.current = isSecondTap(event);
+    return false;
+  }
+
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
@@ -34,11 +56,17 @@ export function Slider({label, value, min, max, unit, onChange, onCommit}) {
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(moveThumb)
     .onUpdate(moveThumb)
-    .onEnd(() => onCommit(draggedValue.current));
+    .onEnd((_event, isReleased) =>
+      isReleased ? onCommit(draggedValue.current) : onCancel(),
+    );
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(ACTIVATION_DISTANCE)
-    .onStart(({x}) => onCommit(getValueAt(x)));
+    .onStart(({x}) => {
+      if (!ignoresTap.current) {
+        onCommit(getValueAt(x));
+      }
+    });
 
   return (
     <View>
@@ -50,7 +78,7 @@ export function Slider({label, value, min, max, unit, onChange, onCommit}) {
           {value} {unit}
         </Text>
       </View>
-      <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+      <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           accessible
           role="slider"
@@ -66,6 +94,7 @@ export function Slider({label, value, min, max, unit, onChange, onCommit}) {
               onAction: () => commitStep(-ACCESSIBILITY_STEP),
             },
           ])}
+          onStartShouldSetResponderCapture={inspectTouch}
           onLayout={event => setWidth(event.nativeEvent.layout.width)}
           style={tw`h-12 justify-center`}>
           <View style={tw`h-1 rounded-full bg-surfaceMuted`}>

@@ -16,7 +16,9 @@ function getTouch(event) {
     : {x: pageX, y: pageY, timeMs: event.timeStamp};
 }
 
-function continuesDoubleTap(touch) {
+/** Whether the touch that event begins continues a press of any control. */
+export function isSecondTap(event) {
+  const touch = getTouch(event);
   if (!touch || !lastRelease) {
     return false;
   }
@@ -33,14 +35,14 @@ function continuesDoubleTap(touch) {
  * of this control does not count as a first tap.
  */
 export function useDoubleTapGuard(onPress, {isRepeatable = false} = {}) {
-  const isSecondTap = useRef(false);
+  const ignoresTap = useRef(false);
   return {
     onPressIn(event) {
-      isSecondTap.current = continuesDoubleTap(getTouch(event));
+      ignoresTap.current = isSecondTap(event);
     },
     onPress(event) {
       const release = getTouch(event);
-      if (release && isSecondTap.current) {
+      if (release && ignoresTap.current) {
         return;
       }
       lastRelease = isRepeatable ? null : release;

@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react-lite';
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import {Slider} from '../../components/controls/slider';
 import {HeroCard} from '../../components/layout/hero_card';
@@ -6,8 +7,8 @@ import {SectionHeader} from '../../components/layout/section_header';
 import {Surface} from '../../components/layout/surface';
 import {NotchIllustration} from '../../components/notch/notch_illustration';
 import {useStore} from '../../components/store_context';
+import {SERVICE_STATES} from '../../stores/Service';
 import {useTheme} from '../../theme/theme_context';
-import {getZoneRanges} from '../../utils/zone_geometry';
 
 const SLIDER_LABELS = {
   zoneWidthDp: 'Width',
@@ -15,20 +16,40 @@ const SLIDER_LABELS = {
   zoneOffsetDp: 'Horizontal offset',
 };
 
+const INACTIVE_CAPTIONS = {
+  [SERVICE_STATES.paused]: 'Off while Brim is paused',
+  [SERVICE_STATES.needsPermission]: 'Off while a permission is missing',
+};
+
+function describeZone({service, settings, system}) {
+  if (!service.isRunning) {
+    return INACTIVE_CAPTIONS[service.state];
+  }
+  if (service.isHiddenByRotation) {
+    return 'Hidden in landscape';
+  }
+  if (settings.record.isZoneAdjusted) {
+    return 'Adjusted by you';
+  }
+  return system.display.cutouts.length > 0
+    ? 'Fitted to your camera'
+    : 'Centered at the top';
+}
+
 export const ZoneSection = observer(function ZoneSection() {
   const {tw} = useTheme();
-  const {settings, system, zone} = useStore();
-  const detectedCaption =
-    system.display.cutouts.length > 0
-      ? 'Fitted to your camera'
-      : 'Centered at the top';
+  const root = useStore();
+  const {service, zone} = root;
+
+  // A slider that unmounts during a drag reports no end of it.
+  useEffect(() => zone.cancelPreview, [zone]);
+
   return (
     <View>
-      <HeroCard>
+      <HeroCard hasGlow={service.canShowWindows}>
         <NotchIllustration
-          caption={
-            settings.record.isZoneAdjusted ? 'Adjusted by you' : detectedCaption
-          }
+          caption={describeZone(root)}
+          isZoneActive={service.canShowWindows}
         />
       </HeroCard>
       <SectionHeader
@@ -41,10 +62,11 @@ export const ZoneSection = observer(function ZoneSection() {
             key={name}
             label={label}
             unit="dp"
-            {...getZoneRanges(system.display)[name]}
+            {...zone.ranges[name]}
             value={zone.dimensions[name]}
             onChange={value => zone.previewZone({[name]: value})}
             onCommit={value => zone.saveZone({[name]: value})}
+            onCancel={zone.cancelPreview}
           />
         ))}
       </Surface>
