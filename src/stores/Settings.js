@@ -97,8 +97,4 @@ export const SettingsStore = createSingleRecordModel({
     completeOnboarding() {
       self.updateRecord({onboardingDone: true}, {isSilent: true});
     },
-
-    setHasRequestedContacts(hasRequestedContacts) {
-      self.updateRecord({hasRequestedContacts}, {isSilent: true});
-    },
   }));

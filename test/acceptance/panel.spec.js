@@ -37,7 +37,9 @@ test.describe('editor', () => {
 
   test('an added slot runs from the card', async ({phone}) => {
     await openEditor(phone, []);
-    await phone.pressControls('Add', 'Launch app', 'Calculator');
+    await phone.pressControls('Add', 'Launch app');
+    await phone.getControl('checkbox', 'Calculator').click();
+    await phone.pressControls('Add 1 app');
     await expect(phone.getText('1 of 6')).toBeVisible();
 
     await phone.openCard('tap');

@@ -21,5 +21,4 @@ export const settingsSchema = z.object({
   capsuleStyle: z.enum(CAPSULE_STYLE_NAMES).default(DEFAULT_CAPSULE_STYLE),
   onboardingDone: flag,
   onboardingStepIndex: integer.nonnegative().default(0),
-  hasRequestedContacts: flag,
 });

@@ -3,7 +3,12 @@ import {PACKAGES} from '../../../dev/fakes';
 import {readStoredRecords} from '../../../dev/sample_data';
 import {doubleTap, paceClicks} from './double_taps';
 import {buildPhoneOptions} from './phone_options';
-import {drag, longPress, performGesture, startDrag} from './pointer';
+import {
+  dragElement,
+  longPressElement,
+  performGesture,
+  startDrag,
+} from './pointer';
 import {recordToasts} from './toast_recorder';
 
 // Each becomes an async method that calls that control of createPhone.
@@ -54,9 +59,9 @@ export class PhoneDriver {
     this.nativeToast = page.getByTestId('toast');
 
     this.doubleTap = doubleTap;
-    this.drag = drag;
+    this.drag = dragElement;
     this.startDrag = startDrag;
-    this.longPress = longPress;
+    this.longPress = longPressElement;
     for (const name of CONTROL_NAMES) {
       this[name] = (...args) => this.callControl(name, args);
     }
