@@ -47,8 +47,8 @@ export const ShortcutsStore = types
     actions: createCollectionProperty('actions', actionSchema),
     bindings: createCollectionProperty('bindings', bindingSchema),
     panelSlots: createCollectionProperty('panelSlots', panelSlotSchema),
-    /** True from accepting the suggested set until a gesture runs or changes. */
-    isAwaitingFirstGesture: false,
+    /** True from accepting the suggested set until a gesture runs. */
+    isSuggestionUntried: false,
   })
   .volatile(() => ({
     /** A new {gesture} object for each gesture that ran, or null. */
@@ -93,6 +93,13 @@ export const ShortcutsStore = types
             .filter(binding => binding.isChosen)
             .map(binding => binding.gesture)
         : GESTURES;
+    },
+    /** Whether Home invites the user to try the suggested Tap. */
+    get invitesFirstTap() {
+      return (
+        self.isSuggestionUntried &&
+        self.gestureActions.tap?.type === SUGGESTED_ACTION_TYPES.tap
+      );
     },
     /** Every slot as {id, action}, in order, those beyond the limit included. */
     get slots() {
@@ -169,7 +176,6 @@ export const ShortcutsStore = types
         toasts.showInfo(SWIPE_DOWN_MESSAGE);
       }
       writeShortcuts({gestureActions, chosenGestures});
-      self.isAwaitingFirstGesture = false;
     }
 
     function setTargetAction({gesture, slotId}, action) {
@@ -257,12 +263,12 @@ export const ShortcutsStore = types
               ? self.slots
               : createFittingSlots(SUGGESTED_SLOT_TYPES.map(type => ({type}))),
         });
-        self.isAwaitingFirstGesture = true;
+        self.isSuggestionUntried = true;
       },
 
       recordGesture(gesture) {
         self.lastGestureEvent = {gesture};
-        self.isAwaitingFirstGesture = false;
+        self.isSuggestionUntried = false;
       },
 
       moveSlot(fromIndex, toIndex) {

@@ -2,17 +2,29 @@ import {buildSampleCollections, expect, test} from './support';
 
 const gestures = {tap: 'flashlight'};
 
-test('the tiles summarize the stored data', async ({phone}) => {
-  await phone.start({collections: buildSampleCollections(Date.now())});
+for (const [tile, expectedSummary] of Object.entries({
+  Gestures: '4 of 6 assigned',
+  'Shortcut panel': '5 of 6 slots',
+  Notes: '12 of 20',
+  Clipboard: '7 of 30',
+  Stopwatch: 'Ready',
+})) {
+  test(`the ${tile} tile summarizes its data`, async ({phone}) => {
+    await phone.start({collections: buildSampleCollections(Date.now())});
 
-  await expect(phone.getButton('Gestures')).toContainText('4 of 6 assigned');
-  await expect(phone.getButton('Shortcut panel')).toContainText('5 of 6 slots');
-  await expect(phone.getButton('Notes')).toContainText('12 of 20');
-  await expect(phone.getButton('Clipboard')).toContainText('7 of 30');
-  await expect(phone.getButton('Stopwatch')).toContainText('Ready');
+    await expect(phone.getButton(tile)).toContainText(expectedSummary);
+  });
+}
+
+test('the header opens Help and privacy', async ({phone}) => {
+  await phone.start();
+
+  await phone.pressControls('Help and privacy');
+
+  await expect(phone.getHeading('Help and privacy')).toBeVisible();
 });
 
-test('the master switch pauses Brim and keeps the grant', async ({phone}) => {
+test('the master switch pauses Brim', async ({phone}) => {
   await phone.start({gestures});
   await expect(phone.zone).toBeVisible();
 
@@ -20,6 +32,14 @@ test('the master switch pauses Brim and keeps the grant', async ({phone}) => {
 
   await expect(phone.getText('Paused')).toBeVisible();
   await expect(phone.zone).toBeHidden();
+});
+
+test('pausing keeps the accessibility grant', async ({phone}) => {
+  await phone.start({gestures});
+
+  await phone.app.getByRole('switch').click();
+
+  await phone.expectStored('settings', 'serviceEnabled', [false]);
   expect((await phone.getState()).isAccessibilityEnabled).toBe(true);
 });
 

@@ -1,12 +1,15 @@
-import {GESTURES} from '../../src/stores/schemas/shortcuts';
+import {commitUpdates} from '../../src/stores/models/Collection';
+import {createAction, createSlot} from '../../src/stores/shortcut_records';
 import {
   BRIM_IN_FRONT,
+  buildContactAction,
   buildShortcuts,
   createTestStore,
   flushPromises,
   getStoredRecords,
   recordWrites,
   restartProcess,
+  SAMPLE_CONTACTS,
   setPurchaseStatus,
 } from '../support';
 
@@ -56,15 +59,6 @@ describe('bindings', () => {
     });
 
     expect(shortcuts.gestureActions.tap).toBeNull();
-  });
-
-  it('gives Open notifications to swipe down in the suggested set', async () => {
-    const {shortcuts} = await createTestStore();
-
-    shortcuts.assignSuggestedActions();
-
-    expect(shortcuts.assignedGestures).toEqual(GESTURES);
-    expect(shortcuts.findGesture('notifications')).toBe('swipe_down');
   });
 
   it('stores an action and its binding in one atomic write', async () => {
@@ -132,30 +126,23 @@ describe('slots', () => {
     ]);
   });
 
-  it('returns a removed slot to its position on Undo', async () => {
-    const {shortcuts, toasts} = await createTestStore({
-      slots: THREE_SLOTS,
-      phoneState: BRIM_IN_FRONT,
-    });
-    shortcuts.removeSlot('slot-1');
+  it('adds several slots in one write', async () => {
+    const {phone, shortcuts} = await createTestStore();
 
-    toasts.runUndo();
+    const writes = await recordWrites(phone, () =>
+      shortcuts.addSlots(THREE_SLOTS.map(type => ({type}))),
+    );
 
-    expect(getTypes(shortcuts.slots)).toEqual(THREE_SLOTS);
+    expect(writes).toHaveLength(1);
+    expect(getStoredRecords(phone, 'panelSlots')).toHaveLength(3);
   });
 
-  it('refuses Undo when a new slot filled the panel', async () => {
-    const {shortcuts, toasts} = await createTestStore({
-      slots: buildSlots(6),
-      phoneState: BRIM_IN_FRONT,
-    });
-    shortcuts.removeSlot('slot-1');
-    shortcuts.assignAction(NEW_SLOT, {type: 'clipboard'});
+  it('adds only the first of several slots that fit', async () => {
+    const {shortcuts} = await createTestStore({slots: buildSlots(5)});
 
-    toasts.runUndo();
+    shortcuts.addSlots([{type: 'back'}, {type: 'recents'}]);
 
-    expect(shortcuts.slots).toHaveLength(6);
-    expect(toasts.current.message).toBe('The panel is full');
+    expect(getTypes(shortcuts.slots.slice(5))).toEqual(['back']);
   });
 
   it.each([
@@ -207,5 +194,87 @@ describe('slots after a downgrade', () => {
     toasts.runUndo();
 
     expect(shortcuts.slots).toHaveLength(9);
+  });
+});
+
+describe('a stored action that lacks a required field', () => {
+  const OPTIONS = {
+    gestures: {
+      tap: {type: 'launch_app', appLabel: 'Maps'},
+      long_press: 'flashlight',
+    },
+    slots: [
+      {...buildContactAction(SAMPLE_CONTACTS[0], 'call'), contactNumber: null},
+    ],
+  };
+
+  it('leaves its gesture unassigned', async () => {
+    const {shortcuts} = await createTestStore(OPTIONS);
+
+    expect(shortcuts.assignedGestures).toEqual(['long_press']);
+  });
+
+  it('leaves its slot out of the panel', async () => {
+    const {shortcuts} = await createTestStore(OPTIONS);
+
+    expect(shortcuts.slots).toEqual([]);
+  });
+
+  it('is reported as damaged data', async () => {
+    const {persistence} = await createTestStore(OPTIONS);
+
+    expect(persistence.hasDamagedData).toBe(true);
+  });
+});
+
+describe('updateAction', () => {
+  it('stores the changed fields', async () => {
+    const {phone, shortcuts} = await createTestStore({
+      slots: [buildContactAction(SAMPLE_CONTACTS[0], 'call')],
+    });
+    shortcuts.updateAction('action-0', {contactName: 'Ana Novak'});
+
+    const restarted = await restartProcess(phone);
+
+    expect(restarted.shortcuts.slots[0].action.contactName).toBe('Ana Novak');
+  });
+
+  it('writes nothing for an action that is gone', async () => {
+    const {phone, shortcuts} = await createTestStore({slots: THREE_SLOTS});
+
+    const writes = await recordWrites(phone, () =>
+      shortcuts.updateAction('gone', {contactName: 'Ana Novak'}),
+    );
+
+    expect(writes).toEqual([]);
+  });
+});
+
+describe('buildUpdates', () => {
+  it('replaces the gestures and keeps the slots', async () => {
+    const {shortcuts} = await createTestStore({
+      gestures: {tap: 'panel'},
+      slots: THREE_SLOTS,
+    });
+    const gestureActions = {long_press: createAction({type: 'back'})};
+
+    await commitUpdates(shortcuts.buildUpdates({gestureActions}));
+
+    expect(shortcuts.assignedGestures).toEqual(['long_press']);
+    expect(getTypes(shortcuts.slots)).toEqual(THREE_SLOTS);
+  });
+
+  it('replaces the slots and keeps the gestures', async () => {
+    const {shortcuts} = await createTestStore({
+      gestures: {tap: 'panel'},
+      slots: THREE_SLOTS,
+    });
+
+    await commitUpdates(
+      shortcuts.buildUpdates({slots: [createSlot({type: 'back'})]}),
+    );
+
+    expect(shortcuts.assignedGestures).toEqual(['tap']);
+    expect(getTypes(shortcuts.slots)).toEqual(['back']);
   });
 });

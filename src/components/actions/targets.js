@@ -5,14 +5,10 @@ export function getTargetScreen(target) {
   return target.gesture ? 'Gestures' : 'Panel';
 }
 
-/**
- * Returns the routes above Home that end in the chooser for action. Back from
- * there offers every other action.
- */
+/** Returns the routes above Home that end in the chooser for action's subject. */
 export function getReassignRoutes(target, action) {
   return [
     {name: getTargetScreen(target)},
-    {name: 'ActionPicker', params: {target}},
     {name: getActionType(action).chooser, params: {target}},
   ];
 }

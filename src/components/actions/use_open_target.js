@@ -1,22 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
 import {useStore} from '../store_context';
-import {getReassignRoutes} from './targets';
+import {getActionType} from './action_types';
 
 /**
- * Returns openTarget(target), which shows the picker for a gesture or a slot,
- * or the chooser when the app or note of its action is gone.
+ * Returns openTarget(target), which shows the picker for a gesture or a slot.
+ * When its app or note is gone, the chooser opens above the picker, so Back
+ * still reaches the other actions.
  */
 export function useOpenTarget() {
   const {shortcuts} = useStore();
   const navigation = useNavigation();
   return target => {
     const action = shortcuts.getTargetAction(target);
+    navigation.navigate('ActionPicker', {target});
     if (shortcuts.isSubjectMissing(action)) {
-      getReassignRoutes(target, action).forEach(({name, params}) =>
-        navigation.navigate(name, params),
-      );
-    } else {
-      navigation.navigate('ActionPicker', {target});
+      navigation.navigate(getActionType(action).chooser, {target});
     }
   };
 }

@@ -10,6 +10,7 @@ import {IconTile} from '../../components/icons/icon_tile';
 import {Logo} from '../../components/icons/logo';
 import {Group} from '../../components/layout/group';
 import {Screen, ScrollContent} from '../../components/layout/screen';
+import {PremiumEndedNotice} from '../../components/premium/premium_ended_notice';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
 import {FeatureTiles} from './feature_tiles';
@@ -38,7 +39,11 @@ export const HomeScreen = observer(function HomeScreen({navigation}) {
       <ScrollContent>
         <PermissionBanner />
         <StorageNotice />
-        <ClipLimitNotice />
+        {premium.hasUnacknowledgedLapse ? (
+          <PremiumEndedNotice />
+        ) : (
+          <ClipLimitNotice />
+        )}
         <ServiceCard />
         <MissingSubjectNotices />
         <FeatureTiles />

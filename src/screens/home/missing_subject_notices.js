@@ -1,8 +1,9 @@
+import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react-lite';
 import {getActionType} from '../../components/actions/action_types';
 import {GESTURE_TYPES} from '../../components/actions/gesture_types';
+import {getReassignRoutes} from '../../components/actions/targets';
 import {useActionDescription} from '../../components/actions/use_action_description';
-import {useOpenTarget} from '../../components/actions/use_open_target';
 import {Notice} from '../../components/feedback/notice';
 import {useStore} from '../../components/store_context';
 import {GESTURES} from '../../stores/schemas/shortcuts';
@@ -10,12 +11,19 @@ import {GESTURES} from '../../stores/schemas/shortcuts';
 const GestureNotice = observer(function GestureNotice({gesture}) {
   const action = useStore().shortcuts.gestureActions[gesture];
   const {missingLabel} = useActionDescription(action);
-  const openTarget = useOpenTarget();
+  const navigation = useNavigation();
   if (!missingLabel) {
     return null;
   }
   const {label} = GESTURE_TYPES[gesture];
   const {describeMissing, missingIcon} = getActionType(action);
+
+  function openChooser() {
+    for (const {name, params} of getReassignRoutes({gesture}, action)) {
+      navigation.navigate(name, params);
+    }
+  }
+
   return (
     <Notice
       icon={missingIcon}
@@ -25,7 +33,7 @@ const GestureNotice = observer(function GestureNotice({gesture}) {
       action={{
         label: 'Reassign',
         'aria-label': `Reassign ${label}`,
-        onPress: () => openTarget({gesture}),
+        onPress: openChooser,
       }}
     />
   );

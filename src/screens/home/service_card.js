@@ -22,7 +22,7 @@ import {getServiceStatus} from './service_status';
 const GestureDemo = observer(function GestureDemo() {
   const {shortcuts} = useStore();
   const gesture = useDemoGesture(
-    shortcuts.isAwaitingFirstGesture ? ['tap'] : shortcuts.assignedGestures,
+    shortcuts.invitesFirstTap ? ['tap'] : shortcuts.assignedGestures,
     useIsScreenInView(),
   );
   const {effect, missingLabel} = useActionDescription(
@@ -100,9 +100,7 @@ export const ServiceCard = observer(function ServiceCard() {
         <NotchIllustration isZoneActive={false} caption={inactiveCaption} />
       )}
       {shortcuts.hasNoGestures && <SuggestionButton />}
-      {isActive && shortcuts.isAwaitingFirstGesture && (
-        <FirstGestureInvitation />
-      )}
+      {isActive && shortcuts.invitesFirstTap && <FirstGestureInvitation />}
       <StatusRow badge={badge} message={message} />
     </HeroCard>
   );

@@ -46,7 +46,7 @@ export function summarizeNotes({limits, notes}) {
 export function summarizeClips({capture, clips, limits}) {
   const usage = formatUsage(clips.count, limits.clipLimit, 'item');
   const inactiveSummary =
-    clips.count === 0 ? 'Not saving yet' : `${usage}, not saving`;
+    clips.count === 0 ? 'Not saving yet' : `${usage} · Not saving`;
   return summarizeWhenReady(
     [clips],
     capture.isActive ? usage : inactiveSummary,
