@@ -1,11 +1,8 @@
 import {getEnv} from 'mobx-state-tree';
 import {GLOBAL_ACTIONS, MEDIA_KEYS} from '../utils/device_commands';
-import {
-  CONTACT_OUTCOMES,
-  FLASHLIGHT_OUTCOMES,
-  LAUNCH_OUTCOMES,
-} from '../utils/service_outcomes';
+import {FLASHLIGHT_OUTCOMES, LAUNCH_OUTCOMES} from '../utils/service_outcomes';
 import {CARD_TYPES} from './Cards';
+import {openContact} from './contact_runner';
 import {NOTE_MODES} from './schemas/shortcuts';
 
 const FLASHLIGHT_ERRORS = {
@@ -22,22 +19,6 @@ async function launchApp(root, action, target) {
   return outcome === LAUNCH_OUTCOMES.failed
     ? `Couldn’t open ${action.appLabel}`
     : null;
-}
-
-async function openContact(root, action) {
-  const openInMode = mode =>
-    getEnv(root).contacts.openContact({
-      mode,
-      number: action.contactNumber,
-      lookupKey: action.contactLookupKey,
-    });
-  let outcome = await openInMode(action.contactMode);
-  if (outcome === CONTACT_OUTCOMES.notFound) {
-    outcome = await openInMode('call');
-  }
-  return outcome === CONTACT_OUTCOMES.opened
-    ? null
-    : `Couldn’t open ${action.contactName}`;
 }
 
 async function toggleFlashlight(root) {
@@ -60,7 +41,7 @@ async function runNoteAction(root, action, target) {
     return 'Couldn’t open your notes';
   }
   if (!notes.findRecord(action.noteId)) {
-    cards.openCard({type: CARD_TYPES.appNotFound, action, target});
+    cards.openCard({type: CARD_TYPES.noteNotFound, action, target});
   } else if (action.noteMode === NOTE_MODES.copy) {
     cards.closeCard();
     notes.copyNote(action.noteId);

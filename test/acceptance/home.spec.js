@@ -57,7 +57,8 @@ test('the master switch resumes a paused Brim', async ({phone}) => {
 
 for (const [field, message] of Object.entries({
   isAccessibilityEnabled: 'Turn on Brim in Accessibility to use the notch.',
-  canDrawOverlays: 'Allow Brim to display over other apps.',
+  canDrawOverlays:
+    'Allow Brim to display over other apps. Choose Brim in the list.',
 })) {
   test(`losing ${field} shows the banner and removes the zone`, async ({
     phone,

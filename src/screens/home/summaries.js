@@ -1,4 +1,5 @@
 import {GESTURES} from '../../stores/schemas/shortcuts';
+import {STOPWATCH_STATES} from '../../stores/schemas/stopwatch';
 import {
   formatCount,
   formatShortDuration,
@@ -56,9 +57,9 @@ export function summarizeClips({capture, clips, limits}) {
 export function summarizeStopwatch(stopwatch, elapsedMs) {
   const time = formatShortDuration(elapsedMs);
   const summaries = {
-    idle: 'Ready',
-    running: `Running, ${time}`,
-    paused: `Paused, ${time}`,
+    [STOPWATCH_STATES.idle]: 'Ready',
+    [STOPWATCH_STATES.running]: `Running, ${time}`,
+    [STOPWATCH_STATES.paused]: `Paused, ${time}`,
   };
   return summarizeWhenReady([stopwatch], summaries[stopwatch.record.state]);
 }

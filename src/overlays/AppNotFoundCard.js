@@ -1,1 +1,0 @@
-export {NotFoundCard as AppNotFoundCard} from './NotFoundCard';
