@@ -127,3 +127,90 @@ test('returning without the grant shows the restricted settings steps', async ({
   await phone.pressControls('Open App info');
   await expect(phone.getPage('App info')).toBeVisible();
 });
+
+test('onboarding resumes at its step after the process dies', async ({
+  phone,
+}) => {
+  await phone.start(FRESH_INSTALL);
+  await phone.pressControls('Get started', 'Not now', 'Open settings');
+
+  await phone.killProcess();
+  await phone.openBrim();
+
+  await expect(phone.getHeading('Open your cards over any app')).toBeVisible();
+});
+
+test('Back reaches the earlier step of a resumed onboarding', async ({
+  phone,
+}) => {
+  await phone.start({
+    ...FRESH_INSTALL,
+    collections: {settings: {onboardingStepIndex: 2}},
+  });
+
+  await phone.pressControls('Back');
+
+  await expect(phone.getText(DISCLOSURE)).toBeVisible();
+});
+
+test('the overlay step says to choose Brim in the list', async ({phone}) => {
+  await phone.start(FRESH_INSTALL);
+
+  await phone.pressControls('Get started', 'Not now');
+
+  await expect(phone.getText(/list of apps\. Choose Brim/)).toBeVisible();
+});
+
+for (const [isAccessibilityEnabled, label] of [
+  [false, 'Off'],
+  [true, 'On'],
+]) {
+  test(`the picture of the switch says ${label} as the setting does`, async ({
+    phone,
+  }) => {
+    await phone.start({...FRESH_INSTALL, isAccessibilityEnabled});
+
+    await phone.pressControls('Get started');
+
+    await expect(phone.getText(label)).toBeVisible();
+  });
+}
+
+test('the disclosure links to Privacy', async ({phone}) => {
+  await phone.start(FRESH_INSTALL);
+
+  await phone.pressControls('Get started', 'Privacy');
+
+  await expect(phone.getHeading('What Brim reads')).toBeVisible();
+});
+
+for (const [windowName, options] of Object.entries({
+  'in portrait': {},
+  'at 320 dp': {screenSize: 'small'},
+  'in landscape': {rotation: 90},
+  'at 320 dp in landscape': {screenSize: 'small', rotation: 90},
+})) {
+  test(`each main button is in view ${windowName}`, async ({phone}) => {
+    await phone.page.setViewportSize({width: 1400, height: 1000});
+    await phone.start({...FRESH_INSTALL, ...options});
+    const expectInView = label =>
+      expect(phone.getButton(label)).toBeInViewport({ratio: 1});
+
+    await expectInView('Get started');
+    await phone.pressControls('Get started');
+    await expectInView('Agree and open settings');
+    await phone.pressControls('Not now');
+    await expectInView('Open settings');
+  });
+
+  test(`the whole disclosure is in view ${windowName}`, async ({phone}) => {
+    await phone.page.setViewportSize({width: 1400, height: 1000});
+    await phone.start({...FRESH_INSTALL, ...options});
+
+    await phone.pressControls('Get started');
+
+    await expect(phone.getText(/It keeps only copied text/)).toBeInViewport({
+      ratio: 1,
+    });
+  });
+}
