@@ -9,7 +9,7 @@ import {
 } from './backup_file';
 import {commitUpdates} from './models/Collection';
 import {mergeNotes} from './note_merging';
-import {appearanceSchema} from './backup_schema';
+import {appearanceSchema} from './schemas/backup';
 import {actionFieldsSchema, GESTURES} from './schemas/shortcuts';
 import {createAction, createSlot} from './shortcut_records';
 

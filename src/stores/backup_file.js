@@ -4,7 +4,7 @@ import {
   BACKUP_VERSION,
   backupHeaderSchema,
   backupSchema,
-} from './backup_schema';
+} from './schemas/backup';
 
 export const MAX_BACKUP_MEGABYTES = 20;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;

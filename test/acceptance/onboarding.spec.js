@@ -191,7 +191,6 @@ for (const [windowName, options] of Object.entries({
   'at 320 dp in landscape': {screenSize: 'small', rotation: 90},
 })) {
   test(`each main button is in view ${windowName}`, async ({phone}) => {
-    await phone.page.setViewportSize({width: 1400, height: 1000});
     await phone.start({...FRESH_INSTALL, ...options});
     const expectInView = label =>
       expect(phone.getButton(label)).toBeInViewport({ratio: 1});
@@ -204,7 +203,6 @@ for (const [windowName, options] of Object.entries({
   });
 
   test(`the whole disclosure is in view ${windowName}`, async ({phone}) => {
-    await phone.page.setViewportSize({width: 1400, height: 1000});
     await phone.start({...FRESH_INSTALL, ...options});
 
     await phone.pressControls('Get started');

@@ -20,7 +20,7 @@ function PageIndicator({stepIndex}) {
       accessible
       role="img"
       aria-label={`Step ${stepIndex + 1} of ${STEPS.length}`}
-      style={tw`flex-row justify-center gap-1.5 pb-3 pt-1`}>
+      style={tw`flex-row justify-center gap-1.5`}>
       {STEPS.map((_, index) => (
         <View
           key={index}

@@ -9,7 +9,7 @@ import {Notice} from '../../components/feedback/notice';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
 import {SettingsHero} from './settings_hero';
-import {StatusRow, StepLayout} from './step_layout';
+import {StepLayout} from './step_layout';
 
 const DISCLOSURE = [
   'Brim uses Android’s accessibility service to sense gestures around the camera and run the actions you choose: Back, Recent apps, Lock screen, Screenshot, notifications and Quick settings.',
@@ -106,14 +106,14 @@ export const AccessibilityStep = observer(function AccessibilityStep({
       secondaryActions={[
         {label: 'Privacy', onPress: () => navigation.navigate('Privacy')},
         !isGranted && {label: 'Not now', onPress: onNext},
-      ]}>
-      <StatusRow
-        icon={Accessibility}
-        tint="blue"
-        title="Accessibility"
-        isSatisfied={isGranted}
-        statusLabel={isStopped ? 'Stopped' : undefined}
-      />
-    </StepLayout>
+      ]}
+      status={{
+        icon: Accessibility,
+        tint: 'blue',
+        title: 'Accessibility',
+        isSatisfied: isGranted,
+        label: isStopped ? 'Stopped' : undefined,
+      }}
+    />
   );
 });

@@ -1,9 +1,8 @@
 import Layers from 'lucide-react-native/icons/layers';
 import {observer} from 'mobx-react-lite';
-import {NotchIllustration} from '../../components/notch/notch_illustration';
 import {useStore} from '../../components/store_context';
 import {SettingsHero} from './settings_hero';
-import {StatusRow, StepLayout} from './step_layout';
+import {StepLayout} from './step_layout';
 
 // From Android 11, the settings page lists every app and not only Brim.
 const INSTRUCTION =
@@ -18,9 +17,7 @@ export const OverlayStep = observer(function OverlayStep({
   return (
     <StepLayout
       hero={
-        <SettingsHero settingName="Display over other apps" isOn={isGranted}>
-          <NotchIllustration />
-        </SettingsHero>
+        <SettingsHero settingName="Display over other apps" isOn={isGranted} />
       }
       title="Open your cards over any app"
       paragraphs={[
@@ -36,13 +33,14 @@ export const OverlayStep = observer(function OverlayStep({
               onPress: () => system.openOverlaySettings(),
             }
       }
-      secondaryActions={[!isGranted && {label: 'Not now', onPress: onNext}]}>
-      <StatusRow
-        icon={Layers}
-        tint="violet"
-        title="Display over other apps"
-        isSatisfied={isGranted}
-      />
-    </StepLayout>
+      secondaryActions={[!isGranted && {label: 'Not now', onPress: onNext}]}
+      hasShortText
+      status={{
+        icon: Layers,
+        tint: 'violet',
+        title: 'Display over other apps',
+        isSatisfied: isGranted,
+      }}
+    />
   );
 });

@@ -26,13 +26,12 @@ function SettingsEntry({settingName, isOn}) {
 }
 
 /**
- * An outline drawing of Brim's entry in the system settings, below children.
+ * An outline drawing of Brim's entry in the system settings.
  * It shows the real state, and resembles no control of the app.
  */
-export function SettingsHero({settingName, isOn, children}) {
+export function SettingsHero({settingName, isOn}) {
   return (
     <HeroCard>
-      {children}
       <SettingsEntry settingName={settingName} isOn={isOn} />
     </HeroCard>
   );

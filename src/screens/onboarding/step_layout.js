@@ -1,6 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {ScrollView, Text, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Row} from '../../components/cells/row';
 import {Button} from '../../components/controls/button';
 import {Badge} from '../../components/feedback/badge';
@@ -14,50 +15,46 @@ import {useTheme} from '../../theme/theme_context';
 // that consent follows the whole text.
 const MAX_FIXED_BUTTONS_FONT_SCALE = 1.25;
 
-export function StatusRow({
-  icon,
-  tint,
-  title,
-  isSatisfied,
-  statusLabel = isSatisfied ? 'Granted' : 'Missing',
-}) {
+function StatusBadge({status: {isSatisfied, label}}) {
+  return (
+    <Badge
+      label={label ?? (isSatisfied ? 'Granted' : 'Missing')}
+      icon={isSatisfied ? CircleCheck : TriangleAlert}
+      tint={isSatisfied ? 'green' : 'orange'}
+    />
+  );
+}
+
+function StatusRow({status}) {
   return (
     <Group>
       <Row
         aria-live="polite"
-        leading={<IconTile icon={icon} tint={tint} />}
-        title={title}
-        trailing={
-          <Badge
-            label={statusLabel}
-            icon={isSatisfied ? CircleCheck : TriangleAlert}
-            tint={isSatisfied ? 'green' : 'orange'}
-          />
-        }
+        leading={<IconTile icon={status.icon} tint={status.tint} />}
+        title={status.title}
+        trailing={<StatusBadge status={status} />}
       />
     </Group>
   );
 }
 
-function StepText({title, paragraphs, isCompact}) {
+function StepText({title, paragraphs, trailing}) {
   const {tw} = useTheme();
+  const isShortWindow = useIsShortWindow();
+  const titleSize = isShortWindow ? 'text-title' : 'mt-1 text-headline';
+  const textSize = isShortWindow ? 'text-label' : 'text-body';
   return (
     <>
-      <Text
-        role="heading"
-        style={tw.style(
-          'font-bold text-text',
-          isCompact ? 'text-title' : 'mt-1 text-headline',
-        )}>
-        {title}
-      </Text>
-      {paragraphs.map(paragraph => (
+      <View style={tw`flex-row items-center gap-3`}>
         <Text
-          key={paragraph}
-          style={tw.style(
-            'text-textMuted',
-            isCompact ? 'text-label' : 'text-body',
-          )}>
+          role="heading"
+          style={tw`flex-1 font-bold text-text ${titleSize}`}>
+          {title}
+        </Text>
+        {trailing}
+      </View>
+      {paragraphs.map(paragraph => (
+        <Text key={paragraph} style={tw`text-textMuted ${textSize}`}>
           {paragraph}
         </Text>
       ))}
@@ -65,92 +62,85 @@ function StepText({title, paragraphs, isCompact}) {
   );
 }
 
-function StepButtons({pageIndicator, primaryAction, secondaryActions}) {
+function QuietButtons({actions = [], style}) {
+  return actions
+    .filter(Boolean)
+    .map(action => (
+      <Button key={action.label} variant="quiet" style={style} {...action} />
+    ));
+}
+
+function LandscapeStep({step}) {
   const {tw} = useTheme();
+  const insets = useSafeAreaInsets();
+  const badge = (
+    <View aria-live="polite">
+      <StatusBadge status={step.status} />
+    </View>
+  );
   return (
-    <View style={tw`mt-auto gap-1`}>
-      {pageIndicator}
-      <Button {...primaryAction} />
-      <View style={tw`min-h-12 flex-row flex-wrap`}>
-        {secondaryActions.filter(Boolean).map(action => (
-          <Button
-            key={action.label}
-            variant="quiet"
-            style={tw`grow`}
-            {...action}
-          />
-        ))}
+    <View style={[tw`flex-1 px-4`, {paddingBottom: insets.bottom}]}>
+      <ScrollView contentContainerStyle={tw`gap-1.5`}>
+        {step.notice}
+        <StepText
+          title={step.title}
+          paragraphs={step.paragraphs}
+          trailing={badge}
+        />
+      </ScrollView>
+      <View style={tw`flex-row items-center gap-2 pt-1`}>
+        <View style={tw`mr-auto`}>{step.pageIndicator}</View>
+        <QuietButtons actions={step.secondaryActions} />
+        <Button style={tw`min-w-40`} {...step.primaryAction} />
       </View>
     </View>
   );
 }
 
-/**
- * One onboarding card. notice replaces hero, and children is the status row.
- * Each action is the props of a Button; a false one is left out.
- */
-export function StepLayout({
-  hero,
-  notice,
-  title,
-  paragraphs,
-  pageIndicator,
-  primaryAction,
-  secondaryActions = [],
-  children,
-}) {
+function PortraitStep({step, hasFixedButtons}) {
   const {tw} = useTheme();
-  const {width, height, fontScale} = useWindowDimensions();
-  const isShortWindow = useIsShortWindow();
   const {paddingBottom} = useContentPadding();
-  const text = (
+  const isShortWindow = useIsShortWindow();
+  const showsHero = !isShortWindow || (step.hasShortText && hasFixedButtons);
+  const buttons = (
+    <View style={[tw`mt-auto gap-1 px-5 pt-2.5`, {paddingBottom}]}>
+      {step.pageIndicator && <View style={tw`pb-3`}>{step.pageIndicator}</View>}
+      <Button {...step.primaryAction} />
+      <View style={tw`min-h-12 flex-row flex-wrap`}>
+        <QuietButtons actions={step.secondaryActions} style={tw`grow`} />
+      </View>
+    </View>
+  );
+  return (
     <>
-      {notice ?? (!isShortWindow && hero)}
-      <StepText
-        title={title}
-        paragraphs={paragraphs}
-        isCompact={isShortWindow}
-      />
+      <ScrollView contentContainerStyle={tw`grow`}>
+        <View style={tw`gap-2.5 px-5`}>
+          {step.notice ?? (showsHero && step.hero)}
+          <StepText title={step.title} paragraphs={step.paragraphs} />
+          <StatusRow status={step.status} />
+        </View>
+        {!hasFixedButtons && buttons}
+      </ScrollView>
+      {hasFixedButtons && buttons}
     </>
   );
-  const buttons = (
-    <StepButtons
-      pageIndicator={pageIndicator}
-      primaryAction={primaryAction}
-      secondaryActions={secondaryActions}
-    />
-  );
+}
 
-  if (fontScale > MAX_FIXED_BUTTONS_FONT_SCALE) {
-    return (
-      <ScrollView
-        contentContainerStyle={[tw`grow gap-3 px-5`, {paddingBottom}]}>
-        {text}
-        {children}
-        {buttons}
-      </ScrollView>
-    );
-  }
-  if (isShortWindow && width > height) {
-    return (
-      <View style={[tw`flex-1 flex-row gap-5 px-4`, {paddingBottom}]}>
-        <ScrollView style={tw`flex-1`} contentContainerStyle={tw`gap-2`}>
-          {text}
-        </ScrollView>
-        <View style={tw`w-60 gap-2`}>
-          {children}
-          {buttons}
-        </View>
-      </View>
-    );
-  }
-  return (
-    <View style={[tw`flex-1 gap-1.5`, {paddingBottom}]}>
-      <ScrollView contentContainerStyle={tw`gap-2.5 px-5`}>
-        {text}
-        {children}
-      </ScrollView>
-      <View style={tw`px-5`}>{buttons}</View>
-    </View>
+/**
+ * One onboarding card, from title, paragraphs, pageIndicator and:
+ *
+ * - hero: an illustration, which notice replaces. A short window omits it
+ *   unless hasShortText.
+ * - status: {icon, tint, title, isSatisfied, label}.
+ * - primaryAction, secondaryActions: Button props; a false one is omitted.
+ */
+export function StepLayout(step) {
+  const {width, height, fontScale} = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
+  const hasFixedButtons = fontScale <= MAX_FIXED_BUTTONS_FONT_SCALE;
+  return hasFixedButtons && isShortWindow && width > height ? (
+    <LandscapeStep step={step} />
+  ) : (
+    <PortraitStep step={step} hasFixedButtons={hasFixedButtons} />
   );
 }

@@ -3,6 +3,7 @@ import {observer} from 'mobx-react-lite';
 import {View} from 'react-native';
 import {GESTURE_TYPES} from '../../components/actions/gesture_types';
 import {useIsScreenInView} from '../../components/hooks/screen_focus';
+import {useIsShortWindow} from '../../components/hooks/use_is_short_window';
 import {IconTile} from '../../components/icons/icon_tile';
 import {HeroCard} from '../../components/layout/hero_card';
 import {NotchIllustration} from '../../components/notch/notch_illustration';
@@ -10,7 +11,7 @@ import {useDemoGesture} from '../../components/notch/use_demo_gesture';
 import {useStore} from '../../components/store_context';
 import {GESTURES} from '../../stores/schemas/shortcuts';
 import {useTheme} from '../../theme/theme_context';
-import {StatusRow, StepLayout} from './step_layout';
+import {StepLayout} from './step_layout';
 
 function GestureIcons({activeGesture}) {
   const {tw} = useTheme();
@@ -31,6 +32,7 @@ function GestureIcons({activeGesture}) {
 export const ZoneStep = observer(function ZoneStep({pageIndicator, onNext}) {
   const {system} = useStore();
   const gesture = useDemoGesture(GESTURES, useIsScreenInView());
+  const isShortWindow = useIsShortWindow();
   const hasCutout = system.display.cutouts.length > 0;
   return (
     <StepLayout
@@ -40,7 +42,7 @@ export const ZoneStep = observer(function ZoneStep({pageIndicator, onNext}) {
             demoGesture={gesture}
             caption={GESTURE_TYPES[gesture].label}
           />
-          <GestureIcons activeGesture={gesture} />
+          {!isShortWindow && <GestureIcons activeGesture={gesture} />}
         </HeroCard>
       }
       title="Your notch is now a button"
@@ -49,14 +51,15 @@ export const ZoneStep = observer(function ZoneStep({pageIndicator, onNext}) {
         'It takes two permissions. There is no account, and your data stays on this phone.',
       ]}
       pageIndicator={pageIndicator}
-      primaryAction={{label: 'Get started', onPress: onNext}}>
-      <StatusRow
-        icon={Smartphone}
-        tint="orange"
-        title="Notch zone"
-        isSatisfied
-        statusLabel={hasCutout ? 'Camera found' : 'Top center'}
-      />
-    </StepLayout>
+      primaryAction={{label: 'Get started', onPress: onNext}}
+      hasShortText
+      status={{
+        icon: Smartphone,
+        tint: 'orange',
+        title: 'Notch zone',
+        isSatisfied: true,
+        label: hasCutout ? 'Camera found' : 'Top center',
+      }}
+    />
   );
 });

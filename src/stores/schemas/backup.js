@@ -1,7 +1,7 @@
 import {z} from 'zod/v3';
-import {noteSchema} from './schemas/notes';
-import {settingsSchema} from './schemas/settings';
-import {actionFieldsSchema, GESTURES} from './schemas/shortcuts';
+import {noteSchema} from './notes';
+import {settingsSchema} from './settings';
+import {actionFieldsSchema, GESTURES} from './shortcuts';
 
 export const BACKUP_FORMAT = 'brim-backup';
 export const BACKUP_VERSION = 1;
