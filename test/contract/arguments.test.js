@@ -8,6 +8,7 @@ import {createDocumentsService} from '../../src/platform/documents';
 import {EVENTS} from '../../src/platform/events';
 import {createNotchService} from '../../src/platform/notch';
 import {createOverlayService} from '../../src/platform/overlay';
+import {DOCUMENT_STATUSES} from '../../src/utils/document_statuses';
 import {createTestStore, flushPromises} from '../support';
 import {getKotlinText, kotlinModules} from './android_sources';
 
@@ -23,6 +24,11 @@ const GETTER_TYPES = {
   getString: ['string', 'null'],
   requireMap: ['object'],
   requireString: ['string'],
+};
+
+// The results that a store cannot continue without.
+const NATIVE_RESULTS = {
+  'BrimDocuments.saveDocument': {status: DOCUMENT_STATUSES.cancelled},
 };
 
 const hasMapParameter = method => method.parameterTypes.includes('ReadableMap');
@@ -74,6 +80,7 @@ function createRecordingModule(module) {
         ...(callsByMethodId.get(methodId) ?? []),
         args,
       ]);
+      return NATIVE_RESULTS[methodId];
     };
   return Object.fromEntries(
     module.methods.map(({name}) => [
@@ -93,20 +100,21 @@ beforeAll(async () => {
   for (const module of kotlinModules) {
     NativeModules[module.name] = createRecordingModule(module);
   }
-  await createTestStore({
+  const {backup} = await createTestStore({
     gestures: {
       tap: 'stopwatch',
       swipe_left: buildContactAction(SAMPLE_CONTACTS[0], 'call'),
     },
     services: {
       contacts: createContactsService(),
+      documents: createDocumentsService(),
       notch: createNotchService(),
       overlay: createOverlayService(),
     },
   });
   await emitGesture('tap');
   await emitGesture('swipe_left');
-  await createDocumentsService().saveDocument({name: 'notes.json', text: '{}'});
+  await backup.saveBackup();
 });
 
 it('calls every Kotlin method that takes a map', () => {

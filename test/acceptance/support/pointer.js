@@ -87,5 +87,3 @@ export async function performGestureAt(page, {x, y}, gesture) {
     throw new Error(`Unknown gesture "${gesture}".`);
   }
 }
-
-export {dragElement as drag, longPressElement as longPress};
