@@ -1,3 +1,4 @@
+import {AVATAR_FILLS, AVATAR_TEXT_COLOR} from '../../src/theme/avatar_colors';
 import {
   CAPSULE_STYLE_NAMES,
   getCapsuleStyle,
@@ -91,5 +92,11 @@ describe.each(CAPSULE_STYLE_NAMES)('the %s capsule', styleName => {
         MIN_TEXT_CONTRAST,
       );
     },
+  );
+});
+
+it.each(AVATAR_FILLS)('has 4.5:1 contrast for initials on %s', fill => {
+  expect(getContrast(AVATAR_TEXT_COLOR, fill)).toBeGreaterThanOrEqual(
+    MIN_TEXT_CONTRAST,
   );
 });

@@ -9,42 +9,46 @@ import {useTheme} from '../../theme/theme_context';
 import {Button} from '../controls/button';
 import {useStore} from '../store_context';
 
-const MIN_BUTTON_WIDTH = 80;
+const MIN_LABEL_WIDTH = 50;
+const ICON_WIDTH = 26;
+// Above this the buttons omit their icons, to wrap into fewer rows.
+const MAX_FONT_SCALE_WITH_ICONS = 1.15;
 
 export const StopwatchControls = observer(function StopwatchControls() {
   const {tw} = useTheme();
   const {stopwatch} = useStore();
   const {isRunning} = stopwatch;
   const {fontScale} = useWindowDimensions();
-  const buttonStyle = [
-    tw`flex-1 px-1.5`,
-    {minWidth: MIN_BUTTON_WIDTH * fontScale},
-  ];
+  const hasIcons = fontScale <= MAX_FONT_SCALE_WITH_ICONS;
+  const getButtonProps = icon => ({
+    icon: hasIcons ? icon : null,
+    style: [
+      tw`flex-1 px-1.5`,
+      {minWidth: MIN_LABEL_WIDTH * fontScale + (hasIcons ? ICON_WIDTH : 0)},
+    ],
+  });
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>
       <Button
         variant="secondary"
-        icon={RotateCcw}
+        {...getButtonProps(RotateCcw)}
         label="Reset"
         isDisabled={stopwatch.record.state === STOPWATCH_STATES.idle}
         onPress={() => stopwatch.resetTime()}
-        style={buttonStyle}
       />
       <Button
-        icon={isRunning ? Pause : Play}
+        {...getButtonProps(isRunning ? Pause : Play)}
         label={isRunning ? 'Pause' : 'Start'}
         isRepeatable
         onPress={() => stopwatch.toggleRunning()}
-        style={buttonStyle}
       />
       <Button
         variant="secondary"
-        icon={Flag}
+        {...getButtonProps(Flag)}
         label="Lap"
         isRepeatable
         isDisabled={!isRunning}
         onPress={() => stopwatch.addLap()}
-        style={buttonStyle}
       />
     </View>
   );

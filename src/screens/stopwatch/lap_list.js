@@ -4,6 +4,7 @@ import {LapCell} from '../../components/cells/lap_cell';
 import {UnwrittenNotice} from '../../components/feedback/unwritten_notice';
 import {GroupItem} from '../../components/layout/group';
 import {useContentPadding} from '../../components/layout/screen';
+import {Surface} from '../../components/layout/surface';
 import {List} from '../../components/lists/list';
 import {useStore} from '../../components/store_context';
 import {SERVICE_STATES} from '../../stores/Service';
@@ -23,15 +24,18 @@ const CAPSULE_HINTS = {
 const HIDDEN_IN_LANDSCAPE_HINT =
   'Hide in landscape is on, so the capsule beside your camera shows only in portrait.';
 
-const CapsuleHint = observer(function CapsuleHint() {
+const NoLaps = observer(function NoLaps() {
   const {tw} = useTheme();
   const {service} = useStore();
   return (
-    <Text style={tw`mx-6 mt-4 text-center text-secondary text-textMuted`}>
-      {service.isRunning && service.isHiddenByRotation
-        ? HIDDEN_IN_LANDSCAPE_HINT
-        : CAPSULE_HINTS[service.state]}
-    </Text>
+    <Surface style={tw`items-center gap-1 py-5`}>
+      <Text style={tw`text-row font-medium text-text`}>No laps yet</Text>{' '}
+      <Text style={tw`text-center text-secondary text-textMuted`}>
+        {service.isRunning && service.isHiddenByRotation
+          ? HIDDEN_IN_LANDSCAPE_HINT
+          : CAPSULE_HINTS[service.state]}
+      </Text>
+    </Surface>
   );
 });
 
@@ -53,7 +57,7 @@ export const LapList = observer(function LapList() {
       ListHeaderComponent={
         <UnwrittenNotice collections={[stopwatch]} style={tw`mb-2.5`} />
       }
-      ListEmptyComponent={<CapsuleHint />}
+      ListEmptyComponent={<NoLaps />}
       contentContainerStyle={useContentPadding()}
     />
   );
