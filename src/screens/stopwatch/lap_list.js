@@ -29,7 +29,7 @@ const NoLaps = observer(function NoLaps() {
   const {service} = useStore();
   return (
     <Surface style={tw`items-center gap-1 py-5`}>
-      <Text style={tw`text-row font-medium text-text`}>No laps yet</Text>{' '}
+      <Text style={tw`text-row font-medium text-text`}>No laps yet</Text>
       <Text style={tw`text-center text-secondary text-textMuted`}>
         {service.isRunning && service.isHiddenByRotation
           ? HIDDEN_IN_LANDSCAPE_HINT
