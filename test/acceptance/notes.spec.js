@@ -90,6 +90,37 @@ test.describe('list', () => {
     await expectTitles(getRows(phone), ['Note 2', 'Note 1']);
   });
 
+  test('search shows and highlights a match far into a note', async ({
+    phone,
+  }) => {
+    const text = `Pancakes\na\nb\nc\n${'whisk '.repeat(60)}heat the Oil`;
+    await openNotes(phone, [buildNote({id: 'note', text})]);
+
+    await phone.getControl('textbox', 'Search').fill('oil');
+
+    await expect(phone.getText('Oil')).toHaveCSS(
+      'background-color',
+      'rgb(255, 214, 102)',
+    );
+  });
+
+  test('search does not hide a note that was just saved', async ({phone}) => {
+    await openNotes(phone, buildNotes(1));
+    await phone.getControl('textbox', 'Search').fill('Note');
+    await phone.pressControls('New note');
+    await getTextField(phone).fill('buy milk');
+
+    await phone.pressControls('Save');
+
+    await expect(phone.getButton('buy milk')).toBeVisible();
+  });
+
+  test('a checklist shows its progress', async ({phone}) => {
+    await openNotes(phone, [buildNote({id: 'note', text: 'List\n☑ a\n☐ b'})]);
+
+    await expect(phone.getButton('List')).toContainText('1 of 2 done');
+  });
+
   for (const {kind, text, title} of [
     {kind: 'emoji', text: '👨‍👩‍👧‍👦 Party 🎉', title: '👨‍👩‍👧‍👦 Party'},
     {kind: 'right-to-left text', text: 'مرحبا بالعالم', title: 'مرحبا'},
@@ -100,7 +131,7 @@ test.describe('list', () => {
       phone,
     }) => {
       await openNotes(phone, [buildNote({id: 'note', text})]);
-      const row = phone.app.getByRole('button', {name: title});
+      const row = phone.app.getByRole('button', {name: title}).first();
 
       await row.click();
 
@@ -108,6 +139,77 @@ test.describe('list', () => {
       expect((await phone.getState()).clip.text).toBe(text);
     });
   }
+});
+
+test.describe('an opened note', () => {
+  async function openList(phone, options) {
+    await openNotes(
+      phone,
+      [buildNote({id: 'note', text: 'List\n☐ milk'})],
+      options,
+    );
+    await phone.pressControls('Open note: List');
+  }
+
+  test('ticks an item', async ({phone}) => {
+    await openList(phone);
+
+    await phone.getControl('checkbox', 'milk').click();
+
+    await phone.expectStored('notes', 'text', ['List\n☑ milk']);
+  });
+
+  test('shows an edit after Save', async ({phone}) => {
+    await openList(phone);
+    await phone.pressControls('Edit');
+    await getTextField(phone).fill('List\n☐ tea');
+
+    await phone.pressControls('Save');
+
+    await expect(phone.getControl('checkbox', 'tea')).toBeVisible();
+  });
+
+  test('says so when a card deletes it', async ({phone}) => {
+    await openList(phone, {gestures: {tap: 'show_notes'}});
+    await phone.performGesture('tap');
+    await phone.longPress(phone.getCardButton('List'));
+
+    await phone.getCardButton('Delete').click();
+
+    await expect(phone.getHeading('This note was deleted')).toBeVisible();
+  });
+});
+
+test.describe('chooser', () => {
+  async function openChooser(phone, notes) {
+    await phone.start({collections: {notes}});
+    await phone.pressControls('Gestures', 'Tap', 'Use one note');
+  }
+
+  for (const [label, noteMode] of [
+    ['Copy', 'copy'],
+    ['Open', 'open'],
+  ]) {
+    test(`assigns ${label} with the chosen note`, async ({phone}) => {
+      await openChooser(phone, buildNotes(2));
+
+      await phone.pressControls('Note 1', label);
+
+      await expect
+        .poll(() => phone.getStoredRecords('actions'))
+        .toContainEqual(expect.objectContaining({noteId: 'note-1', noteMode}));
+    });
+  }
+
+  test('lists a first note written from its empty state', async ({phone}) => {
+    await openChooser(phone, []);
+    await phone.pressControls('Write a note');
+    await getTextField(phone).fill('buy milk');
+
+    await phone.pressControls('Save');
+
+    await expect(phone.getControl('radio', 'buy milk')).toBeVisible();
+  });
 });
 
 test.describe('editor', () => {
@@ -123,6 +225,15 @@ test.describe('editor', () => {
     await phone.pressControls('Save');
 
     await expect(phone.getButton('buy milk')).toContainText('Just now');
+  });
+
+  test('turns the lines after the title into a checklist', async ({phone}) => {
+    await typeNewNote(phone);
+    await getTextField(phone).fill('List\nmilk');
+
+    await phone.pressControls('Make a checklist');
+
+    await expect(getTextField(phone)).toHaveValue('List\n☐ milk');
   });
 
   test('keeps the text through a visit to Premium at the limit', async ({
@@ -195,13 +306,14 @@ test.describe('editor', () => {
     await expect(phone.getButton('buy milk')).toContainText('Draft');
   });
 
-  test('Open list in the card asks before leaving unsaved text', async ({
+  test('Open in Brim in the card asks before leaving unsaved text', async ({
     phone,
   }) => {
     await typeNewNote(phone, [], {gestures: {tap: 'quick_note'}});
     await phone.performGesture('tap');
 
     await phone.getCardButton('Open list').click();
+    await phone.getCardButton('Open in Brim').click();
     await phone.pressControls('Keep as draft');
 
     await expect(phone.getButton('buy milk')).toContainText('Draft');

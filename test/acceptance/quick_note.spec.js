@@ -1,4 +1,5 @@
 import {
+  buildClips,
   buildNotes,
   expect,
   expectFirstTitle,
@@ -41,7 +42,7 @@ test('white space cannot be saved', async ({phone}) => {
 test('a double tap on Save makes one note', async ({phone}) => {
   await startTyping(phone);
 
-  await phone.getCardButton('Save').dblclick();
+  await phone.doubleTap(phone.getCardButton('Save'));
 
   await phone.expectToast('Note saved');
   await phone.expectStored('notes', 'text', [TEXT]);
@@ -73,14 +74,16 @@ for (const label of ['Save', 'Cancel']) {
 }
 
 const CARD_EXITS = {
-  'a tap outside': {leaveCard: phone => phone.getCardButton('Close').click()},
+  'a tap outside': {
+    leaveCard: phone =>
+      phone.getCardButton('Close').click({position: {x: 4, y: 4}}),
+  },
   Back: {leaveCard: phone => phone.pressBack()},
   Home: {leaveCard: phone => phone.pressHome()},
   'the same gesture': {leaveCard: phone => phone.performGesture('swipe_down')},
   'another card’s gesture': {
     leaveCard: phone => phone.performGesture('swipe_left'),
   },
-  'Open list': {leaveCard: phone => phone.getCardButton('Open list').click()},
   'the lock screen': {
     leaveCard: phone => phone.lock(),
     recover: phone => phone.unlock(),
@@ -129,11 +132,11 @@ test('text kept at the limit is saved after a note is deleted', async ({
   await startTyping(phone, {collections: {notes: buildNotes(20)}});
   await phone.getCardButton('Save').click();
   await phone.getCardButton('Open list').click();
-  await phone.longPress(phone.getButton('Note 20'));
-  await phone.pressControls('Delete');
+  await phone.longPress(phone.getCardButton('Note 20'));
+  await phone.getCardButton('Delete').click();
   await phone.expectToast('Note deleted');
 
-  await phone.openCard('swipe_down');
+  await phone.pressBack();
   await phone.getCardButton('Save').click();
 
   await phone.expectToast('Note saved');
@@ -159,6 +162,105 @@ test('a longer paste is kept whole, and Save says why it is blocked', async ({
 
   await expect(phone.card).toContainText('Remove 3 characters');
   await expect(getTextField(phone)).toHaveValue(text);
+});
+
+test('a paste past 50,000 characters is refused, and the field keeps its text', async ({
+  phone,
+}) => {
+  await startTyping(phone);
+
+  await phone.page.keyboard.insertText('a'.repeat(50_000));
+
+  await phone.expectToast(
+    'That’s too much text to add. A note holds 5,000 characters.',
+  );
+  await expect(getTextField(phone)).toHaveValue(TEXT);
+});
+
+test('the field grows with its text', async ({phone}) => {
+  const getHeight = async () =>
+    (await getTextField(phone).boundingBox()).height;
+  await startTyping(phone);
+  const initialHeight = await getHeight();
+
+  await getTextField(phone).fill('line\n'.repeat(6));
+
+  await expect.poll(getHeight).toBeGreaterThan(2 * initialHeight);
+});
+
+test('the note count is hidden four notes below the limit', async ({phone}) => {
+  await startTyping(phone, {collections: {notes: buildNotes(16)}});
+
+  await expect(phone.card).not.toContainText('of 20');
+});
+
+test('the note count shows three notes below the limit', async ({phone}) => {
+  await startTyping(phone, {collections: {notes: buildNotes(17)}});
+
+  await expect(phone.card).toContainText('17 of 20');
+});
+
+test.describe('a checklist', () => {
+  test('continues on Enter, and ends on an empty item', async ({phone}) => {
+    await startTyping(phone, {}, 'Shopping');
+    await phone.getCardButton('Make a checklist').click();
+
+    await phone.page.keyboard.type('milk\neggs\n\nby six');
+
+    await expect(getTextField(phone)).toHaveValue(
+      'Shopping\n☐ milk\n☐ eggs\nby six',
+    );
+  });
+
+  test('gets a new item at a cursor in its middle', async ({phone}) => {
+    await startTyping(phone, {}, '☐ milk\n☐ eggs');
+    await phone.page.keyboard.press('ArrowUp');
+
+    await phone.page.keyboard.type('\ntea');
+
+    await expect(getTextField(phone)).toHaveValue('☐ milk\n☐ tea\n☐ eggs');
+  });
+
+  test('turns back into text', async ({phone}) => {
+    await startTyping(phone, {}, 'Shopping\n- [x] milk');
+
+    await phone.getCardButton('Remove checkboxes').click();
+
+    await expect(getTextField(phone)).toHaveValue('Shopping\nmilk');
+  });
+});
+
+test.describe('Insert a copy', () => {
+  test('inserts a clip at the cursor', async ({phone}) => {
+    await startTyping(phone, {collections: {clips: buildClips(2)}}, 'see ()');
+    await phone.page.keyboard.press('ArrowLeft');
+    await phone.getCardButton('Insert a copy').click();
+
+    await phone.getCardButton('Insert Clip 1').click();
+    await phone.page.keyboard.type('!');
+
+    await expect(getTextField(phone)).toHaveValue('see (Clip 1!)');
+  });
+
+  test('offers the current clipboard without a history', async ({phone}) => {
+    await startTyping(phone, {}, '');
+    await phone.copyText('gate B32');
+    await phone.getCardButton('Insert a copy').click();
+
+    await phone.getCardButton('Insert gate B32').click();
+
+    await expect(getTextField(phone)).toHaveValue('gate B32');
+  });
+
+  test('does not show a sensitive clipboard', async ({phone}) => {
+    await startTyping(phone);
+    await phone.copyText('hunter2', {isSensitive: true});
+
+    await phone.getCardButton('Insert a copy').click();
+
+    await expect(phone.card).toContainText('marked as sensitive');
+    await expect(phone.card).not.toContainText('hunter2');
+  });
 });
 
 test('Save after a failed write makes one note', async ({phone}) => {

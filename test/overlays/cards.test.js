@@ -1,11 +1,18 @@
-import {screen} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {PACKAGES} from '../../dev/fakes';
-import {buildClips, buildLaunchAction} from '../../dev/sample_data';
+import {
+  buildAction,
+  buildClips,
+  buildLaunchAction,
+  buildNotes,
+} from '../../dev/sample_data';
+import {CARD_TYPES} from '../../src/stores/Cards';
 import {
   layOutCard,
   openCard,
   pressButton,
   renderApp,
+  reportLayout,
   runAndFlush,
 } from '../screens/render_app';
 
@@ -14,12 +21,18 @@ const MISSING_APP = buildLaunchAction({
   label: 'Radio',
 });
 
+const NOTE_ACTION = {type: 'note', noteId: 'note-1', noteMode: 'open'};
+
+const queryCard = () => screen.UNSAFE_queryByProps({role: 'dialog'});
+
 const renderOverLauncher = options =>
   renderApp({phoneState: {foregroundApp: PACKAGES.launcher}, ...options});
 
 describe('on Android', () => {
   it.each([
     ['quick note', 'quick_note', 'Open list'],
+    ['Notes', 'show_notes', 'Open note: Note 1'],
+    ['note', NOTE_ACTION, 'Copy'],
     ['panel', 'panel', 'Flashlight'],
     ['clipboard', 'clipboard', /^Clip 1/],
     ['App not found', MISSING_APP, 'Reassign'],
@@ -28,11 +41,14 @@ describe('on Android', () => {
       gestures: {tap: action},
       slots: ['flashlight'],
       clips: buildClips(1),
+      notes: buildNotes(1),
     });
 
     await openCard(phone, 'tap');
 
-    expect(screen.getByRole('button', {name: buttonName})).toBeOnTheScreen();
+    expect(
+      within(queryCard()).getByRole('button', {name: buttonName}),
+    ).toBeOnTheScreen();
   });
 
   it('the stopwatch card mounts', async () => {
@@ -45,6 +61,45 @@ describe('on Android', () => {
     expect(screen.getByRole('button', {name: 'Pause'})).toBeOnTheScreen();
   });
 });
+
+describe.each(Object.values(CARD_TYPES))(
+  'after a layout of width 0, the %s card',
+  type => {
+    async function openWithoutWidth() {
+      const {root} = await renderOverLauncher({
+        slots: ['flashlight'],
+        clips: buildClips(1),
+        notes: buildNotes(1),
+      });
+      const action =
+        type === CARD_TYPES.noteNotFound
+          ? {...NOTE_ACTION, noteId: 'deleted'}
+          : MISSING_APP;
+      await runAndFlush(() =>
+        root.cards.openCard({
+          type,
+          noteId: 'note-1',
+          clipId: 'clip-1',
+          action: buildAction('action', action),
+          target: {gesture: 'tap'},
+        }),
+      );
+      await reportLayout(screen.getByRole('button', {name: 'Close'}), {
+        width: 0,
+        height: 780,
+      });
+    }
+
+    it('renders only once it has a width', async () => {
+      await openWithoutWidth();
+      expect(queryCard()).toBeNull();
+
+      await layOutCard();
+
+      expect(within(queryCard()).getAllByRole('button')).not.toEqual([]);
+    });
+  },
+);
 
 describe('an error in a card', () => {
   const gestures = {

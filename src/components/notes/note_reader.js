@@ -68,7 +68,7 @@ const EditDraftRow = observer(function EditDraftRow({noteId, onEdit}) {
   return (
     hasDraft && (
       <FooterRow
-        message="You have unsaved changes to this note."
+        message="This note has unsaved edits"
         action={{label: 'Continue', onPress: onEdit}}
       />
     )
@@ -88,20 +88,23 @@ export function NoteReader({
   contentStyle,
   fieldProps,
 }) {
-  const {noteLines} = useStore();
+  const {noteLines, notes} = useStore();
   const list = useRef(null);
-  const isFollowingEnd = useRef(false);
+  // The text after the last added line. The list stays at its end until the text
+  // changes or the user scrolls, since rows are measured in batches.
+  const followedText = useRef(null);
   const {tickedCount, itemCount} = getProgress(lines);
 
-  function followEnd() {
-    if (isFollowingEnd.current) {
-      list.current.scrollToEnd({animated: false});
-    }
+  const scrollToEnd = () => list.current?.scrollToEnd({animated: false});
+
+  function showAddedLine() {
+    followedText.current = notes.findRecord(note.id)?.text;
+    scrollToEnd();
   }
 
-  const stopFollowingEnd = () => {
-    isFollowingEnd.current = false;
-  };
+  function stopFollowing() {
+    followedText.current = null;
+  }
 
   const renderBlock = ({item: block, index}) =>
     isCheckbox(block) ? (
@@ -128,9 +131,10 @@ export function NoteReader({
         keyboardShouldPersistTaps="handled"
         // Android cannot select text in a list that detaches its clipped rows.
         removeClippedSubviews={false}
-        // Rows are measured in batches, so the end moves until the last is.
-        onContentSizeChange={followEnd}
-        onTouchStart={stopFollowingEnd}
+        onContentSizeChange={() =>
+          followedText.current === note.text && scrollToEnd()
+        }
+        onScrollBeginDrag={stopFollowing}
         ListHeaderComponent={<EditDraftRow noteId={note.id} onEdit={onEdit} />}
         ListFooterComponent={
           tickedCount > 0 ? (
@@ -149,10 +153,7 @@ export function NoteReader({
       <AddLineField
         note={note}
         label={itemCount > 0 ? 'Add an item' : 'Add a line'}
-        onAdded={() => {
-          isFollowingEnd.current = true;
-          followEnd();
-        }}
+        onAdded={showAddedLine}
         {...fieldProps}
       />
     </>
