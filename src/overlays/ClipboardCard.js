@@ -2,24 +2,27 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Search from 'lucide-react-native/icons/search';
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
-import {FlatList, View} from 'react-native';
+import {useCallback, useState} from 'react';
+import {FlatList, Text, View} from 'react-native';
 import {ClipCell} from '../components/cells/clip_cell';
 import {ClipsEmptyState} from '../components/clips/clips_empty_state';
 import {Button} from '../components/controls/button';
-import {IconButton} from '../components/controls/icon_button';
 import {SearchField} from '../components/controls/search_field';
 import {NoResultsState} from '../components/feedback/empty_state';
 import {StorageGate} from '../components/feedback/storage_gate';
+import {UnwrittenNotice} from '../components/feedback/unwritten_notice';
 import {useNowMs} from '../components/hooks/use_now_ms';
 import {useScrollReset} from '../components/lists/use_scroll_reset';
+import {useSearch} from '../components/lists/use_search';
 import {useStore} from '../components/store_context';
+import {CARD_TYPES} from '../stores/Cards';
 import {useTheme} from '../theme/theme_context';
-import {CardHeader, SwipeUpArea} from './card_frame';
+import {CardHeader, CardHeaderButton, SwipeUpArea} from './card_frame';
+import {ClipView} from './clip_view';
 
 const INITIAL_ROW_COUNT = 5;
 // The last visible row is cut, which shows that the list scrolls.
-const MAX_LIST_HEIGHT = 294;
+const MAX_LIST_HEIGHT = 312;
 // Above a landscape keyboard, search results take the space of the footer.
 const MIN_HEIGHT_WITH_FOOTER = 280;
 
@@ -28,6 +31,14 @@ const ClipRows = observer(function ClipRows({query}) {
   const {cards, clips} = useStore();
   const nowMs = useNowMs(true);
   const list = useScrollReset(query);
+  const copyClip = useCallback(
+    clipId => cards.closeCardAndRun(() => clips.copyClip(clipId)),
+    [cards, clips],
+  );
+  const openClip = useCallback(
+    clipId => cards.showView({type: CARD_TYPES.clip, clipId}),
+    [cards],
+  );
   if (clips.count === 0) {
     return <ClipsEmptyState isCompact />;
   }
@@ -49,9 +60,10 @@ const ClipRows = observer(function ClipRows({query}) {
       renderItem={({item: clip, index}) => (
         <ClipCell
           clip={clip}
+          query={query}
           nowMs={nowMs}
-          onPress={() => cards.closeCardAndRun(() => clips.copyClip(clip.id))}
-          onTogglePin={() => clips.togglePin(clip.id)}
+          onCopy={copyClip}
+          onOpen={openClip}
           style={index > 0 && tw`border-t border-border`}
         />
       )}
@@ -59,51 +71,81 @@ const ClipRows = observer(function ClipRows({query}) {
   );
 });
 
-export const ClipboardCard = observer(function ClipboardCard({maxHeight}) {
-  const {colors, tw} = useTheme();
+/** The empty state says the same, so this row needs a history. */
+const CaptureOffRow = observer(function CaptureOffRow() {
+  const {tw} = useTheme();
+  const {clips, settings} = useStore();
+  if (settings.record.clipCaptureEnabled || clips.count === 0) {
+    return null;
+  }
+  return (
+    <View
+      style={tw`mx-2.5 flex-row items-center rounded-2xl bg-surfaceMuted pl-3.5`}>
+      <Text style={tw`flex-1 py-1 text-label text-text`}>
+        Not saving new copies
+      </Text>
+      <Button
+        variant="link"
+        label="Turn on"
+        onPress={() => settings.setClipCaptureEnabled(true)}
+      />
+    </View>
+  );
+});
+
+/** The history, or the whole text of card.clipId. A search outlasts that view. */
+export const ClipboardCard = observer(function ClipboardCard({
+  card,
+  maxHeight,
+}) {
+  const {tw} = useTheme();
   const {capture, clips} = useStore();
-  // null until the user opens the search field.
-  const [query, setQuery] = useState(null);
-  const hasFooter = query === null || maxHeight >= MIN_HEIGHT_WITH_FOOTER;
+  const {query, fieldProps} = useSearch(clips);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const openClip = card.clipId && clips.findRecord(card.clipId);
+  if (openClip) {
+    return <ClipView clip={openClip} />;
+  }
+  const hasFooter = !isSearchOpen || maxHeight >= MIN_HEIGHT_WITH_FOOTER;
   return (
     <>
-      {query === null ? (
-        <CardHeader icon={ClipboardList} tint="blue" title="Clipboard">
-          {clips.count > 0 && (
-            <IconButton
-              icon={Search}
-              size={20}
-              label="Search"
-              color={colors.textMuted}
-              onPress={() => setQuery('')}
-              style={tw`-mr-3.5`}
-            />
-          )}
-        </CardHeader>
-      ) : (
+      {isSearchOpen ? (
         <SearchField
-          autoFocus
+          autoFocus={query === ''}
           label="Search clipboard"
-          query={query}
-          onChangeQuery={setQuery}
-          onFocus={() => clips.prepareSearch()}
           style={tw`mx-2.5 mb-0.5 mt-2.5`}
+          {...fieldProps}
         />
+      ) : (
+        <>
+          <CardHeader icon={ClipboardList} tint="blue" title="Clipboard">
+            {clips.count > 0 && (
+              <CardHeaderButton
+                icon={Search}
+                label="Search"
+                onPress={() => setIsSearchOpen(true)}
+                style={tw`-mr-3.5`}
+              />
+            )}
+          </CardHeader>
+          <UnwrittenNotice collections={[clips]} style={tw`mx-2.5 mb-1`} />
+          <CaptureOffRow />
+        </>
       )}
       <StorageGate
         collections={[clips]}
         subject="your clipboard history"
         isCompact>
-        <ClipRows query={query ?? ''} />
+        <ClipRows query={query} />
       </StorageGate>
       {hasFooter ? (
         <SwipeUpArea>
           <Button
-            variant="secondary"
+            variant="quiet"
             icon={ClipboardPaste}
             label="Save current clipboard"
             onPress={() => capture.saveCurrentClipboard()}
-            style={tw`mx-4 mt-2`}
+            style={tw`mx-4 -mb-1 mt-1`}
           />
         </SwipeUpArea>
       ) : (

@@ -2,6 +2,7 @@ import {getEnv, getRoot, types} from 'mobx-state-tree';
 import {nanoid} from 'nanoid/non-secure';
 import {describeCount, formatCount, formatNumber} from '../utils/format';
 import {createTextListModel} from './models/TextList';
+import {SAVE_OUTCOMES} from './Notes';
 import {clipSchema, MAX_CLIP_LENGTH} from './schemas/clips';
 import {TrimmedClipsStore} from './TrimmedClips';
 
@@ -81,7 +82,7 @@ export const ClipsStore = createTextListModel({
   }))
   .actions(self => {
     const {clock} = getEnv(self);
-    const {copying, toasts} = getRoot(self);
+    const {copying, notes, toasts} = getRoot(self);
 
     /** Returns the clips that stay. Two or more evicted clips move to trimmed. */
     function evictOldestClips() {
@@ -164,6 +165,24 @@ export const ClipsStore = createTextListModel({
             ? `Copied, shortened to ${formatNumber(MAX_CLIP_LENGTH)} characters`
             : 'Copied',
         );
+      },
+
+      /**
+       * Resolves with {noteId, isSaved}. A text that is not saved stays as the
+       * draft of noteId, whose editor shows the reason.
+       */
+      async saveAsNote(clipId) {
+        const {text} = self.findRecord(clipId);
+        const earlierDraft = notes.unsavedDrafts.find(
+          draft => draft.text === text && !notes.findRecord(draft.noteId),
+        );
+        const noteId = earlierDraft?.noteId ?? nanoid();
+        notes.setDraftText(noteId, text);
+        const isSaved = (await notes.saveDraft(noteId)) === SAVE_OUTCOMES.saved;
+        if (isSaved) {
+          toasts.showSuccess('Note saved');
+        }
+        return {noteId, isSaved};
       },
 
       deleteClip(clipId) {

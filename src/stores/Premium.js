@@ -1,4 +1,4 @@
-import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
+import {flow, getEnv, getRoot} from 'mobx-state-tree';
 import {PURCHASE_STATUSES} from '../utils/service_outcomes';
 import {createSingleRecordModel} from './models/SingleRecord';
 import {entitlementSchema, PAYMENT_STATES} from './schemas/premium';

@@ -21,7 +21,8 @@ test('the preview replaces a stale cache with the limits server’s values', asy
     freeClipLimit: 30,
     freePanelSlots: 6,
   });
-  await expect(phone.getButton('Notes')).toContainText('0 of 20');
+  await phone.pressControls('Notes');
+  await expect(phone.getText('0 of 20')).toBeVisible();
 });
 
 test('Premium lists the free numbers from the server', async ({phone}) => {

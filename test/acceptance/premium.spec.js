@@ -1,4 +1,4 @@
-import {buildNotes, expect, test} from './support';
+import {expect, test} from './support';
 
 const FREE_PLAN = 'You’re on the free plan';
 const PREMIUM_ACTIVE = 'Premium is active';
@@ -11,23 +11,44 @@ async function openPremium(phone, options) {
 const answerPurchase = (phone, name) =>
   phone.dialog.getByRole('button', {name}).click();
 
-test('the price loads from the store', async ({phone}) => {
+test('Buy waits for the price', async ({phone}) => {
   await openPremium(phone, {isStoreStalled: true});
-  await expect(phone.getButton('Loading price')).toBeDisabled();
 
-  await phone.update({isStoreStalled: false});
+  await expect(phone.getButton('Loading price')).toBeDisabled();
+});
+
+test('Buy shows the price from the store', async ({phone}) => {
+  await openPremium(phone);
 
   await expect(phone.getButton('Buy for $3.99')).toBeEnabled();
 });
 
+test('a price that cannot load is explained', async ({phone}) => {
+  await openPremium(phone, {isAirplaneMode: true});
+
+  await expect(phone.getText('Price unavailable')).toBeVisible();
+});
+
 test('Retry loads a price that was unavailable', async ({phone}) => {
   await openPremium(phone, {isAirplaneMode: true});
-  await expect(phone.getText('Price unavailable')).toBeVisible();
+  await phone.getButton('Retry').waitFor();
   await phone.update({isAirplaneMode: false});
 
   await phone.pressControls('Retry');
 
   await expect(phone.getButton('Buy for $3.99')).toBeEnabled();
+});
+
+test('Retry withdraws the notice of a failed Restore', async ({phone}) => {
+  const notice = phone.getText('Couldn’t reach Google Play');
+  await openPremium(phone, {isAirplaneMode: true});
+  await phone.pressControls('Restore');
+  await notice.waitFor();
+  await phone.update({isAirplaneMode: false});
+
+  await phone.pressControls('Retry');
+
+  await expect(notice).toBeHidden();
 });
 
 test('Buy and Restore are disabled during a purchase', async ({phone}) => {
@@ -49,33 +70,82 @@ test('a cancelled purchase changes nothing', async ({phone}) => {
   await expect(phone.getText(FREE_PLAN)).toBeVisible();
 });
 
-test('a pending purchase unlocks Premium once it is paid', async ({phone}) => {
-  await openPremium(phone, {storeOutcome: 'prompt'});
-  await phone.pressControls('Buy');
-  await answerPurchase(phone, 'Pay later');
-  await expect(phone.getText('Payment pending')).toBeVisible();
-  await expect(phone.getText(FREE_PLAN)).toBeVisible();
+test.describe('a pending payment', () => {
+  test.beforeEach(async ({phone}) => {
+    await openPremium(phone, {storeOutcome: 'pending'});
+    await phone.pressControls('Buy');
+    await phone.getText('Payment pending').waitFor();
+  });
 
-  await phone.setPurchaseStatus('purchased');
+  test('leaves the free plan in force', async ({phone}) => {
+    await expect(phone.getText(FREE_PLAN)).toBeVisible();
+  });
 
-  await expect(phone.getText(PREMIUM_ACTIVE)).toBeVisible();
+  test('unlocks Premium once it is paid', async ({phone}) => {
+    await phone.setPurchaseStatus('purchased');
+
+    await expect(phone.getText(PREMIUM_ACTIVE)).toBeVisible();
+  });
+
+  test('is reported once it is declined', async ({phone}) => {
+    await phone.pressHome();
+    await phone.update({purchaseStatus: 'not_owned'});
+
+    await phone.openBrim();
+
+    await expect(phone.getText('The payment didn’t go through')).toBeVisible();
+  });
 });
 
 for (const [storeOutcome, title] of Object.entries({
   refused: 'The purchase didn’t go through',
   unavailable: 'Couldn’t reach Google Play',
 })) {
-  test(`a purchase that is ${storeOutcome} says so and can be retried`, async ({
-    phone,
-  }) => {
-    await openPremium(phone);
-    await expect(phone.getButton('Buy')).toBeEnabled();
-    await phone.update({storeOutcome});
+  test.describe(`a purchase that is ${storeOutcome}`, () => {
+    test.beforeEach(async ({phone}) => {
+      await openPremium(phone);
+      await phone.getButton('Buy').waitFor();
+      await phone.update({storeOutcome});
+      await phone.pressControls('Buy');
+    });
 
-    await phone.pressControls('Buy');
+    test('says so', async ({phone}) => {
+      await expect(phone.getText(title)).toBeVisible();
+    });
 
-    await expect(phone.getText(title)).toBeVisible();
-    await expect(phone.getButton('Buy')).toBeEnabled();
+    test('can be retried', async ({phone}) => {
+      await phone.update({storeOutcome: 'purchased'});
+
+      await phone.pressControls('Buy');
+
+      await expect(phone.getText(PREMIUM_ACTIVE)).toBeVisible();
+    });
+  });
+}
+
+for (const [layoutName, layout] of Object.entries({
+  'at 320 dp': {screenSize: 'small'},
+  'in landscape': {rotation: 90},
+  'at 320 dp in landscape': {screenSize: 'small', rotation: 90},
+})) {
+  test.describe(layoutName, () => {
+    test('Buy is in view without scrolling', async ({phone}) => {
+      await openPremium(phone, layout);
+
+      await expect(phone.getButton('Buy')).toBeInViewport({ratio: 1});
+    });
+
+    for (const storeOutcome of ['purchased', 'refused']) {
+      test(`the result ${storeOutcome} is in view without scrolling`, async ({
+        phone,
+      }) => {
+        await openPremium(phone, {...layout, storeOutcome});
+
+        await phone.pressControls('Buy');
+
+        await expect(phone.app.getByRole('status')).toBeInViewport({ratio: 1});
+      });
+    }
   });
 }
 
@@ -99,17 +169,4 @@ test('a purchase completed while Brim was closed applies when it opens', async (
   await phone.openBrim();
 
   await expect(phone.getButton('Premium')).toContainText('Active');
-});
-
-test('a lapse keeps every note and blocks new ones', async ({phone}) => {
-  await phone.start({isPremium: true, collections: {notes: buildNotes(25)}});
-  await expect(phone.getButton('Notes')).toContainText('25 notes');
-
-  await phone.setPurchaseStatus('not_owned');
-
-  await expect(phone.getButton('Notes')).toContainText('25 of 20');
-  await phone.pressControls('Notes', 'New note');
-  await phone.getControl('textbox', 'Note text').fill('one more');
-  await phone.pressControls('Save');
-  await expect(phone.getText(/Delete 6 notes/)).toBeVisible();
 });

@@ -1,4 +1,8 @@
-import {buildClips} from '../../dev/sample_data';
+import {
+  buildClips,
+  buildNotes,
+  buildSampleCollections,
+} from '../../dev/sample_data';
 import {
   openCard,
   pressControls,
@@ -21,8 +25,47 @@ async function swipeClipHalfway(phone) {
   await phone.page.mouse.move(x + 110, y + 30, {steps: 8});
 }
 
+const longPressClip = name => phone => phone.longPress(phone.getButton(name));
+
+const longPressClipInCard = name => phone =>
+  phone.longPress(phone.getCardButton(name));
+
+const copyText = text => phone => phone.copyText(text);
+
+const SAMPLE_CLIPS = buildSampleCollections(Date.now()).clips;
+const LONG_CLIPS = SAMPLE_CLIPS.filter(clip => clip.isTruncated);
+
+const LINK_CLIPS = ['budget', 'guests', 'menu'].map((tabName, index) => ({
+  ...SAMPLE_CLIPS.at(-1),
+  id: tabName,
+  hash: tabName,
+  text: `https://docs.example.com/document/d/1Qx7mPz4TnR8wLs${index}YhC3dKe9Vb2k/edit?tab=${tabName}`,
+}));
+
 export const CLIP_SCENES = {
   clipboard: {isMain: true, options: withSampleData(), steps: [openClipboard]},
+  clipboard_links: {
+    isMain: true,
+    options: withSampleData({clips: [...SAMPLE_CLIPS, ...LINK_CLIPS]}),
+    steps: [openClipboard],
+  },
+  clipboard_search: {
+    options: withSampleData({clips: [...SAMPLE_CLIPS, ...LINK_CLIPS]}),
+    steps: [openClipboard, typeText('ing')],
+  },
+  clipboard_item: {
+    options: withSampleData(),
+    steps: [openClipboard, longPressClip('14 Harbour')],
+  },
+  clipboard_long_item: {
+    isMain: true,
+    options: withSampleData({clips: LONG_CLIPS}),
+    steps: [openClipboard, longPressClip('Chapter one')],
+  },
+  clipboard_trimmed: {
+    options: withSampleData({clips: buildClips(42)}),
+    steps: [openClipboard, copyText('Table for four at seven')],
+  },
   clipboard_swipe: {
     options: withSampleData(),
     steps: [openClipboard, swipeClipHalfway],
@@ -48,6 +91,32 @@ export const CLIP_SCENES = {
     isMain: true,
     options: withTapAction('clipboard'),
     steps: [openCard('tap')],
+  },
+  card_clipboard_paused: {
+    options: withTapAction('clipboard', {
+      clips: [...SAMPLE_CLIPS, LINK_CLIPS[0]],
+      settings: {clipCaptureEnabled: false},
+    }),
+    steps: [openCard('tap')],
+  },
+  card_clipboard_search: {
+    options: withTapAction('clipboard', {
+      clips: [...SAMPLE_CLIPS, ...LINK_CLIPS],
+    }),
+    steps: [openCard('tap'), pressInCard('Search'), typeInCard('tab')],
+  },
+  card_clipboard_item: {
+    isMain: true,
+    options: withTapAction('clipboard', {clips: LONG_CLIPS}),
+    steps: [openCard('tap'), longPressClipInCard('Chapter one')],
+  },
+  card_clipboard_note_limit: {
+    options: withTapAction('clipboard', {notes: buildNotes(20)}),
+    steps: [
+      openCard('tap'),
+      longPressClipInCard('14 Harbour'),
+      pressInCard('Save as note'),
+    ],
   },
   card_clipboard_no_results: {
     options: withTapAction('clipboard'),

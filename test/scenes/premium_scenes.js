@@ -24,7 +24,22 @@ export const PREMIUM_SCENES = {
     options: {storeOutcome: 'pending'},
     steps: [pressControls('Premium', 'Buy')],
   },
+  premium_declined: {
+    options: {storeOutcome: 'pending'},
+    steps: [
+      pressControls('Premium', 'Buy'),
+      phone => phone.getText('Payment pending').waitFor(),
+      phone => phone.setPurchaseStatus('not_owned'),
+    ],
+  },
+  premium_purchased: {isMain: true, steps: [pressControls('Premium', 'Buy')]},
+  premium_ended: {
+    isMain: true,
+    options: {isPremium: true, purchaseStatus: 'not_owned'},
+    steps: [],
+  },
   premium_refused: {
+    isMain: true,
     options: {storeOutcome: 'refused'},
     steps: [pressControls('Premium', 'Buy')],
   },

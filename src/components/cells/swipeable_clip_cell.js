@@ -1,9 +1,9 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {memo, useLayoutEffect, useRef} from 'react';
+import {memo, useRef} from 'react';
 import {View} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import {useTheme} from '../../theme/theme_context';
-import {getAccessibilityActionProps} from '../controls/accessibility_actions';
+import {useStore} from '../store_context';
 import {ClipCell} from './clip_cell';
 
 const DELETE_DISTANCE = 72;
@@ -21,24 +21,16 @@ const DeleteAction = memo(function DeleteAction() {
 });
 
 /** A ClipCell that a swipe to the left deletes. It spans the screen's padding. */
-export function SwipeableClipCell({onCopy, onDelete, ...props}) {
+export const SwipeableClipCell = memo(function SwipeableClipCell(props) {
   const {tw} = useTheme();
+  const {clips} = useStore();
   const swipeable = useRef(null);
-  // The press that begins a swipe can also end as a tap.
-  const isSwiping = useRef(false);
 
-  // This sees each touch begin, and leaves the touch to the cell.
-  function resetSwipeFlag() {
-    isSwiping.current = false;
-    return false;
+  function deleteClip() {
+    // The list recycles this cell, which must not keep its offset.
+    swipeable.current.reset();
+    clips.deleteClip(props.clip.id);
   }
-
-  // A recycled cell must not inherit the offset of a deleted clip.
-  useLayoutEffect(() => {
-    if (isSwiping.current) {
-      swipeable.current.reset();
-    }
-  }, [props.clip.id]);
 
   return (
     <Swipeable
@@ -46,22 +38,9 @@ export function SwipeableClipCell({onCopy, onDelete, ...props}) {
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={() => <DeleteAction />}
-      onSwipeableOpenStartDrag={() => {
-        isSwiping.current = true;
-      }}
-      onSwipeableOpen={onDelete}
+      onSwipeableWillOpen={deleteClip}
       containerStyle={tw`mb-2.5`}>
-      <View onStartShouldSetResponderCapture={resetSwipeFlag}>
-        <ClipCell
-          style={tw`mx-4 rounded-[20px] bg-surface`}
-
-          onPress={() => isSwiping.current || onCopy()}
-          {...getAccessibilityActionProps([
-            {name: 'delete', label: 'Delete', onAction: onDelete},
-          ])}
-          {...props}
-        />
-      </View>
+      <ClipCell style={tw`mx-4 rounded-[20px] bg-surface`} {...props} />
     </Swipeable>
   );
-}
+});

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {ToggleRow} from '../../components/cells/row';
 import {ClipLimitNotice} from '../../components/clips/clip_limit_notice';
 import {ClipsEmptyState} from '../../components/clips/clips_empty_state';
+import {TrimmedClipsNotice} from '../../components/clips/trimmed_clips_notice';
 import {IconButton} from '../../components/controls/icon_button';
 import {Badge} from '../../components/feedback/badge';
 import {StorageGate} from '../../components/feedback/storage_gate';
@@ -28,8 +29,9 @@ const CaptureControls = observer(function CaptureControls() {
   const inactiveMessage = isOn && INACTIVE_MESSAGES[service.state];
   return (
     <View style={tw`mx-4 gap-2.5`}>
-      <UnwrittenNotice collections={[clips]} />
+      <UnwrittenNotice collections={clips.collections} />
       <ClipLimitNotice />
+      <TrimmedClipsNotice />
       <Group>
         <ToggleRow
           title="Save what I copy"
@@ -64,7 +66,9 @@ export const ClipboardScreen = observer(function ClipboardScreen() {
   );
   return (
     <Screen title="Clipboard" trailing={headerControls}>
-      <StorageGate collections={[clips]} subject="your clipboard history">
+      <StorageGate
+        collections={clips.collections}
+        subject="your clipboard history">
         {clips.count > 0 ? (
           <ClipList header={<CaptureControls />} />
         ) : (

@@ -9,10 +9,14 @@ import {useNowMs} from '../../components/hooks/use_now_ms';
 import {useContentPadding} from '../../components/layout/screen';
 import {SectionHeader} from '../../components/layout/section_header';
 import {SectionedList} from '../../components/lists/sectioned_list';
+import {useSearch} from '../../components/lists/use_search';
 import {PromptSheet} from '../../components/sheets/prompt_sheet';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
 import {formatCount} from '../../utils/format';
+import {ClipSheet} from './clip_sheet';
+
+const SECTION_KEYS = {pinned: 'pinned', recent: 'recent'};
 
 /** header scrolls with the list, above the search field. */
 export const ClipList = observer(function ClipList({header}) {
@@ -20,7 +24,8 @@ export const ClipList = observer(function ClipList({header}) {
   const {clips} = useStore();
   const nowMs = useNowMs(useIsScreenInView());
   const {paddingBottom} = useContentPadding();
-  const [query, setQuery] = useState('');
+  const {query, isSearching, fieldProps} = useSearch(clips);
+  const [openClipId, setOpenClipId] = useState(null);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const {pinned, recent} = clips.searchRecords(query);
   const clearAction = {
@@ -32,13 +37,21 @@ export const ClipList = observer(function ClipList({header}) {
     <>
       <SectionedList
         sections={[
-          {title: 'Pinned', records: pinned},
-          {title: 'Recent', records: recent},
+          {
+            key: SECTION_KEYS.pinned,
+            title: !isSearching && 'Pinned',
+            records: pinned,
+          },
+          {
+            key: SECTION_KEYS.recent,
+            title: !isSearching && 'Recent',
+            records: recent,
+          },
         ]}
-        renderTitle={title => (
+        renderTitle={(title, key) => (
           <SectionHeader
             title={title}
-            action={title === 'Recent' && query === '' && clearAction}
+            action={key === SECTION_KEYS.recent && clearAction}
             style={tw`mx-4`}
           />
         )}
@@ -46,20 +59,18 @@ export const ClipList = observer(function ClipList({header}) {
           <SwipeableClipCell
             clip={clip}
             nowMs={nowMs}
-            onCopy={() => clips.copyClip(clip.id)}
-            onTogglePin={() => clips.togglePin(clip.id)}
-            onDelete={() => clips.deleteClip(clip.id)}
+            query={query}
+            onCopy={clips.copyClip}
+            onOpen={setOpenClipId}
           />
         )}
         ListHeaderComponent={
-          <View style={tw`mb-1 gap-2.5`}>
+          <View style={tw.style('gap-2.5', isSearching ? 'mb-2.5' : 'mb-1')}>
             {header}
             <SearchField
               label="Search clipboard"
-              query={query}
-              onChangeQuery={setQuery}
-              onFocus={() => clips.prepareSearch()}
               style={tw`mx-4`}
+              {...fieldProps}
             />
           </View>
         }
@@ -70,11 +81,18 @@ export const ClipList = observer(function ClipList({header}) {
         }
         contentContainerStyle={{paddingBottom}}
       />
+      {openClipId && (
+        <ClipSheet clipId={openClipId} onClose={() => setOpenClipId(null)} />
+      )}
       {isConfirmingClear && (
         <PromptSheet
           title="Clear unpinned items?"
-          message="Pinned items stay."
-          confirmLabel={`Clear ${formatCount(clips.unpinnedRecords.length, 'item')}`}
+          message={
+            clips.trimmed.count > 0
+              ? 'Items that were set aside go too. Pinned items stay.'
+              : 'Pinned items stay.'
+          }
+          confirmLabel={`Clear ${formatCount(clips.clearableCount, 'item')}`}
           cancelLabel="Cancel"
           isDestructive
           onConfirm={() => clips.clearUnpinned()}

@@ -6,13 +6,13 @@ import Palette from 'lucide-react-native/icons/palette';
 import Check from 'lucide-react-native/icons/check';
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
-import {Text, View} from 'react-native';
+import {ScrollView, Text, useWindowDimensions, View} from 'react-native';
 import {Row} from '../../components/cells/row';
 import {useIsShortWindow} from '../../components/hooks/use_is_short_window';
 import {IconTile} from '../../components/icons/icon_tile';
 import {Group} from '../../components/layout/group';
 import {HeroCard} from '../../components/layout/hero_card';
-import {Screen, ScrollContent} from '../../components/layout/screen';
+import {Screen, useContentPadding} from '../../components/layout/screen';
 import {UnsavedNoteNotice} from '../../components/notes/unsaved_note_notice';
 import {useStore} from '../../components/store_context';
 import {PREMIUM_SLOT_LIMIT} from '../../stores/schemas/premium';
@@ -31,7 +31,10 @@ function Headline({isActive}) {
       {!isShortWindow && <IconTile icon={Crown} tint="orange" size={64} />}
       <Text
         role="heading"
-        style={tw`mt-2 text-center text-[26px] font-bold leading-8 text-text`}>
+        style={tw.style(
+          'text-center font-bold text-text',
+          isShortWindow ? 'text-title' : 'mt-2 text-headline',
+        )}>
         Room for everything
       </Text>
       <Text
@@ -75,40 +78,69 @@ function listBenefits({noteLimit, clipLimit, slotLimit}) {
   ];
 }
 
-export const PremiumScreen = observer(function PremiumScreen() {
+const Benefits = observer(function Benefits() {
   const {tints} = useTheme();
-  const {freeLimits, notes, premium} = useStore();
+  const {freeLimits, premium} = useStore();
   const {isActive} = premium;
+  return (
+    <Group>
+      {listBenefits(freeLimits).map(({icon, tint, title, subtitle}) => (
+        <Row
+          key={title}
+          leading={<IconTile icon={icon} tint={tint} />}
+          title={title}
+          subtitle={!isActive && subtitle}
+          trailing={isActive && <Check size={20} color={tints.green.icon} />}
+        />
+      ))}
+    </Group>
+  );
+});
+
+/** The purchase controls stay in view: below the benefits, or beside them. */
+export const PremiumScreen = observer(function PremiumScreen() {
+  const {tw} = useTheme();
+  const {notes, premium, settings} = useStore();
+  const {width, height} = useWindowDimensions();
+  const padding = useContentPadding();
+  const hasColumns = useIsShortWindow() && width > height;
   const unsavedDraft =
-    isActive && notes.unsavedDrafts.find(draft => draft.isQuickNote);
+    premium.isActive && notes.unsavedDrafts.find(draft => draft.isQuickNote);
 
   useEffect(() => {
     premium.loadPrice();
-    return premium.clearOutcome;
-  }, [premium]);
+    return () => {
+      premium.clearOutcome();
+      if (!premium.isPurchaseInProgress) {
+        settings.clearRequestedStyle();
+      }
+    };
+  }, [premium, settings]);
 
   return (
     <Screen title="Premium">
-      <ScrollContent>
-        <HeroCard>
-          <Headline isActive={isActive} />
-        </HeroCard>
-        {unsavedDraft && <UnsavedNoteNotice noteId={unsavedDraft.noteId} />}
-        <Group>
-          {listBenefits(freeLimits).map(({icon, tint, title, subtitle}) => (
-            <Row
-              key={title}
-              leading={<IconTile icon={icon} tint={tint} />}
-              title={title}
-              subtitle={!isActive && subtitle}
-              trailing={
-                isActive && <Check size={20} color={tints.green.icon} />
-              }
-            />
-          ))}
-        </Group>
-        <PurchaseControls />
-      </ScrollContent>
+      <View style={tw.style('flex-1', hasColumns && 'flex-row')}>
+        <ScrollView
+          style={tw`flex-1`}
+          contentContainerStyle={[
+            tw`gap-2.5 px-4`,
+            hasColumns && [padding, tw`pr-0`],
+          ]}>
+          <HeroCard>
+            <Headline isActive={premium.isActive} />
+          </HeroCard>
+          {unsavedDraft && <UnsavedNoteNotice noteId={unsavedDraft.noteId} />}
+          <Benefits />
+        </ScrollView>
+        <ScrollView
+          style={hasColumns ? tw`flex-1` : tw`max-h-[70%] grow-0`}
+          contentContainerStyle={[
+            padding,
+            hasColumns ? tw`grow justify-center` : tw`pt-2.5`,
+          ]}>
+          <PurchaseControls />
+        </ScrollView>
+      </View>
     </Screen>
   );
 });

@@ -1,80 +1,28 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import SearchX from 'lucide-react-native/icons/search-x';
 import {observer} from 'mobx-react-lite';
 import {Text, View} from 'react-native';
 import {Button} from '../../components/controls/button';
 import {Notice} from '../../components/feedback/notice';
 import {useStore} from '../../components/store_context';
+import {BILLING_OPERATIONS, PRICE_STATUSES} from '../../stores/Premium';
 import {useTheme} from '../../theme/theme_context';
-
-const NOTICES = {
-  pending: {
-    icon: Hourglass,
-    tint: 'amber',
-    title: 'Payment pending',
-    message: 'Premium unlocks as soon as Google Play confirms it.',
-  },
-  restored: {
-    icon: CircleCheck,
-    tint: 'green',
-    title: 'Purchase restored',
-    message: 'Your limits are lifted.',
-  },
-  not_owned: {
-    icon: SearchX,
-    tint: 'neutral',
-    title: 'Nothing to restore',
-    message: 'This Google Play account hasn’t bought Premium.',
-  },
-  refused: {
-    icon: CircleAlert,
-    tint: 'red',
-    title: 'The purchase didn’t go through',
-    message: 'Check your payment method in Google Play.',
-  },
-  unavailable: {
-    icon: CloudOff,
-    tint: 'red',
-    title: 'Couldn’t reach Google Play',
-    message: 'Check your connection and try again.',
-  },
-  no_price: {
-    icon: CloudOff,
-    tint: 'neutral',
-    title: 'Price unavailable',
-    message: 'Connect to the internet and sign in to Google Play.',
-  },
-};
-
-function selectNotice({isActive, isPaymentPending, lastOutcome, priceStatus}) {
-  if (isActive) {
-    const isRestored =
-      lastOutcome?.operation === 'restore' &&
-      lastOutcome.status === 'purchased';
-    return isRestored ? NOTICES.restored : null;
-  }
-  if (isPaymentPending) {
-    return NOTICES.pending;
-  }
-  const outcomeNotice =
-    lastOutcome?.status !== 'pending' && NOTICES[lastOutcome?.status];
-  return (
-    outcomeNotice || (priceStatus === 'unavailable' ? NOTICES.no_price : null)
-  );
-}
+import {selectPurchaseNotice} from './purchase_notices';
 
 function getBuyButtonProps(premium) {
-  if (premium.operation === 'buy') {
+  if (premium.operation === BILLING_OPERATIONS.buy) {
     return {label: 'Waiting for Google Play…', isBusy: true};
   }
 
   const propsByPriceStatus = {
-    loading: {label: 'Loading price…', variant: 'secondary', isBusy: true},
-    unavailable: {label: 'Retry', onPress: () => premium.loadPrice()},
-    ready: {
+    [PRICE_STATUSES.loading]: {
+      label: 'Loading price…',
+      variant: 'secondary',
+      isBusy: true,
+    },
+    [PRICE_STATUSES.unavailable]: {
+      label: 'Retry',
+      onPress: () => premium.retryPrice(),
+    },
+    [PRICE_STATUSES.ready]: {
       label: `Buy for ${premium.price}`,
       isDisabled: premium.operation !== null,
       onPress: () => premium.buyPremium(),
@@ -86,12 +34,12 @@ function getBuyButtonProps(premium) {
 export const PurchaseControls = observer(function PurchaseControls() {
   const {tw} = useTheme();
   const {premium} = useStore();
-  const notice = selectNotice(premium);
+  const notice = selectPurchaseNotice(premium);
   const caption = premium.isActive
     ? 'Premium is yours on every phone with this Google Play account.'
     : 'Pay once with Google Play. No account needed.';
   return (
-    <View style={tw.style('gap-1', !premium.isActive && 'mt-auto')}>
+    <View style={tw`gap-1`}>
       {notice ? (
         <Notice {...notice} style={tw`mb-1.5`} />
       ) : (
@@ -107,8 +55,8 @@ export const PurchaseControls = observer(function PurchaseControls() {
           <Button
             variant="quiet"
             label="Restore"
-            isBusy={premium.operation === 'restore'}
-            isDisabled={premium.operation === 'buy'}
+            isBusy={premium.operation === BILLING_OPERATIONS.restore}
+            isDisabled={premium.operation === BILLING_OPERATIONS.buy}
             onPress={() => premium.restorePremium()}
           />
         </>
