@@ -11,11 +11,10 @@ import {Screen} from '../components/layout/screen';
 import {useStore} from '../components/store_context';
 import {TOAST_HOSTS} from '../stores/Toasts';
 import {ThemeProvider, useTheme} from '../theme/theme_context';
+import {FLOATING_BUTTON_SPACE} from '../theme/tokens';
 import {Navigator} from './Navigator';
 import {useKeyboardHeight} from './use_keyboard_height';
 
-// A toast sits above the floating button of the Notes list.
-const FLOATING_BUTTON_SPACE = 72;
 const TOAST_MARGIN = 16;
 
 function renderErrorScreen(resetError) {

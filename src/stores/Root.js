@@ -21,8 +21,6 @@ import {SystemStore} from './System';
 import {ToastsStore} from './Toasts';
 import {ZoneStore} from './Zone';
 
-export {PREMIUM_SLOT_LIMIT};
-
 const CARD_FAILURE_MESSAGES = {
   blocked: 'Android doesn’t allow cards over this screen',
   failed: 'Couldn’t open the card',

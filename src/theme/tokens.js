@@ -116,3 +116,6 @@ export const FONT_SIZES = {
   secondary: ['13px', '18px'],
   caption: ['12px', '16px'],
 };
+
+/** The height that lists and toasts leave free for a floating button. */
+export const FLOATING_BUTTON_SPACE = 72;

@@ -3,6 +3,8 @@ import {observer} from 'mobx-react-lite';
 import {useStore} from '../store_context';
 import {Notice} from './notice';
 
+export const UNWRITTEN_TITLE = 'Some changes aren’t saved yet';
+
 /** Shows while a change to one of collections exists only in memory. */
 export const UnwrittenNotice = observer(function UnwrittenNotice({
   collections,
@@ -17,7 +19,7 @@ export const UnwrittenNotice = observer(function UnwrittenNotice({
     <Notice
       icon={TriangleAlert}
       tint="red"
-      title="Some changes aren’t saved yet"
+      title={UNWRITTEN_TITLE}
       message={
         collection.isReady
           ? 'Your phone may be out of space. Free some before you restart it.'
