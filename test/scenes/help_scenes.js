@@ -72,7 +72,7 @@ export const HELP_SCENES = {
     pressControls('Choose where to save'),
   ),
   backup_unreadable: createSaveScene({failsStorageReads: ['notes']}),
-  restore: createRestoreScene({}),
+  restore: {isMain: true, ...createRestoreScene({})},
   restore_preview: {
     isMain: true,
     ...createRestoreScene({}, chooseFile(FIXTURE_TEXT)),

@@ -1,4 +1,6 @@
 import {BACKUP_OUTCOMES} from '../../src/stores/Backup';
+import {BACKUP_VERSION} from '../../src/stores/schemas/backup';
+import {actionTypeSchema} from '../../src/stores/schemas/shortcuts';
 import {MAX_BACKUP_BYTE_COUNT, parseBackup} from '../../src/stores/backup_file';
 import {
   BACKUP_FIXTURE_TEXT,
@@ -151,4 +153,9 @@ it('keeps the opened file when the next picker is cancelled', async () => {
   await store.backup.openBackup();
 
   expect(store.backup.openedFile).not.toBeNull();
+});
+
+// Release 1.1.0 would call a file with a new type damaged, not newer.
+it('adds no action type without raising BACKUP_VERSION', () => {
+  expect([BACKUP_VERSION, actionTypeSchema.options.length]).toEqual([1, 19]);
 });

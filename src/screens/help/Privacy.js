@@ -56,7 +56,7 @@ export function PrivacyScreen() {
           icon={ShieldCheck}
           tint="green"
           title="Your data stays on this phone"
-          message="Brim has no accounts, ads or analytics. What you write or copy leaves it only when you copy it or save a backup."
+          message="Brim has no accounts, ads or analytics. It sends your notes, copies and contacts to no one."
         />
         {PRIVACY_SECTIONS.map(([heading, statements]) => (
           <Section key={heading} title={heading}>

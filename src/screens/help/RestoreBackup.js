@@ -3,10 +3,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Upload from 'lucide-react-native/icons/upload';
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../components/controls/button';
 import {EmptyState} from '../../components/feedback/empty_state';
 import {StorageGate} from '../../components/feedback/storage_gate';
+import {useIsShortWindow} from '../../components/hooks/use_is_short_window';
 import {Screen} from '../../components/layout/screen';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
@@ -23,6 +24,8 @@ const RestoreContent = observer(function RestoreContent({onDone}) {
   const {tw} = useTheme();
   const {backup} = useStore();
   const [report, runTask] = useBackupReport();
+  const {width, height} = useWindowDimensions();
+  const isCompact = useIsShortWindow() && width > height;
   const openBackup = () => runTask(backup.openBackup, describeOpenResult);
 
   if (backup.openedFile) {
@@ -61,6 +64,7 @@ const RestoreContent = observer(function RestoreContent({onDone}) {
         title={report.title}
         message={report.message}
         action={{label: 'Done', onPress: onDone}}
+        isCompact={isCompact}
       />
     );
   }
@@ -79,6 +83,7 @@ const RestoreContent = observer(function RestoreContent({onDone}) {
           isBusy: backup.isBusy,
           onPress: openBackup,
         }}
+        isCompact={isCompact}
       />
     </View>
   );

@@ -90,7 +90,7 @@ export const BackupPreview = observer(function BackupPreview({
         <Row
           leading={<IconTile icon={FileText} tint="neutral" />}
           title={name ?? 'Brim backup'}
-          subtitle={`Saved: ${formatTimestamp(contents.createdAt, nowMs)}`}
+          subtitle={formatTimestamp(contents.createdAt, nowMs)}
         />
       </Group>
       <Section title="In this backup">

@@ -1,3 +1,5 @@
+import {RETENTION_DAY_COUNT} from '../../stores/TrimmedClips';
+
 /** The privacy policy as [heading, [title, text][]]. It mirrors docs/privacy.md. */
 export const PRIVACY_SECTIONS = [
   [
@@ -9,7 +11,7 @@ export const PRIVACY_SECTIONS = [
       ],
       [
         'Copies, if you ask',
-        'While Save what I copy is on, Brim sees which window opens, which field you select and the text you tap, to notice a copy. It also reads the clipboard when you save or insert what’s on it.',
+        'While Save what I copy is on, Brim sees which window opens, which field you select and the text you tap, to notice a copy. It also reads the clipboard when you use Save current clipboard or Insert a copy.',
       ],
       [
         'Passwords',
@@ -31,7 +33,7 @@ export const PRIVACY_SECTIONS = [
       ],
       [
         'Clipboard history',
-        'Each copy’s text, app and time, until you delete it or a newer copy replaces it. If a lower limit removes several at once, they are set aside for 30 days.',
+        `Each copy’s text, app and time, until you delete it or a newer copy replaces it. If a lower limit removes several at once, they are set aside for ${RETENTION_DAY_COUNT} days.`,
       ],
       [
         'Settings, stopwatch and Premium',

@@ -40,7 +40,7 @@ export const TOPICS = {
         action: OPEN_APP_INFO,
       },
       {
-        text: 'Turn Brim off, then on again, in Accessibility.',
+        text: 'If gestures are off now, turn Brim off and on again in Accessibility.',
         action: {
           ...OPEN_ACCESSIBILITY,
           isShown: ({system}) => system.accessibilityStatus !== 'granted',
@@ -91,7 +91,7 @@ export const TOPICS = {
     icon: ClipboardList,
     tint: 'blue',
     message:
-      'Android tells no app about every copy. Brim notices a tap on Copy, and Android’s clipboard preview. Samsung and Xiaomi phones show no preview, so more copies need saving by hand there.',
+      'Android tells no app about every copy. Brim notices a tap on Copy, and Android’s clipboard preview. Samsung and Xiaomi phones show no preview, so more of their copies need Save current clipboard.',
     steps: [
       {
         text: 'Check that Save what I copy is on.',

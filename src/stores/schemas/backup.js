@@ -1,5 +1,6 @@
 import {z} from 'zod/v3';
 import {noteSchema} from './notes';
+import {PREMIUM_SLOT_LIMIT} from './premium';
 import {settingsSchema} from './settings';
 import {actionFieldsSchema, GESTURES} from './shortcuts';
 
@@ -7,11 +8,10 @@ export const BACKUP_FORMAT = 'brim-backup';
 export const BACKUP_VERSION = 1;
 
 // These bounds keep an edited file from storing what the app cannot read or
-// draw: a row over Android's size limit, an invalid Date or an endless panel.
+// draw: a row over Android's size limit, or an invalid Date.
 const MAX_ID_LENGTH = 200;
 const MAX_ACTION_JSON_LENGTH = 100_000;
 const MAX_TIME_MS = 8.64e15;
-const MAX_PANEL_LENGTH = 100;
 
 const time = z.number().min(-MAX_TIME_MS).max(MAX_TIME_MS).default(0);
 
@@ -45,6 +45,6 @@ export const backupSchema = z.object({
     }),
   ),
   gestures: z.record(z.enum(GESTURES), backupActionSchema),
-  panel: z.array(backupActionSchema).max(MAX_PANEL_LENGTH),
+  panel: z.array(backupActionSchema).max(PREMIUM_SLOT_LIMIT),
   appearance: appearanceSchema,
 });
