@@ -15,7 +15,11 @@ const VISIBLE_CHARACTER_PATTERN = new RegExp(
   `[^\\s${INVISIBLE_CHARACTERS}${TAG_CHARACTERS}]`,
   'u',
 );
-const LINE_BREAK_PATTERN = /[\n\r\u2028\u2029]/;
+// A word starts at its first character that is no digit or ASCII punctuation.
+const NAME_WORD_PATTERN = new RegExp(
+  `[^\\s\\d!-/:-@[-\`{-~${INVISIBLE_CHARACTERS}]\\S*`,
+  'g',
+);
 const PREVIEW_LENGTH = 200;
 
 export function isBlank(text) {
@@ -49,21 +53,9 @@ export function getPreview(text) {
   return truncateText(text.trim(), PREVIEW_LENGTH).replace(/\s+/g, ' ');
 }
 
-/** Returns previews of the first non-empty line and of what follows it. */
-export function getTitleAndBody(text) {
-  const content = text.slice(
-    Math.max(text.search(VISIBLE_CHARACTER_PATTERN), 0),
-  );
-  const [firstLine] = content.split(LINE_BREAK_PATTERN, 1);
-  return {
-    title: getPreview(firstLine),
-    body: getPreview(content.slice(firstLine.length)),
-  };
-}
-
 /** Returns the first letters of the first and last words of name. */
 export function getInitials(name) {
-  const words = name.match(/[^\s\d!-/:-@[-`{-~]\S*/g) ?? ['#'];
+  const words = name.match(NAME_WORD_PATTERN) ?? ['#'];
   const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
   return outerWords
     .map(word => splitGraphemes(word).next().value.toUpperCase())

@@ -18,6 +18,13 @@ async function openChooser(phone, choice, options) {
   await phone.pressControls('Gestures', 'Tap', choice);
 }
 
+// The picker also has a radio button named Back.
+async function leavePicker(phone) {
+  await phone.getButton('Back').click();
+  await phone.getControl('radio', 'Launch app').waitFor();
+  await phone.getButton('Back').click();
+}
+
 test.describe('app chooser', () => {
   test('sorts the apps by label', async ({phone}) => {
     const apps = ['Weather', 'Browser', 'Mail'].map(getSampleApp);
@@ -73,11 +80,21 @@ test.describe('app chooser', () => {
     await expect(phone.getControl('radio', 'Weather 8')).toBeInViewport();
   });
 
+  test('shows a match above the keyboard in landscape', async ({phone}) => {
+    await openChooser(phone, 'Launch app', {rotation: 90});
+
+    await phone.getControl('textbox', 'Search apps').fill('maps');
+
+    await expect(phone.getControl('radio', 'Maps')).toBeInViewport({
+      ratio: 0.9,
+    });
+  });
+
   test('backing out changes nothing', async ({phone}) => {
     await openChooser(phone, 'Launch app');
     await expect(phone.getControl('radio', 'Calculator')).toBeVisible();
 
-    await phone.pressControls('Back', 'Back');
+    await leavePicker(phone);
 
     await expect(phone.getButton('Tap')).toContainText('Flashlight toggle');
   });
@@ -135,7 +152,7 @@ test.describe('app chooser for a new slot', () => {
   test('adds nothing when it is left with Back', async ({phone}) => {
     await tickApps(phone, ['Camera']);
 
-    await phone.pressControls('Back', 'Back');
+    await leavePicker(phone);
 
     await expectSlots(phone, []);
   });
@@ -270,7 +287,7 @@ test.describe('contact chooser', () => {
 
     await phone.pressBack();
     await expect(phone.getButton('Call')).toBeHidden();
-    await phone.pressControls('Back', 'Back');
+    await leavePicker(phone);
 
     await expect(phone.getButton('Tap')).toContainText('Flashlight toggle');
   });

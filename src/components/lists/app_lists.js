@@ -106,7 +106,10 @@ function SelectionBar({selectedCount, freeSlotCount, onAdd}) {
 }
 
 /** Calls onAdd with the action fields of each ticked app, in the order of ticking. */
-export const MultipleAppList = observer(function MultipleAppList({onAdd}) {
+export const MultipleAppList = observer(function MultipleAppList({
+  hasBar,
+  onAdd,
+}) {
   const {apps, shortcuts, toasts} = useStore();
   const [tickedPackages, setTickedPackages] = useState([]);
   const {freeSlotCount, slots} = shortcuts;
@@ -136,11 +139,13 @@ export const MultipleAppList = observer(function MultipleAppList({onAdd}) {
           />
         )}
       />
-      <SelectionBar
-        selectedCount={selectedApps.length}
-        freeSlotCount={freeSlotCount}
-        onAdd={() => onAdd(selectedApps.map(getActionFields))}
-      />
+      {hasBar && (
+        <SelectionBar
+          selectedCount={selectedApps.length}
+          freeSlotCount={freeSlotCount}
+          onAdd={() => onAdd(selectedApps.map(getActionFields))}
+        />
+      )}
     </>
   );
 });

@@ -5,11 +5,19 @@ import {useScrollReset} from './use_scroll_reset';
 // above the visible rows.
 const DISABLED = {disabled: true};
 
-/** A FlashList with Brim's settings. query is the search that filters it, if any. */
-export function List({query, ...props}) {
+// FlashList renders twice this many dp of rows beyond the visible ones. Each
+// keystroke of a search renders them again, so a search keeps fewer.
+const DRAW_DISTANCES = {browsing: 250, searching: 50};
+
+/**
+ * A FlashList with Brim's settings. query is the search that filters it, if any.
+ * It scrolls to its top when scrollResetKey changes.
+ */
+export function List({query, scrollResetKey = query, ...props}) {
   return (
     <FlashList
-      ref={useScrollReset(query)}
+      ref={useScrollReset(scrollResetKey)}
+      drawDistance={query ? DRAW_DISTANCES.searching : DRAW_DISTANCES.browsing}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={DISABLED}

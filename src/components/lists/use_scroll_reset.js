@@ -1,10 +1,10 @@
 import {useEffect, useRef} from 'react';
 
-/** Returns a ref for a list that scrolls to its top when query changes. */
-export function useScrollReset(query) {
+/** Returns a ref for a list that scrolls to its top when resetKey changes. */
+export function useScrollReset(resetKey) {
   const list = useRef(null);
   useEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
-  }, [query]);
+  }, [resetKey]);
   return list;
 }

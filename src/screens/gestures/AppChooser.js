@@ -6,23 +6,26 @@ import {Screen} from '../../components/layout/screen';
 import {MultipleAppList, SingleAppList} from '../../components/lists/app_lists';
 import {useStore} from '../../components/store_context';
 import {APP_LIST_STATUSES} from '../../stores/Apps';
+import {useIsSpaceLimited} from '../use_is_space_limited';
 import {useActionTarget} from './use_action_target';
 
 export const AppChooserScreen = observer(function AppChooserScreen() {
   const {apps} = useStore();
   const {target, currentAction, assignAction, addSlots} = useActionTarget();
   const isNewSlot = target.slotId === null;
+  const isSpaceLimited = useIsSpaceLimited();
+  const title = isNewSlot ? 'Choose apps' : 'Choose an app';
   // infoRevision changes when the user returns, perhaps from installing an app.
   const {infoRevision, listStatus} = apps;
   useEffect(() => {
     apps.loadApps();
   }, [apps, infoRevision]);
   return (
-    <Screen title={isNewSlot ? 'Choose apps' : 'Choose an app'}>
+    <Screen title={!isSpaceLimited && title}>
       {listStatus === APP_LIST_STATUSES.loading && <LoadingState />}
       {listStatus === APP_LIST_STATUSES.ready &&
         (isNewSlot ? (
-          <MultipleAppList onAdd={addSlots} />
+          <MultipleAppList hasBar={!isSpaceLimited} onAdd={addSlots} />
         ) : (
           <SingleAppList
             currentAction={currentAction}

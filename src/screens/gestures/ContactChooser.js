@@ -11,10 +11,18 @@ import {ChooserList} from '../../components/lists/chooser_list';
 import {useStore} from '../../components/store_context';
 import {CONTACT_LIST_STATUSES} from '../../stores/Contacts';
 import {getOfferedNumber} from '../../utils/contact_numbers';
+import {useIsSpaceLimited} from '../use_is_space_limited';
 import {ContactModeSheet} from './contact_mode_sheet';
 import {useActionTarget} from './use_action_target';
 
 const getLookupKey = contact => contact.lookupKey;
+
+function describeNumber({number, numberLabel}, otherCount) {
+  // The isolate keeps the digit groups in order after a right-to-left label.
+  return otherCount > 0
+    ? `${numberLabel} \u2066${number}\u2069 and ${otherCount} more`
+    : number;
+}
 
 const ContactRow = memo(function ContactRow({
   contact,
@@ -23,16 +31,11 @@ const ContactRow = memo(function ContactRow({
   onSelect,
 }) {
   const {lookupKey, name, numbers} = contact;
-  const {number, numberLabel} = offeredNumber;
   return (
     <ChoiceRow
       leading={<ContactAvatar name={name} lookupKey={lookupKey} size={40} />}
       title={name}
-      subtitle={
-        numbers.length > 1
-          ? `${numberLabel} ${number} and ${numbers.length - 1} more`
-          : number
-      }
+      subtitle={describeNumber(offeredNumber, numbers.length - 1)}
       isSelected={isSelected}
       onPress={() => onSelect({contact, offeredNumber})}
     />
@@ -96,6 +99,7 @@ const ContactList = observer(function ContactList() {
 
 export const ContactChooserScreen = observer(function ContactChooserScreen() {
   const {contacts, system} = useStore();
+  const isSpaceLimited = useIsSpaceLimited();
   const {status} = contacts;
   const {canReadContacts} = system.permissions;
   const {isActivityVisible} = system.display;
@@ -113,7 +117,7 @@ export const ContactChooserScreen = observer(function ContactChooserScreen() {
   }, [contacts, canReadContacts, isActivityVisible]);
 
   return (
-    <Screen title="Choose a contact">
+    <Screen title={!isSpaceLimited && 'Choose a contact'}>
       {status === CONTACT_LIST_STATUSES.loading && <LoadingState />}
       {status === CONTACT_LIST_STATUSES.ready && <ContactList />}
       {status === CONTACT_LIST_STATUSES.denied && (
