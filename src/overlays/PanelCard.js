@@ -16,7 +16,7 @@ import {SwipeUpArea} from './card_frame';
 
 const MAX_EMPTY_PANEL_WIDTH = 360;
 
-function SlotGrid({slots, maxWidth}) {
+const SlotGrid = observer(function SlotGrid({slots, maxWidth}) {
   const {tw} = useTheme();
   const root = useStore();
   const {width, cellSize} = createGridLayout({
@@ -42,7 +42,7 @@ function SlotGrid({slots, maxWidth}) {
       ))}
     </View>
   );
-}
+});
 
 function EmptyPanel({maxWidth}) {
   const {tw} = useTheme();

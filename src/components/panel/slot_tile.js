@@ -8,6 +8,9 @@ import {ActionIcon} from '../icons/action_icon';
 import {getContactCaption} from './contact_captions';
 import {SLOT_ICON_SIZE} from './grid_layout';
 
+// From the tile's horizontal center to the bottom right corner of its icon.
+const BADGE_POSITION = {top: 42, transform: [{translateX: 18}]};
+
 /** A cell of the slot grid: children, the icon, above caption. */
 export function GridTile({caption, style, children, ...props}) {
   const {tw} = useTheme();
@@ -31,7 +34,10 @@ function SlotBadge({icon: Icon}) {
   return (
     <View
       aria-hidden
-      style={tw`absolute -bottom-1 -right-1 h-6 w-6 items-center justify-center rounded-full border-2 border-overlaySurface bg-text`}>
+      style={[
+        tw`absolute h-6 w-6 items-center justify-center rounded-full border-2 border-overlaySurface bg-text`,
+        BADGE_POSITION,
+      ]}>
       <Icon size={11} strokeWidth={2.5} color={colors.overlaySurface} />
     </View>
   );
@@ -49,17 +55,14 @@ export const SlotTile = observer(function SlotTile({
   const name = badge ? label : shortLabel;
   const status = isLocked ? 'locked' : missingLabel;
   const badgeIcon = isLocked ? Lock : badge?.icon;
+  const icon = <ActionIcon action={action} size={SLOT_ICON_SIZE} />;
   return (
     <GridTile
       aria-label={status ? `${name}, ${status}` : name}
       caption={getContactCaption(action, slots) ?? shortLabel}
       {...props}>
-      <View>
-        <View style={isLocked && tw`opacity-40`}>
-          <ActionIcon action={action} size={SLOT_ICON_SIZE} />
-        </View>
-        {badgeIcon && <SlotBadge icon={badgeIcon} />}
-      </View>
+      {isLocked ? <View style={tw`opacity-40`}>{icon}</View> : icon}
+      {badgeIcon && <SlotBadge icon={badgeIcon} />}
     </GridTile>
   );
 });
