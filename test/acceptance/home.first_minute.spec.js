@@ -96,3 +96,13 @@ for (const [gesture, expectedState] of Object.entries({
     await expect.poll(() => phone.getState()).toMatchObject(expectedState);
   });
 }
+
+test('a suggestion that could not be stored is marked as unsaved', async ({
+  phone,
+}) => {
+  await phone.start({failsStorageWrites: true});
+
+  await phone.pressControls(SUGGESTION);
+
+  await expect(phone.getText('Some changes aren’t saved yet')).toBeVisible();
+});

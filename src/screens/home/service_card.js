@@ -49,7 +49,7 @@ function FirstGestureInvitation() {
     <Notice
       icon={Pointer}
       title="Try it now"
-      message="Tap the lit area at the top of your screen."
+      message="Tap the lit area at the screen’s edge."
       style={tw`mx-4 py-2`}
     />
   );
