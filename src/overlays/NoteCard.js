@@ -1,6 +1,6 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import {observer} from 'mobx-react-lite';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {StorageGate} from '../components/feedback/storage_gate';
 import {NoteButtons} from '../components/notes/note_buttons';
 import {NoteReader} from '../components/notes/note_reader';
@@ -10,13 +10,10 @@ import {CARD_TYPES} from '../stores/Cards';
 import {useTheme} from '../theme/theme_context';
 import {hasLabel, isCheckbox, parseLines} from '../utils/checklist';
 import {CardHeader, SwipeUpArea} from './card_frame';
+import {useCardSpace} from './use_card_space';
 
 // The number of characters that fit two lines of the header at 320 dp.
 const MAX_HEADER_TITLE_LENGTH = 16;
-// Heights at font scale 1, below which the card drops its header, and shortens
-// its notice.
-const MIN_HEIGHT_WITH_HEADER = 190;
-const MIN_HEIGHT_WITH_NOTICE = 370;
 
 /** Returns the first line if the header can show it whole and more lines follow. */
 function getHeaderTitle([firstLine, ...otherLines], fontScale) {
@@ -45,9 +42,9 @@ function NoteHeader({title = 'Note', children}) {
 function OpenedNote({note, isAdding, maxHeight}) {
   const {tw} = useTheme();
   const {cards, notes} = useStore();
-  const {fontScale} = useWindowDimensions();
+  const {fitsNotice, fontScale, isShort} = useCardSpace(maxHeight);
   const lines = parseLines(note.text);
-  const hasHeader = maxHeight >= MIN_HEIGHT_WITH_HEADER * fontScale;
+  const hasHeader = !isShort;
   const headerTitle = hasHeader ? getHeaderTitle(lines, fontScale) : null;
   const editNote = () =>
     cards.showView({type: CARD_TYPES.noteEditor, noteId: note.id});
@@ -71,7 +68,7 @@ function OpenedNote({note, isAdding, maxHeight}) {
         listStyle={tw.style('max-h-102 grow-0', !hasHeader && 'mt-2')}
         fieldProps={{
           autoFocus: isAdding,
-          isCompact: maxHeight < MIN_HEIGHT_WITH_NOTICE * fontScale,
+          isCompact: !fitsNotice,
           style: tw`mx-3.5 mt-2`,
         }}
       />

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {SearchField} from '../components/controls/search_field';
 import {NoteStatus} from '../components/notes/note_error';
 import {useNoteSearch} from '../components/notes/use_note_search';
@@ -18,11 +18,7 @@ import {
   SwipeUpArea,
 } from './card_frame';
 import {NoteCardRows} from './note_card_rows';
-
-// Heights at font scale 1. Above a landscape keyboard, rows take the space of
-// the handle and the notice.
-const MIN_HEIGHT_WITH_HANDLE = 190;
-const MIN_HEIGHT_WITH_NOTICE = 370;
+import {useCardSpace} from './use_card_space';
 
 const NotesHeader = observer(function NotesHeader({onSearch, onNewNote}) {
   const {tw} = useTheme();
@@ -53,7 +49,7 @@ const NotesHeader = observer(function NotesHeader({onSearch, onNewNote}) {
 export const NotesCard = observer(function NotesCard({card, maxHeight}) {
   const {tw} = useTheme();
   const {cards, notes} = useStore();
-  const {fontScale} = useWindowDimensions();
+  const {fitsNotice, isShort} = useCardSpace(maxHeight);
   const {query, setQuery, isSearching, fieldProps} = useNoteSearch(
     card.saveCount === notes.saveCount ? card.query : '',
   );
@@ -89,16 +85,9 @@ export const NotesCard = observer(function NotesCard({card, maxHeight}) {
           onNewNote={writeNote}
         />
       )}
-      <NoteStatus
-        isCompact={maxHeight < MIN_HEIGHT_WITH_NOTICE * fontScale}
-        style={tw`mx-3.5 mb-1`}
-      />
+      <NoteStatus isCompact={!fitsNotice} style={tw`mx-3.5 mb-1`} />
       <NoteCardRows query={query} onShowView={showView} onNewNote={writeNote} />
-      {maxHeight >= MIN_HEIGHT_WITH_HANDLE * fontScale ? (
-        <SwipeUpArea />
-      ) : (
-        <View style={tw`h-2`} />
-      )}
+      {isShort ? <View style={tw`h-2`} /> : <SwipeUpArea />}
     </>
   );
 });

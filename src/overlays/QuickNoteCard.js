@@ -7,6 +7,9 @@ import {useStore} from '../components/store_context';
 import {CARD_TYPES} from '../stores/Cards';
 import {NoteCardForm} from './note_card_form';
 
+// A narrower card needs the icon's space to keep its three buttons in one row.
+const MIN_WIDTH_FOR_LIST_ICON = 320;
+
 export const QuickNoteCard = observer(function QuickNoteCard({
   width,
   maxHeight,
@@ -27,7 +30,7 @@ export const QuickNoteCard = observer(function QuickNoteCard({
       leadingButton={
         <Button
           variant="quiet"
-          icon={List}
+          icon={width >= MIN_WIDTH_FOR_LIST_ICON ? List : undefined}
           label="Open list"
           onPress={() => cards.showView({type: CARD_TYPES.notes})}
         />

@@ -2,7 +2,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {Keyboard, Text, useWindowDimensions, View} from 'react-native';
+import {Keyboard, Text, View} from 'react-native';
 import {Button} from '../components/controls/button';
 import {ChecklistButton} from '../components/notes/checklist_button';
 import {ClipPicker} from '../components/notes/clip_picker';
@@ -19,11 +19,8 @@ import {useTheme} from '../theme/theme_context';
 import {formatUsage} from '../utils/format';
 import {isBlank} from '../utils/text';
 import {CardHeader, CardHeaderButton} from './card_frame';
+import {useCardSpace} from './use_card_space';
 
-// Below these heights at font scale 1, the card drops its header and shortens
-// its notice, so that the buttons stay above the keyboard.
-const FULL_HEIGHT = 240;
-const FULL_HEIGHT_WITH_NOTICE = 370;
 // From this width at font scale 1, a compact card has its chips beside the field.
 const MIN_WIDTH_FOR_INLINE_CHIPS = 480;
 
@@ -73,7 +70,7 @@ export const NoteCardForm = observer(function NoteCardForm({
 }) {
   const {colors, tw} = useTheme();
   const {cards, limits, notes, toasts} = useStore();
-  const {fontScale} = useWindowDimensions();
+  const {fitsNotice, fontScale, isShort} = useCardSpace(maxHeight);
   const [isPickingClip, setIsPickingClip] = useState(false);
   const [view] = useState(cards.current);
   const form = useNoteForm({
@@ -89,8 +86,8 @@ export const NoteCardForm = observer(function NoteCardForm({
   const editing = useNoteEditing(form);
 
   const hasNotice = form.errorCode !== null || notes.hasUnwrittenChanges;
-  const isCompact =
-    maxHeight < (hasNotice ? FULL_HEIGHT_WITH_NOTICE : FULL_HEIGHT) * fontScale;
+  // A compact card has no header, so that its buttons stay above the keyboard.
+  const isCompact = isShort || (hasNotice && !fitsNotice);
   const areChipsInline =
     isCompact && width >= MIN_WIDTH_FOR_INLINE_CHIPS * fontScale;
 
@@ -133,7 +130,9 @@ export const NoteCardForm = observer(function NoteCardForm({
           title={title}
           onBack={cards.hasPreviousView && (() => cards.goBack())}>
           {notes.isNearLimit && !notes.findRecord(noteId) && (
-            <Text style={tw`-mr-2 text-secondary text-textMuted`}>
+            <Text
+              style={tw`-mx-2 text-caption text-textMuted`}
+              maxFontSizeMultiplier={1.25}>
               {formatUsage(notes.count, limits.noteLimit, 'note')}
             </Text>
           )}
@@ -161,7 +160,7 @@ export const NoteCardForm = observer(function NoteCardForm({
       {isPickingClip && (
         <ClipPicker
           onInsert={editing.insertText}
-          style={tw`mx-3.5 mb-1 mt-3`}
+          style={tw`mx-3.5 mb-1 mt-3 shrink-10`}
         />
       )}
       <NoteStatus

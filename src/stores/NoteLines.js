@@ -8,7 +8,7 @@ import {
 import {describeCount} from '../utils/format';
 import {getLineDraftId, getLineNoteId, updateDraft} from './Drafts';
 import {commitUpdates} from './models/Collection';
-import {SAVE_OUTCOMES} from './Notes';
+import {getCurrentError, SAVE_OUTCOMES} from './Notes';
 import {MAX_NOTE_LENGTH} from './schemas/notes';
 
 /** Returns the text typed after addedText during its write, or null for none. */
@@ -56,15 +56,11 @@ export const NoteLinesStore = types
       },
       /** Returns the outcome of a failed addLine while it applies, or null. */
       getAdditionError(noteId) {
-        if (self.lastAddition?.noteId !== noteId) {
-          return null;
-        }
-        const {outcome} = self.lastAddition;
-        const currentOutcome =
-          self.validateAddition(noteId) ?? SAVE_OUTCOMES.writeFailed;
-        const isShown =
-          outcome === currentOutcome && outcome !== SAVE_OUTCOMES.emptyText;
-        return isShown ? outcome : null;
+        return getCurrentError(
+          self.lastAddition,
+          noteId,
+          self.validateAddition,
+        );
       },
     };
   })

@@ -19,6 +19,19 @@ export const SAVE_OUTCOMES = {
 
 const NEAR_LIMIT_COUNT = 3;
 
+/**
+ * Returns the outcome of lastAttempt, {noteId, outcome} or null, if it failed
+ * for noteId and validate(noteId) shows that the reason still applies.
+ */
+export function getCurrentError(lastAttempt, noteId, validate) {
+  if (lastAttempt?.noteId !== noteId) {
+    return null;
+  }
+  const {outcome} = lastAttempt;
+  const isCurrent = outcome === (validate(noteId) ?? SAVE_OUTCOMES.writeFailed);
+  return isCurrent && outcome !== SAVE_OUTCOMES.emptyText ? outcome : null;
+}
+
 /** Returns an update for commitUpdates that edits or appends the note id. */
 const storeNoteText = (id, text, nowMs) => notes => {
   const index = notes.findIndex(note => note.id === id);
@@ -48,7 +61,7 @@ export const NotesStore = createTextListModel({
     lastSave: null,
     /** The number of successful saves. A list ends its search when it changes. */
     saveCount: 0,
-    /** The draft of the last cancelled quick note, or null. It is never stored. */
+    /** The last cancelled quick note until the next is saved. It is never stored. */
     cancelledDraft: null,
   }))
   .views(self => ({
@@ -109,15 +122,7 @@ export const NotesStore = createTextListModel({
     },
     /** Returns the outcome of a failed save of noteId while it applies, or null. */
     getSaveError(noteId) {
-      if (self.lastSave?.noteId !== noteId) {
-        return null;
-      }
-      const {outcome} = self.lastSave;
-      const currentOutcome =
-        self.validateSave(noteId) ?? SAVE_OUTCOMES.writeFailed;
-      const isShown =
-        outcome === currentOutcome && outcome !== SAVE_OUTCOMES.emptyText;
-      return isShown ? outcome : null;
+      return getCurrentError(self.lastSave, noteId, self.validateSave);
     },
   }))
   .actions(self => {
@@ -170,10 +175,14 @@ export const NotesStore = createTextListModel({
           return SAVE_OUTCOMES.busy;
         }
         self.isSaving = true;
+        const isQuickNote = noteId === self.quickNoteId;
         yield Promise.all([self.loadRecords(), root.loadLimits()]);
         const outcome = self.validateSave(noteId) ?? (yield storeDraft(noteId));
         self.lastSave = {noteId, outcome};
-        self.saveCount += outcome === SAVE_OUTCOMES.saved ? 1 : 0;
+        if (outcome === SAVE_OUTCOMES.saved) {
+          self.saveCount += 1;
+          self.cancelledDraft = isQuickNote ? null : self.cancelledDraft;
+        }
         self.isSaving = false;
         return outcome;
       }),

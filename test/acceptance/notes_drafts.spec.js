@@ -115,6 +115,21 @@ test('the next card brings back a cancelled note', async ({phone}) => {
   await expect(getCardField(phone)).toHaveValue(TEXT);
 });
 
+test('saving the next quick note ends the offer to bring one back', async ({
+  phone,
+}) => {
+  await typeInCard(phone);
+  await phone.getCardButton('Cancel').click();
+  await phone.openCard('tap');
+  await getCardField(phone).fill('buy milk');
+
+  await phone.getCardButton('Save').click();
+  await phone.openCard('tap');
+
+  await expect(phone.getCardButton('Add to buy milk')).toBeVisible();
+  await expect(phone.getCardButton('Bring back')).toBeHidden();
+});
+
 test('Not now at the limit keeps the text', async ({phone}) => {
   await typeInCard(phone, {notes: buildNotes(20)});
   await phone.getCardButton('Save').click();

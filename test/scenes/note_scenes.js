@@ -149,6 +149,11 @@ const NOTES_CARD_SCENES = {
     options: withNotes({clips: []}),
     steps: [openQuickNote, pressInCard('Insert a copy')],
   },
+  card_quick_note_near_limit: {
+    isMain: true,
+    options: withNotes({notes: buildNotes(18)}),
+    steps: [openQuickNote],
+  },
   card_quick_note_cancelled: {
     options: withNotes({drafts: DRAFTS}),
     steps: [openQuickNote, pressInCard('Cancel'), openQuickNote],

@@ -13,7 +13,7 @@ import {useStore} from '../store_context';
 const UNWRITTEN_DESCRIPTION = {
   tint: 'red',
   title: 'Some changes aren’t saved yet',
-  message: 'Brim keeps trying.',
+  message: 'Brim will try again.',
 };
 
 function describeError({errorCode, text}, noteCount, noteLimit) {

@@ -10,7 +10,6 @@ import {Screen} from '../../components/layout/screen';
 import {ChooserList} from '../../components/lists/chooser_list';
 import {getNoteIcon} from '../../components/notes/note_chips';
 import {NoNotesState} from '../../components/notes/note_states';
-import {useNoteSearch} from '../../components/notes/use_note_search';
 import {OptionsSheet} from '../../components/sheets/options_sheet';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
@@ -34,9 +33,7 @@ function NoteChoiceRow({note, query, ...props}) {
 const NoteChoices = observer(function NoteChoices() {
   const {notes} = useStore();
   const {currentAction, assignAction} = useActionTarget();
-  const {query, fieldProps} = useNoteSearch();
   const [chosenNote, setChosenNote] = useState(null);
-  const {pinned, recent} = notes.searchRecords(query);
   const modeOptions = Object.entries(NOTE_MODE_TYPES).map(
     ([noteMode, {label, icon}]) => ({
       label,
@@ -45,6 +42,11 @@ const NoteChoices = observer(function NoteChoices() {
         assignAction({type: 'note', noteId: chosenNote.id, noteMode}),
     }),
   );
+
+  function searchNotes(query) {
+    const {pinned, recent} = notes.searchRecords(query);
+    return pinned.concat(recent);
+  }
 
   function chooseNote(note) {
     Keyboard.dismiss();
@@ -55,10 +57,10 @@ const NoteChoices = observer(function NoteChoices() {
     <>
       <ChooserList
         label="Search notes"
-        {...fieldProps}
-        items={pinned.concat(recent)}
+        store={notes}
+        searchItems={searchNotes}
         keyExtractor={note => note.id}
-        renderRow={note => (
+        renderRow={(note, query) => (
           <NoteChoiceRow
             note={note}
             query={query}
