@@ -89,12 +89,13 @@ test('check 12: the default limits apply offline without a cache', async ({
 
   await phone.start({
     isAirplaneMode: true,
-    collections: {settings: CAPTURE_ON},
+    slots: ['flashlight'],
+    collections: {notes: buildNotes(1), settings: CAPTURE_ON},
   });
 
-  await expect(phone.getButton('Notes')).toContainText('0 of 20');
+  await expect(phone.getButton('Notes')).toContainText('1 of 20');
   await expect(phone.getButton('Clipboard')).toContainText('0 of 30');
-  await expect(phone.getButton('Shortcut panel')).toContainText('0 of 6 slots');
+  await expect(phone.getButton('Shortcut panel')).toContainText('1 of 6 slots');
 });
 
 test('check 12: the cached limits apply offline after a reboot', async ({
@@ -102,6 +103,7 @@ test('check 12: the cached limits apply offline after a reboot', async ({
 }) => {
   await phone.mockLimits(SERVER_LIMITS);
   await phone.start({
+    slots: ['flashlight'],
     collections: {notes: buildNotes(2), settings: CAPTURE_ON},
   });
   await phone.expectStored('remoteLimits', 'freeNoteLimit', [2]);
@@ -111,7 +113,7 @@ test('check 12: the cached limits apply offline after a reboot', async ({
   await phone.openBrim();
 
   await expect(phone.getButton('Clipboard')).toContainText(/0 of 3$/);
-  await expect(phone.getButton('Shortcut panel')).toContainText('0 of 4 slots');
+  await expect(phone.getButton('Shortcut panel')).toContainText('1 of 4 slots');
   await phone.pressControls('Notes', 'New note');
   await phone.getControl('textbox', 'Note text').fill('one more');
   await phone.pressControls('Save');

@@ -5,6 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../theme/theme_context';
 import {IconButton} from '../controls/icon_button';
 
+export const MAX_SCREEN_WIDTH = 600;
+
 function Header({title, trailing}) {
   const {tw} = useTheme();
   const navigation = useNavigation();
@@ -42,7 +44,7 @@ export function Screen({title, trailing, children}) {
           paddingRight: insets.right,
         },
       ]}>
-      <View style={tw`w-full max-w-[600px] flex-1 self-center`}>
+      <View style={tw`w-full max-w-[${MAX_SCREEN_WIDTH}px] flex-1 self-center`}>
         {title && <Header title={title} trailing={trailing} />}
         {children}
       </View>

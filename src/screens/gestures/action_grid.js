@@ -1,4 +1,5 @@
 import {useWindowDimensions, View} from 'react-native';
+import {MAX_SCREEN_WIDTH} from '../../components/layout/screen';
 import {useTheme} from '../../theme/theme_context';
 import {clamp} from '../../utils/math';
 
@@ -6,10 +7,9 @@ const MAX_COLUMN_COUNT = 3;
 // The window width in dp that one column needs at a font scale of 1, with its
 // share of the gaps, for the longest word of a label: "notifications".
 const MIN_COLUMN_WIDTH = 104;
-const MAX_GRID_WIDTH = 600;
 
 export function getColumnCount({width, fontScale}) {
-  const gridWidth = Math.min(width, MAX_GRID_WIDTH);
+  const gridWidth = Math.min(width, MAX_SCREEN_WIDTH);
   const count = Math.floor(gridWidth / (MIN_COLUMN_WIDTH * fontScale));
   return clamp(count, 1, MAX_COLUMN_COUNT);
 }
