@@ -1,10 +1,5 @@
 import {utf8ToBytes} from '@noble/hashes/utils.js';
-import {
-  BACKUP_FORMAT,
-  BACKUP_VERSION,
-  backupHeaderSchema,
-  backupSchema,
-} from './schemas/backup';
+import {BACKUP_FORMAT, BACKUP_VERSION, backupSchema} from './schemas/backup';
 
 export const MAX_BACKUP_MEGABYTES = 20;
 export const MAX_BACKUP_BYTE_COUNT = MAX_BACKUP_MEGABYTES * 1_000_000;
@@ -56,12 +51,17 @@ export function parseBackup(text) {
   try {
     value = JSON.parse(json);
   } catch {
-    const isTruncated = json === '' || json.startsWith('{');
+    const isDamagedBackup =
+      json === '' ||
+      json.startsWith('{') ||
+      json.includes(`"${BACKUP_FORMAT}"`);
     return {
-      error: isTruncated ? PARSE_ERRORS.incomplete : PARSE_ERRORS.otherFormat,
+      error: isDamagedBackup
+        ? PARSE_ERRORS.incomplete
+        : PARSE_ERRORS.otherFormat,
     };
   }
-  if (!backupHeaderSchema.safeParse(value).success) {
+  if (value?.format !== BACKUP_FORMAT) {
     return {error: PARSE_ERRORS.otherFormat};
   }
   if (value.version > BACKUP_VERSION) {

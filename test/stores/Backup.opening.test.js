@@ -73,6 +73,8 @@ it.each([
   ['another app’s JSON', '{"version": 1, "notes": []}', 'otherFormat'],
   ['the JSON value null', 'null', 'otherFormat'],
   ['plain text', 'Shopping list', 'otherFormat'],
+  ['text before a backup', `Hi!\n${BACKUP_FIXTURE_TEXT}`, 'incomplete'],
+  ['a version as text', editFixture({version: '1'}), 'invalidContent'],
   ['an empty file', '', 'incomplete'],
   ['a newer version', editFixture({version: 2, notes: {}}), 'newerVersion'],
   ['a JPEG', [0xff, 0xd8, 0xff, 0xe0], 'notUtf8'],

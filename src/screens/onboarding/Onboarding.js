@@ -53,7 +53,9 @@ export function OnboardingScreen({navigation, route}) {
   // Android can end the process while the user is in the system settings.
   useFocusEffect(
     useCallback(() => {
-      settings.setOnboardingStepIndex(stepIndex);
+      if (settings.record.onboardingStepIndex !== stepIndex) {
+        settings.setOnboardingStepIndex(stepIndex);
+      }
     }, [settings, stepIndex]),
   );
 

@@ -29,11 +29,6 @@ export const appearanceSchema = settingsSchema.pick({
   hidesInLandscape: true,
 });
 
-export const backupHeaderSchema = z.object({
-  format: z.literal(BACKUP_FORMAT),
-  version: z.number(),
-});
-
 export const backupSchema = z.object({
   version: z.literal(BACKUP_VERSION),
   createdAt: time,
