@@ -43,8 +43,10 @@ const MAX_CARD_WIDTH = 600;
 
 const CardWindow = observer(function CardWindow() {
   const {tw} = useTheme();
-  const {cards} = useStore();
-  const [windowSize, setWindowSize] = useState(null);
+  const {cards, system} = useStore();
+  // The display's size is an estimate until the first layout, which comes a frame
+  // later, while the card is still transparent.
+  const [windowSize, setWindowSize] = useState(system.display);
   const backdropProps = useDoubleTapGuard(() => cards.closeCard());
   const card = cards.current;
   if (!card) {
@@ -59,8 +61,7 @@ const CardWindow = observer(function CardWindow() {
     }
   }
 
-  const cardWidth =
-    windowSize && Math.min(windowSize.width - 2 * MARGIN, MAX_CARD_WIDTH);
+  const cardWidth = Math.min(windowSize.width - 2 * MARGIN, MAX_CARD_WIDTH);
   return (
     <GestureHandlerRootView style={tw`flex-1`}>
       <View style={tw`flex-1 items-center py-1`} onLayout={measureWindow}>
@@ -70,20 +71,19 @@ const CardWindow = observer(function CardWindow() {
           {...backdropProps}
           style={tw`absolute inset-0`}
         />
-        {windowSize && (
-          <CardFrame
-            key={cards.stack[0].type}
-            label={label}
+
+        <CardFrame
+          key={cards.stack[0].type}
+          label={label}
+          width={cardWidth}
+          fitsContent={fitsContent}>
+          <Card
+            key={card.noteId}
+            card={card}
             width={cardWidth}
-            fitsContent={fitsContent}>
-            <Card
-              key={card.noteId}
-              card={card}
-              width={cardWidth}
-              maxHeight={windowSize.height}
-            />
-          </CardFrame>
-        )}
+            maxHeight={windowSize.height}
+          />
+        </CardFrame>
         <View style={tw`pointer-events-box-none absolute inset-x-0 bottom-16`}>
           <ToastHost hostName={TOAST_HOSTS.card} />
         </View>

@@ -3,7 +3,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import {observer} from 'mobx-react-lite';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {View} from 'react-native';
 import {SearchField} from '../components/controls/search_field';
 import {NoteStatus} from '../components/notes/note_error';
@@ -55,17 +55,19 @@ export const NotesCard = observer(function NotesCard({card, maxHeight}) {
   );
   const [isSearchOpen, setIsSearchOpen] = useState(isSearching);
 
-  function showView(view) {
-    cards.updateView({query, saveCount: notes.saveCount});
-    cards.showView(view);
-  }
+  // Stable, so that a change of the card's height renders no row again.
+  const showView = useCallback(
+    view => {
+      cards.updateView({query, saveCount: notes.saveCount});
+      cards.showView(view);
+    },
+    [cards, notes, query],
+  );
 
   function closeSearch() {
     setQuery('');
     setIsSearchOpen(false);
   }
-
-  const writeNote = () => showView({type: CARD_TYPES.quickNote});
 
   return (
     <>
@@ -82,11 +84,11 @@ export const NotesCard = observer(function NotesCard({card, maxHeight}) {
       ) : (
         <NotesHeader
           onSearch={() => setIsSearchOpen(true)}
-          onNewNote={writeNote}
+          onNewNote={() => showView({type: CARD_TYPES.quickNote})}
         />
       )}
       <NoteStatus isCompact={!fitsNotice} style={tw`mx-3.5 mb-1`} />
-      <NoteCardRows query={query} onShowView={showView} onNewNote={writeNote} />
+      <NoteCardRows query={query} onShowView={showView} />
       {isShort ? <View style={tw`h-2`} /> : <SwipeUpArea />}
     </>
   );

@@ -13,7 +13,6 @@ import {SaveNoteButton} from '../components/notes/save_note_button';
 import {useNoteEditing} from '../components/notes/use_note_editing';
 import {useNoteForm} from '../components/notes/use_note_form';
 import {useStore} from '../components/store_context';
-import {CARD_TYPES} from '../stores/Cards';
 import {SAVE_OUTCOMES} from '../stores/Notes';
 import {useTheme} from '../theme/theme_context';
 import {formatUsage} from '../utils/format';
@@ -114,9 +113,6 @@ export const NoteCardForm = observer(function NoteCardForm({
   const chips = hasChips && isBlank(form.text) && !isPickingClip && (
     <NoteChips
       onRestore={editing.restoreCancelledDraft}
-      onContinue={id =>
-        cards.showView({type: CARD_TYPES.note, noteId: id, isAdding: true})
-      }
       style={areChipsInline && tw`max-w-[50%] self-start`}
     />
   );

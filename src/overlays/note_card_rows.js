@@ -19,6 +19,8 @@ import {matchesQuery} from '../utils/search';
 import {isBlank} from '../utils/text';
 
 const INITIAL_ROW_COUNT = 6;
+// In list heights. A search keystroke renders every mounted row again.
+const WINDOW_SIZE = 3;
 // The last visible row is cut, which shows that the list scrolls.
 const MAX_LIST_HEIGHT = 342;
 
@@ -86,7 +88,6 @@ function NoteRow({note, query, nowMs, isMenuOpen, onToggleMenu, onShowView}) {
 export const NoteCardRows = observer(function NoteCardRows({
   query,
   onShowView,
-  onNewNote,
 }) {
   const {tw} = useTheme();
   const {notes} = useStore();
@@ -118,7 +119,11 @@ export const NoteCardRows = observer(function NoteCardRows({
     <NoNotesState
       isCompact
       message="A saved note is one tap from your clipboard."
-      action={{label: 'Write a note', variant: 'secondary', onPress: onNewNote}}
+      action={{
+        label: 'Write a note',
+        variant: 'secondary',
+        onPress: () => onShowView({type: CARD_TYPES.quickNote}),
+      }}
     />
   ) : (
     <NoResultsState isCompact />
@@ -137,6 +142,7 @@ export const NoteCardRows = observer(function NoteCardRows({
           ItemSeparatorComponent={Divider}
           keyboardShouldPersistTaps="handled"
           initialNumToRender={INITIAL_ROW_COUNT}
+          windowSize={WINDOW_SIZE}
           style={[tw`grow-0`, {maxHeight: MAX_LIST_HEIGHT}]}
         />
       )}

@@ -133,7 +133,7 @@ test('text kept at the limit is saved after a note is deleted', async ({
   await phone.getCardButton('Save').click();
   await phone.getCardButton('Open list').click();
   await phone.longPress(phone.getCardButton('Note 20'));
-  await phone.getCardButton('Delete').click();
+  await phone.card.getByRole('button', {name: 'Delete', exact: true}).click();
   await phone.expectToast('Note deleted');
 
   await phone.pressBack();

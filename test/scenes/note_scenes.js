@@ -162,7 +162,11 @@ const NOTES_CARD_SCENES = {
 
 export const NOTE_SCENES = {
   ...NOTES_CARD_SCENES,
-  notes_search: {options: withNotes(), steps: [openNotes, typeText('oil')]},
+  notes_search: {
+    isMain: true,
+    options: withNotes(),
+    steps: [openNotes, typeText('oil')],
+  },
   notes_read_failed_with_draft: {
     options: withNotes({drafts: DRAFTS}, {failsStorageReads: ['notes']}),
     steps: [openNotes],
@@ -180,6 +184,11 @@ export const NOTE_SCENES = {
     isMain: true,
     options: withNotes(),
     steps: [openNotes, pressControls('Open note: Shopping')],
+  },
+  note_adding: {
+    isMain: true,
+    options: withNotes(),
+    steps: [openNotes, pressControls('Open note: Shopping'), typeText('basil')],
   },
   note_text: {
     options: withNotes(),

@@ -4,6 +4,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {observer} from 'mobx-react-lite';
 import {ScrollView, Text, View} from 'react-native';
+import {CARD_TYPES} from '../../stores/Cards';
 import {useTheme} from '../../theme/theme_context';
 import {isChecklist} from '../../utils/checklist';
 import {suggestNotes} from '../../utils/note_suggestions';
@@ -48,15 +49,34 @@ export function getNoteIcon(note) {
   return note.pinned ? Pin : NotebookPen;
 }
 
-/** Offers the cancelled draft and the notes to continue. onContinue receives an id. */
-export const NoteChips = observer(function NoteChips({
-  onRestore,
-  onContinue,
-  style,
-}) {
+// It has no props, so a change of the card's height does not render it again.
+const SuggestedChips = observer(function SuggestedChips() {
+  const {cards, notes} = useStore();
+  return suggestNotes(notes.records).map(note => {
+    const title = getNoteTitle(note.text);
+    return (
+      <Chip
+        key={note.id}
+        icon={getNoteIcon(note)}
+        label={title}
+        aria-label={`Add to ${title}`}
+        onPress={() =>
+          cards.showView({
+            type: CARD_TYPES.note,
+            noteId: note.id,
+            isAdding: true,
+          })
+        }
+      />
+    );
+  });
+});
+
+/** Offers the cancelled draft, and the notes to continue in the open card. */
+export const NoteChips = observer(function NoteChips({onRestore, style}) {
   const {tw} = useTheme();
-  const {cancelledDraft, records} = useStore().notes;
-  if (!cancelledDraft && records.length === 0) {
+  const {cancelledDraft, count} = useStore().notes;
+  if (!cancelledDraft && count === 0) {
     return null;
   }
   return (
@@ -69,18 +89,7 @@ export const NoteChips = observer(function NoteChips({
       {cancelledDraft && (
         <CancelledDraftChip text={cancelledDraft.text} onPress={onRestore} />
       )}
-      {suggestNotes(records).map(note => {
-        const title = getNoteTitle(note.text);
-        return (
-          <Chip
-            key={note.id}
-            icon={getNoteIcon(note)}
-            label={title}
-            aria-label={`Add to ${title}`}
-            onPress={() => onContinue(note.id)}
-          />
-        );
-      })}
+      <SuggestedChips />
     </ScrollView>
   );
 });

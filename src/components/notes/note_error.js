@@ -7,12 +7,12 @@ import {MAX_NOTE_LENGTH} from '../../stores/schemas/notes';
 import {useTheme} from '../../theme/theme_context';
 import {formatCount, formatNumber} from '../../utils/format';
 import {Notice} from '../feedback/notice';
-import {UnwrittenNotice} from '../feedback/unwritten_notice';
+import {UNWRITTEN_TITLE, UnwrittenNotice} from '../feedback/unwritten_notice';
 import {useStore} from '../store_context';
 
 const UNWRITTEN_DESCRIPTION = {
   tint: 'red',
-  title: 'Some changes aren’t saved yet',
+  title: UNWRITTEN_TITLE,
   message: 'Brim will try again.',
 };
 

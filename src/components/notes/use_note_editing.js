@@ -15,7 +15,7 @@ export function useNoteEditing({text, setText}) {
   // The selection is controlled only for the render that moves the cursor:
   // a permanently controlled one makes the cursor jump on Android.
   const [requestedSelection, setRequestedSelection] = useState(
-    createCursor(text.length),
+    text === '' ? undefined : createCursor(text.length),
   );
   useEffect(() => setRequestedSelection(undefined), [requestedSelection]);
 

@@ -9,6 +9,7 @@ import {DeletedNoteState} from '../../components/notes/note_states';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
 import {parseLines} from '../../utils/checklist';
+import {useIsSpaceLimited} from '../use_is_space_limited';
 
 /** One opened note. isAdding in its route focuses the field that adds a line. */
 export const NoteScreen = observer(function NoteScreen({navigation, route}) {
@@ -16,6 +17,7 @@ export const NoteScreen = observer(function NoteScreen({navigation, route}) {
   const {notes} = useStore();
   const contentPadding = useContentPadding();
   const isShortWindow = useIsShortWindow();
+  const isSpaceLimited = useIsSpaceLimited();
   const {noteId, isAdding} = route.params;
   const note = notes.findRecord(noteId);
   if (!note) {
@@ -30,7 +32,7 @@ export const NoteScreen = observer(function NoteScreen({navigation, route}) {
   const editNote = () => navigation.navigate('NoteEditor', {noteId});
   return (
     <Screen
-      title="Note"
+      title={!isSpaceLimited && 'Note'}
       trailing={
         <NoteButtons
           note={note}

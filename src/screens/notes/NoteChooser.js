@@ -15,6 +15,7 @@ import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
 import {getNoteTitle, summarizeNote} from '../../utils/note_summary';
 import {useActionTarget} from '../gestures/use_action_target';
+import {useIsSpaceLimited} from '../use_is_space_limited';
 
 function NoteChoiceRow({note, query, ...props}) {
   const {tw} = useTheme();
@@ -86,8 +87,9 @@ export const NoteChooserScreen = observer(function NoteChooserScreen({
   navigation,
 }) {
   const {notes} = useStore();
+  const isSpaceLimited = useIsSpaceLimited();
   return (
-    <Screen title="Choose a note">
+    <Screen title={!isSpaceLimited && 'Choose a note'}>
       <StorageGate collections={[notes]} subject="your notes">
         {notes.count > 0 ? (
           <NoteChoices />

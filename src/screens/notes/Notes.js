@@ -14,6 +14,7 @@ import {NoNotesState} from '../../components/notes/note_states';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
 import {formatUsage} from '../../utils/format';
+import {useIsSpaceLimited} from '../use_is_space_limited';
 import {DraftCells, useListedDrafts} from './draft_cells';
 import {NoteList} from './note_list';
 
@@ -21,6 +22,7 @@ export const NotesScreen = observer(function NotesScreen({navigation}) {
   const {colors, tw} = useTheme();
   const {limits, notes, shortcuts} = useStore();
   const isShortWindow = useIsShortWindow();
+  const isSpaceLimited = useIsSpaceLimited();
   const insets = useSafeAreaInsets();
   const gesture = shortcuts.findGesture('quick_note');
   const drafts = useListedDrafts();
@@ -31,7 +33,7 @@ export const NotesScreen = observer(function NotesScreen({navigation}) {
     />
   );
   return (
-    <Screen title="Notes" trailing={usageBadge}>
+    <Screen title={!isSpaceLimited && 'Notes'} trailing={usageBadge}>
       <NoteStatus isCompact={isShortWindow} style={tw`mx-4 mb-2.5`} />
       {notes.isUnreadable && drafts.length > 0 && (
         <ScrollView style={tw`max-h-[45%] shrink-0 grow-0 px-4`}>
@@ -57,20 +59,24 @@ export const NotesScreen = observer(function NotesScreen({navigation}) {
             }
           />
         )}
-        <IconButton
-          icon={Plus}
-          size={26}
-          label="New note"
-          color={colors.onAccent}
-          onPress={() => navigation.navigate('NoteEditor', {noteId: nanoid()})}
-          style={[
-            tw`absolute right-4.5 h-15 w-15 rounded-[20px] bg-accent`,
-            {
-              bottom: insets.bottom + 12,
-              boxShadow: `0 4px 12px ${colors.shadow}`,
-            },
-          ]}
-        />
+        {!isSpaceLimited && (
+          <IconButton
+            icon={Plus}
+            size={26}
+            label="New note"
+            color={colors.onAccent}
+            onPress={() =>
+              navigation.navigate('NoteEditor', {noteId: nanoid()})
+            }
+            style={[
+              tw`absolute right-4.5 h-15 w-15 rounded-[20px] bg-accent`,
+              {
+                bottom: insets.bottom + 12,
+                boxShadow: `0 4px 12px ${colors.shadow}`,
+              },
+            ]}
+          />
+        )}
       </StorageGate>
     </Screen>
   );

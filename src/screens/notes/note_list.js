@@ -18,12 +18,11 @@ import {useNoteSearch} from '../../components/notes/use_note_search';
 import {OptionsSheet} from '../../components/sheets/options_sheet';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
+import {FLOATING_BUTTON_SPACE} from '../../theme/tokens';
 import {formatTimestamp} from '../../utils/format';
 import {getNoteTitle} from '../../utils/note_summary';
 import {matchesQuery} from '../../utils/search';
 import {DraftCells} from './draft_cells';
-
-const FLOATING_BUTTON_SPACE = 72;
 
 function useMenuOptions(note) {
   const {notes} = useStore();
