@@ -19,9 +19,11 @@ test('check 12: every feature works in airplane mode', async ({phone}) => {
 
   await test.step('panel, app and contact', async () => {
     await phone.pressControls('Shortcut panel');
-    await phone.pressControls('Add', 'Launch app', 'Calculator');
+    await phone.pressControls('Add', 'Launch app');
+    await phone.getControl('checkbox', 'Calculator').click();
+    await phone.pressControls('Add 1 app');
     await phone.pressControls('Add', 'Open contact', 'Dad', 'Call');
-    await phone.pressControls('Remove Dad', 'Undo', 'Back');
+    await phone.pressControls('Remove Call Dad', 'Undo', 'Back');
     await phone.openCard('tap');
     await phone.getCardButton('Calculator').click();
     await expect(phone.getPage('Calculator')).toBeVisible();
