@@ -56,7 +56,7 @@ const ClipRows = observer(function ClipRows({query}) {
       keyExtractor={clip => clip.id}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={INITIAL_ROW_COUNT}
-      style={[tw`grow-0`, {maxHeight: MAX_LIST_HEIGHT}]}
+      style={[tw`grow-0 border-b border-border`, {maxHeight: MAX_LIST_HEIGHT}]}
       renderItem={({item: clip, index}) => (
         <ClipCell
           clip={clip}

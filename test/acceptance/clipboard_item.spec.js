@@ -104,3 +104,16 @@ test('Back returns from an item to the search in the card', async ({phone}) => {
 
   await expect(phone.card.getByRole('textbox')).toHaveValue('2');
 });
+
+test('the keyboard of a search does not cover the buttons of an item', async ({
+  phone,
+}) => {
+  await phone.start({collections: {clips: buildClips(3)}});
+  await phone.pressControls('Clipboard');
+  await phone.getControl('textbox', 'Search').fill('2');
+  await phone.longPress(phone.getButton('Clip 2'));
+
+  await phone.pressControls('Delete');
+
+  await phone.expectStored('clips', 'text', ['Clip 1', 'Clip 3']);
+});

@@ -50,6 +50,7 @@ export const CLIP_SCENES = {
     steps: [openClipboard],
   },
   clipboard_search: {
+    isMain: true,
     options: withSampleData({clips: [...SAMPLE_CLIPS, ...LINK_CLIPS]}),
     steps: [openClipboard, typeText('ing')],
   },
@@ -100,6 +101,7 @@ export const CLIP_SCENES = {
     steps: [openCard('tap')],
   },
   card_clipboard_search: {
+    isMain: true,
     options: withTapAction('clipboard', {
       clips: [...SAMPLE_CLIPS, ...LINK_CLIPS],
     }),

@@ -20,7 +20,7 @@ export const ClipLimitNotice = observer(function ClipLimitNotice() {
   return (
     <Notice
       icon={Crown}
-      title={`Over the limit of ${formatCount(clips.evictionLimit, 'clipboard item')}`}
+      title={`Over the ${formatNumber(clips.evictionLimit)}-item limit`}
       message={message}
       action={action}
     />

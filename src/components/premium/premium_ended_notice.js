@@ -12,7 +12,7 @@ import {usePremiumAction} from './use_premium_action';
 const describeFreeLimits = ({noteLimit, slotLimit, clipLimit}) =>
   [
     `Your notes stay. New ones stop at ${formatCount(noteLimit, 'note')}.`,
-    `The panel shows ${formatCount(slotLimit, 'shortcut')} and keeps the rest.`,
+    `Your shortcuts stay. The panel shows ${slotLimit}.`,
     `The clipboard holds ${formatCount(clipLimit, 'item')}. Extra ones are set aside for ${RETENTION_DAY_COUNT} days.`,
   ].join('\n');
 

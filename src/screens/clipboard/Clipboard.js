@@ -15,6 +15,7 @@ import {useStore} from '../../components/store_context';
 import {SERVICE_STATES} from '../../stores/Service';
 import {useTheme} from '../../theme/theme_context';
 import {formatUsage} from '../../utils/format';
+import {useIsSpaceLimited} from '../use_is_space_limited';
 import {ClipList} from './clip_list';
 
 const INACTIVE_MESSAGES = {
@@ -48,6 +49,7 @@ const CaptureControls = observer(function CaptureControls() {
 export const ClipboardScreen = observer(function ClipboardScreen() {
   const {colors} = useTheme();
   const {capture, clips, limits} = useStore();
+  const isSpaceLimited = useIsSpaceLimited();
   const headerControls = clips.isReady && (
     <>
       {clips.count > 0 && (
@@ -65,12 +67,12 @@ export const ClipboardScreen = observer(function ClipboardScreen() {
     </>
   );
   return (
-    <Screen title="Clipboard" trailing={headerControls}>
+    <Screen title={!isSpaceLimited && 'Clipboard'} trailing={headerControls}>
       <StorageGate
         collections={clips.collections}
         subject="your clipboard history">
         {clips.count > 0 ? (
-          <ClipList header={<CaptureControls />} />
+          <ClipList header={!isSpaceLimited && <CaptureControls />} />
         ) : (
           <>
             <CaptureControls />

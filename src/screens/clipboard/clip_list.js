@@ -36,6 +36,7 @@ export const ClipList = observer(function ClipList({header}) {
   return (
     <>
       <SectionedList
+        query={query}
         sections={[
           {
             key: SECTION_KEYS.pinned,
