@@ -8,6 +8,8 @@ const DISABLED = {disabled: true};
 // FlashList renders twice this many dp of rows beyond the visible ones. Each
 // keystroke of a search renders them again, so a search keeps fewer.
 const DRAW_DISTANCES = {browsing: 250, searching: 50};
+// Rows that wait to be recycled stay mounted, and render with the others.
+const MAX_POOLED_ROW_COUNT = 2;
 
 /**
  * A FlashList with Brim's settings. query is the search that filters it, if any.
@@ -18,6 +20,7 @@ export function List({query, scrollResetKey = query, ...props}) {
     <FlashList
       ref={useScrollReset(scrollResetKey)}
       drawDistance={query ? DRAW_DISTANCES.searching : DRAW_DISTANCES.browsing}
+      maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={DISABLED}
