@@ -69,7 +69,7 @@ test('check 12: every feature works in airplane mode', async ({phone}) => {
     await phone.pressControls('Stopwatch', 'Start', 'Back');
     await phone.capsule.click();
     await phone.getCardButton('Pause').click();
-    await expect(phone.card).toContainText('Paused');
+    await expect(phone.card).toContainText('Lap 1, paused');
     await phone.pressBack();
   });
 
