@@ -42,15 +42,14 @@ function NoteHeader({title = 'Note', children}) {
 function OpenedNote({note, isAdding, maxHeight}) {
   const {tw} = useTheme();
   const {cards, notes} = useStore();
-  const {fitsNotice, fontScale, isShort} = useCardSpace(maxHeight);
+  const {fitsHeader, fitsNotice, fontScale, isShort} = useCardSpace(maxHeight);
   const lines = parseLines(note.text);
-  const hasHeader = !isShort;
-  const headerTitle = hasHeader ? getHeaderTitle(lines, fontScale) : null;
+  const headerTitle = fitsHeader ? getHeaderTitle(lines, fontScale) : null;
   const editNote = () =>
     cards.showView({type: CARD_TYPES.noteEditor, noteId: note.id});
   return (
     <>
-      {hasHeader && (
+      {fitsHeader && (
         <NoteHeader title={headerTitle ?? undefined}>
           <NoteButtons
             note={note}
@@ -65,14 +64,14 @@ function OpenedNote({note, isAdding, maxHeight}) {
         lines={lines}
         isTitleInHeader={headerTitle !== null}
         onEdit={editNote}
-        listStyle={tw.style('max-h-102 grow-0', !hasHeader && 'mt-2')}
+        listStyle={tw.style('max-h-102 grow-0', !fitsHeader && 'mt-2')}
         fieldProps={{
           autoFocus: isAdding,
           isCompact: !fitsNotice,
           style: tw`mx-3.5 mt-2`,
         }}
       />
-      {hasHeader ? <SwipeUpArea /> : <View style={tw`h-2`} />}
+      {isShort ? <View style={tw`h-2`} /> : <SwipeUpArea />}
     </>
   );
 }

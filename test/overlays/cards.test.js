@@ -172,3 +172,16 @@ describe('the quick note card above a keyboard', () => {
     expect(screen.getByRole('button', {name: 'Save'})).toBeOnTheScreen();
   });
 });
+
+it('an opened note keeps its buttons in landscape at 200% font scale', async () => {
+  const LANDSCAPE_HEIGHT = 300;
+  const {phone} = await renderOverLauncher({
+    gestures: {tap: NOTE_ACTION},
+    notes: buildNotes(1),
+    fontScale: 2,
+  });
+
+  await openCard(phone, 'tap', LANDSCAPE_HEIGHT);
+
+  expect(screen.getByRole('button', {name: 'Edit'})).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {observer} from 'mobx-react-lite';
-import {View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {SAVE_OUTCOMES} from '../../stores/Notes';
 import {useTheme} from '../../theme/theme_context';
 import {isEmptyNote} from '../../utils/checklist';
@@ -25,6 +25,7 @@ export const AddLineField = observer(function AddLineField({
 
   async function addLine() {
     if ((await noteLines.addLine(note.id)) === SAVE_OUTCOMES.saved) {
+      AccessibilityInfo.announceForAccessibility('Added');
       onAdded();
     }
   }
