@@ -46,8 +46,7 @@ export const LapList = observer(function LapList() {
   return (
     <List
       data={lapRows}
-      // A new lap scrolls the list to its top, as a new search does.
-      query={lapRows.length}
+      scrollResetKey={lapRows.length}
       keyExtractor={lap => String(lap.number)}
       renderItem={({item, index}) => (
         <GroupItem index={index} count={lapRows.length}>
