@@ -2,7 +2,7 @@ import {List} from './list';
 
 const isSection = row => row.records !== undefined;
 
-const getRowKey = row => (isSection(row) ? (row.key ?? row.title) : row.id);
+const getRowKey = row => (isSection(row) ? row.key : row.id);
 const getRowType = row => (isSection(row) ? 'title' : 'record');
 
 function listSectionRows(section) {
