@@ -187,9 +187,9 @@ test.describe('card', () => {
       buildContactAction(ana, 'call'),
       buildContactAction(ben, 'message'),
     ]);
-    await expect(phone.getCardButton('Call Ana Kowalski')).toBeVisible();
+    await expect(phone.getCardButton('Call Ana')).toBeVisible();
 
-    await phone.getCardButton('Message Ben Okafor').click();
+    await phone.getCardButton('Message Ben').click();
 
     await expect(phone.getPage('Messages')).toContainText(ben.number);
   });

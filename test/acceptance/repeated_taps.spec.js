@@ -53,13 +53,21 @@ test('a double tap on a gesture row opens the picker and replaces nothing', asyn
 test('a double tap on a slot of the editor opens the picker and replaces nothing', async ({
   phone,
 }) => {
-  await phone.start({slots: ['screenshot']});
+  // The fourth slot is at the position of a tile in the picker.
+  const slots = [
+    'flashlight',
+    'stopwatch',
+    'clipboard',
+    'screenshot',
+    'quick_note',
+  ];
+  await phone.start({slots});
   await phone.pressControls('Shortcut panel');
 
   await phone.doubleTap(phone.getButton('Screenshot'));
 
   await expect(phone.getControl('radio', 'Screenshot')).toBeChecked();
-  await phone.expectStored('actions', 'type', ['screenshot']);
+  await phone.expectStored('actions', 'type', slots);
 });
 
 test("a double tap on a slot's X removes one shortcut", async ({phone}) => {

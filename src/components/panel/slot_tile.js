@@ -8,6 +8,8 @@ import {ActionIcon} from '../icons/action_icon';
 import {getContactCaption} from './contact_captions';
 import {SLOT_ICON_SIZE} from './grid_layout';
 
+const LOCKED_BADGE = {label: 'Locked', icon: Lock};
+
 // From the tile's horizontal center to the bottom right corner of its icon.
 const BADGE_POSITION = {top: 42, transform: [{translateX: 18}]};
 
@@ -29,11 +31,12 @@ export function GridTile({caption, style, children, ...props}) {
   );
 }
 
-function SlotBadge({icon: Icon}) {
+function SlotBadge({icon: Icon, label}) {
   const {colors, tw} = useTheme();
   return (
     <View
-      aria-hidden
+      role="img"
+      aria-label={label}
       style={[
         tw`absolute h-6 w-6 items-center justify-center rounded-full border-2 border-overlaySurface bg-text`,
         BADGE_POSITION,
@@ -51,18 +54,20 @@ export const SlotTile = observer(function SlotTile({
   ...props
 }) {
   const {tw} = useTheme();
-  const {label, shortLabel, missingLabel, badge} = useActionDescription(action);
-  const name = badge ? label : shortLabel;
+  const {shortLabel, missingLabel, badge} = useActionDescription(action);
+  const caption = getContactCaption(action, slots) ?? shortLabel;
   const status = isLocked ? 'locked' : missingLabel;
-  const badgeIcon = isLocked ? Lock : badge?.icon;
+  const shownBadge = isLocked ? LOCKED_BADGE : badge;
   const icon = <ActionIcon action={action} size={SLOT_ICON_SIZE} />;
   return (
     <GridTile
-      aria-label={status ? `${name}, ${status}` : name}
-      caption={getContactCaption(action, slots) ?? shortLabel}
+      aria-label={status ? `${caption}, ${status}` : undefined}
+      caption={caption}
       {...props}>
       {isLocked ? <View style={tw`opacity-40`}>{icon}</View> : icon}
-      {badgeIcon && <SlotBadge icon={badgeIcon} />}
+      {shownBadge && (
+        <SlotBadge icon={shownBadge.icon} label={shownBadge.label} />
+      )}
     </GridTile>
   );
 });
