@@ -28,6 +28,7 @@ export const ONBOARDING_SCENES = {
     options: {isOnboarded: false},
     steps: [pressControls('Get started')],
   },
+  service_stopped_banner: {options: {isServiceCrashed: true}},
   service_stopped: {
     options: {isServiceCrashed: true},
     steps: [pressControls('Fix')],
