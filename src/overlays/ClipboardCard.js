@@ -20,9 +20,9 @@ import {useTheme} from '../theme/theme_context';
 import {CardHeader, CardHeaderButton, SwipeUpArea} from './card_frame';
 import {ClipView} from './clip_view';
 
-const INITIAL_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 4;
 // The last visible row is cut, which shows that the list scrolls.
-const MAX_LIST_HEIGHT = 312;
+const MAX_LIST_HEIGHT = 240;
 // Above a landscape keyboard, search results take the space of the footer.
 const MIN_HEIGHT_WITH_FOOTER = 280;
 

@@ -163,6 +163,17 @@ test.describe('screen', () => {
     await expect(phone.app.getByText('needle', {exact: true})).toBeInViewport();
   });
 
+  test('a swipe deletes the search result that a recycled cell shows', async ({
+    phone,
+  }) => {
+    await openClipboard(phone, buildClips(30));
+    await phone.getControl('textbox', 'Search').fill('17');
+
+    await phone.drag(phone.getButton('Clip 17'), {deltaX: -140});
+
+    await expect(phone.getText('No matches')).toBeVisible();
+  });
+
   test('Undo returns a deleted item to its position', async ({phone}) => {
     await openClipboard(phone);
     await phone.drag(phone.getButton('Clip 2'), {deltaX: -140});

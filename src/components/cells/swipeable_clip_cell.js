@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {memo, useRef} from 'react';
+import {createContext, memo, use, useLayoutEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {Swipeable} from 'react-native-gesture-handler';
 import {useTheme} from '../../theme/theme_context';
@@ -8,7 +8,21 @@ import {ClipCell} from './clip_cell';
 
 const DELETE_DISTANCE = 72;
 
-const DeleteAction = memo(function DeleteAction() {
+// A search keystroke changes the props of every cell. They bypass Swipeable
+// through this context, because it renders about as slowly as the cell.
+const CellPropsContext = createContext(null);
+
+function CellContent() {
+  const {tw} = useTheme();
+  return (
+    <ClipCell
+      style={tw`mx-4 rounded-[20px] bg-surface`}
+      {...use(CellPropsContext)}
+    />
+  );
+}
+
+function DeleteAction() {
   const {colors, tw} = useTheme();
   return (
     <View aria-hidden style={tw`flex-1 items-end justify-center pr-6`}>
@@ -18,10 +32,9 @@ const DeleteAction = memo(function DeleteAction() {
       </View>
     </View>
   );
-});
+}
 
-/** A ClipCell that a swipe to the left deletes. It spans the screen's padding. */
-export const SwipeableClipCell = memo(function SwipeableClipCell(props) {
+const SwipeContainer = memo(function SwipeContainer({clipIdRef}) {
   const {tw} = useTheme();
   const {clips} = useStore();
   const swipeable = useRef(null);
@@ -29,7 +42,7 @@ export const SwipeableClipCell = memo(function SwipeableClipCell(props) {
   function deleteClip() {
     // The list recycles this cell, which must not keep its offset.
     swipeable.current.reset();
-    clips.deleteClip(props.clip.id);
+    clips.deleteClip(clipIdRef.current);
   }
 
   return (
@@ -40,7 +53,20 @@ export const SwipeableClipCell = memo(function SwipeableClipCell(props) {
       renderRightActions={() => <DeleteAction />}
       onSwipeableWillOpen={deleteClip}
       containerStyle={tw`mb-2.5`}>
-      <ClipCell style={tw`mx-4 rounded-[20px] bg-surface`} {...props} />
+      <CellContent />
     </Swipeable>
+  );
+});
+
+/** A ClipCell that a swipe to the left deletes. It spans the screen's padding. */
+export const SwipeableClipCell = memo(function SwipeableClipCell(props) {
+  const clipIdRef = useRef(null);
+  useLayoutEffect(() => {
+    clipIdRef.current = props.clip.id;
+  });
+  return (
+    <CellPropsContext value={props}>
+      <SwipeContainer clipIdRef={clipIdRef} />
+    </CellPropsContext>
   );
 });
