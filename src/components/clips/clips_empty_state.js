@@ -20,7 +20,7 @@ export const ClipsEmptyState = observer(function ClipsEmptyState({isCompact}) {
     : {
         title: 'Keep what you copy',
         message:
-          'Brim notices when you tap Copy and saves the text on this phone. It skips passwords and anything marked sensitive.',
+          'Brim notices when you tap Copy and saves the text on this phone. It skips copies marked as sensitive and password fields that it recognizes.',
         action: {
           label: 'Start saving copies',
           onPress: () => settings.setClipCaptureEnabled(true),
