@@ -15,7 +15,7 @@ const REVOLUTION_MS = 60_000;
 // The ring moves about 1 dp in this time, and is costly to redraw.
 const RING_STEP_MS = 100;
 
-const Ring = memo(function Ring({size, fraction, isDimmed}) {
+const Ring = memo(function Ring({size, fraction, isPaused}) {
   const {colors, tw} = useTheme();
   const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
@@ -32,8 +32,7 @@ const Ring = memo(function Ring({size, fraction, isDimmed}) {
         <Circle {...circle} stroke={colors.border} />
         <Circle
           {...circle}
-          stroke={colors.accent}
-          strokeOpacity={isDimmed ? 0.5 : 1}
+          stroke={isPaused ? colors.outline : colors.accent}
           strokeLinecap="round"
           strokeDasharray={[circumference * fraction, circumference]}
         />
@@ -69,7 +68,7 @@ export const StopwatchDial = observer(function StopwatchDial({style}) {
         <Ring
           size={size}
           fraction={ringMs / REVOLUTION_MS}
-          isDimmed={!stopwatch.isRunning}
+          isPaused={stopwatch.record.state === STOPWATCH_STATES.paused}
         />
       )}
       <ElapsedTime
