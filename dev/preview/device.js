@@ -57,11 +57,15 @@ export function Device() {
           onClick={phone.pressBack}
         />
         <DeviceButton Icon={Circle} label="Home" onClick={phone.pressHome} />
-        <DeviceButton Icon={RotateCw} label="Rotate" onClick={phone.rotate} />
+        <DeviceButton
+          Icon={RotateCw}
+          label="Rotate"
+          onClick={phone.rotateScreen}
+        />
         <DeviceButton
           Icon={Lock}
           label={isLocked ? 'Unlock' : 'Lock'}
-          onClick={isLocked ? phone.unlock : phone.lock}
+          onClick={isLocked ? phone.unlockScreen : phone.lockScreen}
         />
       </nav>
     </main>

@@ -11,7 +11,7 @@ export const PhoneContext = createContext(null);
 /** Returns the phone, and renders again when its state changes. */
 export function usePhone() {
   const phone = useContext(PhoneContext);
-  useSyncExternalStore(phone.subscribe, () => phone.state);
+  useSyncExternalStore(phone.addStateListener, () => phone.state);
   return phone;
 }
 

@@ -1,4 +1,4 @@
-import {clamp} from './math';
+import {clampNumber} from './math';
 import {isBlank} from './text';
 
 const UNTICKED_MARKER = '☐ ';
@@ -133,7 +133,7 @@ function findTypedLineBreak(previousText, text, previousCursor) {
   while (text[firstIndex - 1] === '\n') {
     firstIndex--;
   }
-  return clamp(previousCursor, firstIndex, lastIndex);
+  return clampNumber(previousCursor, firstIndex, lastIndex);
 }
 
 /**

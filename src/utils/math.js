@@ -1,4 +1,4 @@
 /** Limits value to the range from min to max; max wins when it is below min. */
-export function clamp(value, min, max) {
+export function clampNumber(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }

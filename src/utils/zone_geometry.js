@@ -1,4 +1,4 @@
-import {clamp} from './math';
+import {clampNumber} from './math';
 
 const ZONE_RANGES = {
   zoneWidthDp: {min: 48, max: 280},
@@ -84,7 +84,7 @@ export function getUprightDisplay(display) {
 function getMinZoneWidth({cutout}) {
   const {min, max} = ZONE_RANGES.zoneWidthDp;
   return cutout
-    ? clamp(Math.ceil(cutout.width) + MIN_WIDTH_BESIDE_CUTOUT, min, max)
+    ? clampNumber(Math.ceil(cutout.width) + MIN_WIDTH_BESIDE_CUTOUT, min, max)
     : min;
 }
 
@@ -95,7 +95,11 @@ export function getZoneRanges(display) {
 }
 
 function clampSetting(name, value) {
-  return clamp(Math.round(value), ZONE_RANGES[name].min, ZONE_RANGES[name].max);
+  return clampNumber(
+    Math.round(value),
+    ZONE_RANGES[name].min,
+    ZONE_RANGES[name].max,
+  );
 }
 
 /** Returns the zone settings that fit the cutout of display. */
@@ -120,7 +124,7 @@ export function detectZoneSettings(display) {
 }
 
 function getZoneWidth(uprightDisplay, zoneWidthDp) {
-  return clamp(
+  return clampNumber(
     clampSetting('zoneWidthDp', zoneWidthDp),
     getMinZoneWidth(uprightDisplay),
     uprightDisplay.width,
@@ -155,7 +159,12 @@ export function getUprightZone(uprightDisplay, zoneSettings) {
   const height = Math.min(getSetting('zoneHeightDp'), uprightDisplay.height);
   const x =
     getCenteredZoneX(uprightDisplay, width) + getSetting('zoneOffsetDp');
-  return {x: clamp(x, 0, uprightDisplay.width - width), y: 0, width, height};
+  return {
+    x: clampNumber(x, 0, uprightDisplay.width - width),
+    y: 0,
+    width,
+    height,
+  };
 }
 
 /** Returns the zone in screen coordinates. It is always fully on screen. */

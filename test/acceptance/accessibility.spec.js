@@ -28,7 +28,7 @@ for (const scene of SCENES) {
   }) => {
     await showScene(phone, scene);
     const lightViolations = await findViolations(phone);
-    await phone.update({isDarkMode: true});
+    await phone.updateState({isDarkMode: true});
     const darkViolations = await findViolations(phone);
 
     expect({lightViolations, darkViolations}).toEqual({

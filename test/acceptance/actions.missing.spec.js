@@ -11,7 +11,7 @@ const COPY_NOTE = {type: 'note', noteId: 'address', noteMode: 'copy'};
 
 /** Uninstalls the app that Double tap launches, while Brim is in the background. */
 async function startWithUninstalledApp(phone) {
-  await phone.start({
+  await phone.startPreview({
     gestures: {double_tap: buildLaunchAction(getSampleApp('Calculator'))},
   });
   await expect(phone.getText('Your notch is ready')).toBeVisible();
@@ -92,7 +92,7 @@ test('the row of an uninstalled app still reaches the other actions', async ({
 });
 
 test('the gesture of a deleted note opens Note not found', async ({phone}) => {
-  await phone.start({gestures: {tap: COPY_NOTE}});
+  await phone.startPreview({gestures: {tap: COPY_NOTE}});
 
   await phone.openCard('tap');
 
@@ -100,7 +100,7 @@ test('the gesture of a deleted note opens Note not found', async ({phone}) => {
 });
 
 test('Reassign for a deleted note opens the note chooser', async ({phone}) => {
-  await phone.start({
+  await phone.startPreview({
     gestures: {tap: COPY_NOTE},
     collections: {notes: [buildNote({id: 'gate', text: 'Gate code'})]},
   });

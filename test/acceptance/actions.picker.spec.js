@@ -14,7 +14,7 @@ const getHighlight = (phone, label) =>
   phone.getButton(label).locator('xpath=preceding-sibling::div');
 
 test('the picker offers 18 actions and No Action', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
 
   await phone.pressControls('Gestures', 'Tap');
 
@@ -22,7 +22,7 @@ test('the picker offers 18 actions and No Action', async ({phone}) => {
 });
 
 test('the picker has five sections', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
 
   await phone.pressControls('Gestures', 'Tap');
 
@@ -37,7 +37,7 @@ test('the picker has five sections', async ({phone}) => {
 });
 
 test('the picker has three columns', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
 
   await phone.pressControls('Gestures', 'Tap');
 
@@ -49,7 +49,7 @@ test('the picker has three columns', async ({phone}) => {
 });
 
 test('a slot cannot open the panel', async ({phone}) => {
-  await phone.start({slots: ['flashlight']});
+  await phone.startPreview({slots: ['flashlight']});
 
   await phone.pressControls('Shortcut panel', 'Flashlight');
 
@@ -60,7 +60,7 @@ test('a slot cannot open the panel', async ({phone}) => {
 test('a tile names the other gestures that have its action', async ({
   phone,
 }) => {
-  await phone.start({
+  await phone.startPreview({
     gestures: {tap: 'back', long_press: 'back', swipe_left: 'back'},
   });
 
@@ -85,7 +85,7 @@ for (const [label, action, expectedText] of [
   ],
 ]) {
   test(`${label} shows what was chosen`, async ({phone}) => {
-    await phone.start({
+    await phone.startPreview({
       gestures: {tap: action},
       collections: {notes: [buildNote({id: 'list', text: 'Shopping\nmilk'})]},
     });
@@ -97,7 +97,7 @@ for (const [label, action, expectedText] of [
 }
 
 test('Undo returns a replaced action to its row', async ({phone}) => {
-  await phone.start({gestures: {tap: 'quick_note'}});
+  await phone.startPreview({gestures: {tap: 'quick_note'}});
   await phone.pressControls('Gestures', 'Tap', 'Next track');
   await expect(phone.getButton('Tap')).toContainText('Next track');
 
@@ -109,7 +109,7 @@ test('Undo returns a replaced action to its row', async ({phone}) => {
 test('the first gesture shows Open notifications in the Swipe down row', async ({
   phone,
 }) => {
-  await phone.start();
+  await phone.startPreview();
 
   await phone.pressControls('Gestures', 'Tap', 'Quick note');
 
@@ -121,7 +121,7 @@ test('the first gesture shows Open notifications in the Swipe down row', async (
 test('No Action for Swipe down says where the shade still opens', async ({
   phone,
 }) => {
-  await phone.start();
+  await phone.startPreview();
 
   await phone.pressControls('Gestures', 'Swipe down');
 
@@ -131,7 +131,9 @@ test('No Action for Swipe down says where the shade still opens', async ({
 });
 
 test('only the row of the gesture that was made lights up', async ({phone}) => {
-  await phone.start({gestures: {tap: 'flashlight', swipe_left: 'quick_note'}});
+  await phone.startPreview({
+    gestures: {tap: 'flashlight', swipe_left: 'quick_note'},
+  });
   await phone.pressControls('Gestures');
 
   await phone.performGesture('swipe_left');
@@ -141,7 +143,7 @@ test('only the row of the gesture that was made lights up', async ({phone}) => {
 });
 
 test('a lit row fades once its card is closed', async ({phone}) => {
-  await phone.start({gestures: {swipe_left: 'quick_note'}});
+  await phone.startPreview({gestures: {swipe_left: 'quick_note'}});
   await phone.pressControls('Gestures');
   await phone.performGesture('swipe_left');
   await expect(getHighlight(phone, 'Swipe left')).toHaveCSS('opacity', '1');

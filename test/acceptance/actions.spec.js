@@ -14,7 +14,7 @@ const LAUNCH_CALCULATOR = buildLaunchAction(getSampleApp('Calculator'));
 
 /** Starts with action on tap, and with no Activity. */
 async function startClosed(phone, action, options) {
-  await phone.start({
+  await phone.startPreview({
     gestures: {tap: action},
     foregroundApp: PACKAGES.launcher,
     ...options,
@@ -30,7 +30,7 @@ for (const [choice, cardName] of Object.entries({
   'Show clipboard history': 'Clipboard',
 })) {
   test(`${choice} opens its card after Brim is closed`, async ({phone}) => {
-    await phone.start();
+    await phone.startPreview();
     await phone.pressControls('Gestures', 'Swipe right', choice);
     await phone.closeFromRecents();
 
@@ -97,7 +97,7 @@ for (const [torch, message] of Object.entries({
 }
 
 test('Screenshot captures the app behind an open card', async ({phone}) => {
-  await phone.start({
+  await phone.startPreview({
     gestures: {tap: 'screenshot', swipe_down: 'quick_note'},
     foregroundApp: PACKAGES.launcher,
   });

@@ -6,7 +6,7 @@ const getZoneBounds = async phone => (await phone.getWindows()).zone.zoneBounds;
 const getSlider = (phone, label) => phone.getControl('slider', label);
 
 async function openAppearance(phone, options) {
-  await phone.start({gestures, ...options});
+  await phone.startPreview({gestures, ...options});
   await phone.pressControls('Appearance');
   await expect(phone.zone).toHaveClass(/highlighted/);
 }
@@ -27,8 +27,10 @@ for (const cutoutShape of [
   }) => {
     await openAppearance(phone, {cutoutShape});
     const detectedBounds = await getZoneBounds(phone);
-    await phone.drag(getSlider(phone, 'Width'), {deltaX: -80});
-    await phone.drag(getSlider(phone, 'Horizontal offset'), {deltaX: 140});
+    await phone.dragElement(getSlider(phone, 'Width'), {deltaX: -80});
+    await phone.dragElement(getSlider(phone, 'Horizontal offset'), {
+      deltaX: 140,
+    });
     await expect
       .poll(async () => (await getZoneBounds(phone)).x)
       .toBeGreaterThan(detectedBounds.x);
@@ -81,7 +83,7 @@ test('leaving during a drag restores the stored zone', async ({phone}) => {
 
 test('Detect again restores the detected zone', async ({phone}) => {
   await openAppearance(phone);
-  await phone.drag(getSlider(phone, 'Height'), {deltaX: 160});
+  await phone.dragElement(getSlider(phone, 'Height'), {deltaX: 160});
   await expect(phone.zone).toHaveCSS('height', '64px');
 
   await phone.pressControls('Detect again');
@@ -127,7 +129,7 @@ test('Hide in landscape closes the card and removes the zone there', async ({
   await phone.getControl('switch', 'Hide in landscape').click();
   await phone.openCard('swipe_down');
 
-  await phone.rotate();
+  await phone.rotateScreen();
 
   await expect(phone.card).toBeHidden();
   await expect(phone.zone).toBeHidden();

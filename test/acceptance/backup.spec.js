@@ -32,14 +32,17 @@ test('a backup, a reinstall and a restore give back the same data', async ({
   phone,
 }) => {
   const notes = buildNotes(3, index => ({pinned: index === 1}));
-  await phone.start({
+  await phone.startPreview({
     collections: {notes},
     gestures: {tap: 'panel'},
     slots: ['flashlight', 'screenshot'],
   });
   const bytes = await downloadBackup(phone);
-  await phone.reinstall();
-  await phone.update({isAccessibilityEnabled: true, canDrawOverlays: true});
+  await phone.reinstallApp();
+  await phone.updateState({
+    isAccessibilityEnabled: true,
+    canDrawOverlays: true,
+  });
   await phone.openBrim();
   await phone.pressControls('Skip');
 
@@ -54,7 +57,7 @@ test('a backup, a reinstall and a restore give back the same data', async ({
 });
 
 test('Save says that the file is not encrypted', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
 
   await phone.pressControls('Help and privacy', 'Save a backup');
 
@@ -62,9 +65,9 @@ test('Save says that the file is not encrypted', async ({phone}) => {
 });
 
 test('a cancelled save leaves no earlier success in view', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
   await downloadBackup(phone);
-  await phone.update({documentStatus: 'cancelled'});
+  await phone.updateState({documentStatus: 'cancelled'});
 
   await phone.pressControls('Choose where to save');
 
@@ -72,7 +75,7 @@ test('a cancelled save leaves no earlier success in view', async ({phone}) => {
 });
 
 test('a failed save says so', async ({phone}) => {
-  await phone.start({documentStatus: 'failed'});
+  await phone.startPreview({documentStatus: 'failed'});
 
   await phone.pressControls(
     'Help and privacy',
@@ -85,7 +88,7 @@ test('a failed save says so', async ({phone}) => {
 
 test('Restore first says what the file holds', async ({phone}) => {
   const [note] = JSON.parse(FIXTURE_TEXT).notes;
-  await phone.start({collections: {notes: [{...note, text: 'Edited'}]}});
+  await phone.startPreview({collections: {notes: [{...note, text: 'Edited'}]}});
 
   await openFile(phone, FIXTURE_TEXT);
 
@@ -93,7 +96,7 @@ test('Restore first says what the file holds', async ({phone}) => {
 });
 
 test('the switch replaces existing gestures', async ({phone}) => {
-  await phone.start({gestures: {tap: 'flashlight'}});
+  await phone.startPreview({gestures: {tap: 'flashlight'}});
   await openFile(phone, FIXTURE_TEXT);
 
   await phone.getControl('switch', '5 gestures').click();
@@ -104,7 +107,7 @@ test('the switch replaces existing gestures', async ({phone}) => {
 });
 
 test('a second restore offers nothing to add', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
   await openFile(phone, FIXTURE_TEXT);
   await pressRestore(phone);
   await phone.pressControls('Done');
@@ -115,7 +118,7 @@ test('a second restore offers nothing to add', async ({phone}) => {
 });
 
 test('leaving the preview forgets the file', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
   await openFile(phone, FIXTURE_TEXT);
   await getRestoreButton(phone).waitFor();
 
@@ -125,7 +128,7 @@ test('leaving the preview forgets the file', async ({phone}) => {
 });
 
 test('a refusal is a toast once the screen has closed', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.pressControls(
     'Help and privacy',

@@ -11,7 +11,7 @@ import {
 const CAPTURE_ON = {clipCaptureEnabled: true};
 
 test('check 1: a double tap launches the chosen app', async ({phone}) => {
-  await phone.start({isOnboarded: false});
+  await phone.startPreview({isOnboarded: false});
   await phone.pressControls('Get started', 'Continue', 'Done');
   await phone.pressControls(
     'Gestures',
@@ -28,7 +28,7 @@ test('check 1: a double tap launches the chosen app', async ({phone}) => {
 });
 
 test('check 2: a gesture set to No Action does nothing', async ({phone}) => {
-  await phone.start({gestures: {swipe_down: 'quick_note'}});
+  await phone.startPreview({gestures: {swipe_down: 'quick_note'}});
   await phone.pressControls('Gestures', 'Swipe down', 'No Action');
   await expect(phone.getButton('Swipe down')).toContainText('No Action');
 
@@ -39,7 +39,7 @@ test('check 2: a gesture set to No Action does nothing', async ({phone}) => {
 });
 
 test('check 3: a quick note appears at the top of Notes', async ({phone}) => {
-  await phone.start({gestures: {swipe_down: 'quick_note'}});
+  await phone.startPreview({gestures: {swipe_down: 'quick_note'}});
   await phone.openCard('swipe_down');
 
   await phone.page.keyboard.type('buy milk');
@@ -55,7 +55,7 @@ test('check 3: a quick note appears at the top of Notes', async ({phone}) => {
 test('check 4: the 21st note is kept, and saved after upgrading', async ({
   phone,
 }) => {
-  await phone.start({
+  await phone.startPreview({
     gestures: {swipe_down: 'quick_note'},
     collections: {notes: buildNotes(20)},
     storeOutcome: 'prompt',
@@ -82,7 +82,9 @@ test('check 4: the 21st note is kept, and saved after upgrading', async ({
 
 test('check 5: a tapped note can be pasted in another app', async ({phone}) => {
   const text = 'Parking\nLevel 3, row F';
-  await phone.start({collections: {notes: [buildNote({id: 'note', text})]}});
+  await phone.startPreview({
+    collections: {notes: [buildNote({id: 'note', text})]},
+  });
 
   await phone.pressControls('Notes', 'Parking');
 
@@ -91,7 +93,7 @@ test('check 5: a tapped note can be pasted in another app', async ({phone}) => {
 });
 
 test('check 6: text copied twice is listed once', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
   await phone.pressControls('Clipboard', 'Start saving copies');
 
   await phone.copyInTextPad('abc');
@@ -104,7 +106,7 @@ test('check 6: text copied twice is listed once', async ({phone}) => {
 
 test('check 7: the 31st copy replaces the oldest item', async ({phone}) => {
   const clips = buildClips(30);
-  await phone.start({collections: {clips, settings: CAPTURE_ON}});
+  await phone.startPreview({collections: {clips, settings: CAPTURE_ON}});
 
   await phone.copyInTextPad('Clip 31');
 
@@ -121,7 +123,7 @@ test('check 7: the 31st copy replaces the oldest item', async ({phone}) => {
 test('check 8: denied contacts access shows an explanation and Settings', async ({
   phone,
 }) => {
-  await phone.start();
+  await phone.startPreview();
   await phone.pressControls('Gestures', 'Tap', 'Open contact');
 
   await phone.dialog.getByRole('button', {name: 'Don’t allow'}).click();
@@ -134,7 +136,7 @@ test('check 8: denied contacts access shows an explanation and Settings', async 
 test('check 9: the capsule counts up and expands to the controls', async ({
   phone,
 }) => {
-  await phone.start();
+  await phone.startPreview();
   await phone.pressControls('Stopwatch', 'Start');
 
   await phone.pressHome();
@@ -152,7 +154,7 @@ test('check 9: the capsule counts up and expands to the controls', async ({
 test('check 9: the native capsule gets the values that it counts from', async ({
   phone,
 }) => {
-  await phone.start();
+  await phone.startPreview();
   await phone.pressControls('Stopwatch', 'Start');
 
   await phone.pressHome();
@@ -172,12 +174,12 @@ test('check 9: the native capsule gets the values that it counts from', async ({
 test('check 10: the stopwatch continues after a force-stop', async ({
   phone,
 }) => {
-  await phone.start({clock: {isRealTime: false}});
+  await phone.startPreview({clock: {isRealTime: false}});
   await phone.pressControls('Stopwatch', 'Start');
   await phone.advanceTime(10000);
   await expect(phone.app.getByRole('timer')).toHaveText('00:00:10.00');
 
-  await phone.forceStop();
+  await phone.forceStopApp();
   await phone.advanceTime(25000);
   await phone.openBrim();
 
@@ -189,20 +191,21 @@ test('check 10: the stopwatch continues after a force-stop', async ({
 test('check 11: Restore recovers Premium after a reinstall', async ({
   phone,
 }) => {
-  await phone.start({isPremium: true});
-  await phone.reinstall();
+  await phone.startPreview({isPremium: true});
+  await phone.reinstallApp();
   // With Google Play reachable at launch, Premium returns before any tap.
-  await phone.update({isAirplaneMode: true});
+  await phone.updateState({isAirplaneMode: true});
   await phone.openBrim();
   await phone.pressControls('Skip', 'Premium');
   await expect(phone.getText('You’re on the free plan')).toBeVisible();
-  await phone.update({isAirplaneMode: false});
+  await phone.updateState({isAirplaneMode: false});
 
   await phone.pressControls('Restore');
 
   await expect(phone.getText('Premium is active')).toBeVisible();
   await expect(phone.getText('Purchase restored')).toBeVisible();
-  await phone.pressControls('Back');
-  await expect(phone.getButton('Notes')).toContainText('0 notes');
-  await expect(phone.getButton('Shortcut panel')).toContainText('of 16 slots');
+  await phone.pressControls('Back', 'Notes');
+  await expect(phone.getText('0 notes')).toBeVisible();
+  await phone.pressControls('Back', 'Shortcut panel');
+  await expect(phone.getText('0 of 16')).toBeVisible();
 });

@@ -14,7 +14,7 @@ import {
 const MAX_RENDERED_ROW_COUNT = 50;
 
 async function openChooser(phone, choice, options) {
-  await phone.start({gestures: {tap: 'flashlight'}, ...options});
+  await phone.startPreview({gestures: {tap: 'flashlight'}, ...options});
   await phone.pressControls('Gestures', 'Tap', choice);
 }
 
@@ -104,7 +104,7 @@ test.describe('app chooser for a new slot', () => {
   const getAppRow = (phone, label) => phone.getControl('checkbox', label);
 
   async function tickApps(phone, labels, slots = []) {
-    await phone.start({slots});
+    await phone.startPreview({slots});
     await phone.pressControls('Shortcut panel', 'Add', 'Launch app');
     for (const label of labels) {
       await getAppRow(phone, label).click();
@@ -198,12 +198,12 @@ test.describe('contact chooser', () => {
   }) => {
     await openGranted(phone);
     await phone.getControl('textbox', 'Search').fill('zoe');
-    await phone.update({foregroundApp: PACKAGES.browser});
-    await phone.update({
+    await phone.updateState({foregroundApp: PACKAGES.browser});
+    await phone.updateState({
       contacts: [{...SAMPLE_CONTACTS[0], lookupKey: 'zoe', name: 'Zoë'}],
     });
 
-    await phone.update({foregroundApp: PACKAGES.brim});
+    await phone.updateState({foregroundApp: PACKAGES.brim});
 
     await expect(phone.getControl('radio', 'Zoë')).toBeVisible();
     await expect(phone.getControl('textbox', 'Search')).toHaveValue('zoe');

@@ -10,7 +10,7 @@ import {
 const getRows = scope => scope.getByRole('button', {name: /^Clip \d/});
 
 function startWithClips(phone, clips, {collections, ...options} = {}) {
-  return phone.start({
+  return phone.startPreview({
     gestures: {tap: 'clipboard'},
     collections: {clips, settings: {clipCaptureEnabled: true}, ...collections},
     ...options,
@@ -19,7 +19,7 @@ function startWithClips(phone, clips, {collections, ...options} = {}) {
 
 test.describe('capture', () => {
   test('saves only what is copied while the switch is on', async ({phone}) => {
-    await phone.start();
+    await phone.startPreview();
     await phone.copyInTextPad('Clip 1');
     await phone.openBrim();
     await phone.pressControls('Clipboard');
@@ -92,7 +92,7 @@ test.describe('screen', () => {
   test('a double tap on Pin pins one item', async ({phone}) => {
     await openClipboard(phone);
 
-    await phone.doubleTap(phone.getButton('Pin').last());
+    await phone.doubleTapElement(phone.getButton('Pin').last());
 
     await expect(phone.getButton('Unpin')).toHaveCount(1);
   });
@@ -108,7 +108,7 @@ test.describe('screen', () => {
   test('a swipe deletes an item without copying it', async ({phone}) => {
     await openClipboard(phone);
 
-    await phone.drag(phone.getButton('Clip 2'), {deltaX: -140});
+    await phone.dragElement(phone.getButton('Clip 2'), {deltaX: -140});
 
     await expectTitles(getRows(phone.app), ['Clip 3', 'Clip 1']);
     expect((await phone.getState()).clip).toBeNull();
@@ -121,7 +121,7 @@ test.describe('screen', () => {
     test(`${kind} neither deletes nor copies`, async ({phone}) => {
       await openClipboard(phone);
 
-      await phone.drag(phone.getButton('Clip 2'), {deltaX});
+      await phone.dragElement(phone.getButton('Clip 2'), {deltaX});
 
       expect((await phone.getState()).clip).toBeNull();
       await phone.pressControls('Clip 2');
@@ -134,7 +134,7 @@ test.describe('screen', () => {
     phone,
   }) => {
     await openClipboard(phone);
-    await phone.drag(phone.getButton('Clip 2'), {deltaX: -140});
+    await phone.dragElement(phone.getButton('Clip 2'), {deltaX: -140});
 
     await phone.pressBack();
 
@@ -143,8 +143,8 @@ test.describe('screen', () => {
 
   test('Undo restores two items swiped in a row', async ({phone}) => {
     await openClipboard(phone);
-    await phone.drag(phone.getButton('Clip 3'), {deltaX: -140});
-    await phone.drag(phone.getButton('Clip 2'), {deltaX: -140});
+    await phone.dragElement(phone.getButton('Clip 3'), {deltaX: -140});
+    await phone.dragElement(phone.getButton('Clip 2'), {deltaX: -140});
     await phone.expectToast('2 items deleted');
 
     await phone.pressControls('Undo');
@@ -169,14 +169,14 @@ test.describe('screen', () => {
     await openClipboard(phone, buildClips(30));
     await phone.getControl('textbox', 'Search').fill('17');
 
-    await phone.drag(phone.getButton('Clip 17'), {deltaX: -140});
+    await phone.dragElement(phone.getButton('Clip 17'), {deltaX: -140});
 
     await expect(phone.getText('No matches')).toBeVisible();
   });
 
   test('Undo returns a deleted item to its position', async ({phone}) => {
     await openClipboard(phone);
-    await phone.drag(phone.getButton('Clip 2'), {deltaX: -140});
+    await phone.dragElement(phone.getButton('Clip 2'), {deltaX: -140});
 
     await phone.pressControls('Undo');
 

@@ -18,13 +18,13 @@ const getButton = (scope, name) =>
 
 /** Long-presses the only clip, and resolves with the locator of its host. */
 async function openItem(phone, host, {text = LONG_TEXT, notes = []} = {}) {
-  await phone.start({
+  await phone.startPreview({
     gestures: {tap: 'clipboard'},
     collections: {clips: buildClips(1, () => ({text})), notes},
   });
   await host.openList(phone);
   const scope = host.getScope(phone);
-  await phone.longPress(scope.getByRole('button', {name: /^Clip 1/}));
+  await phone.longPressElement(scope.getByRole('button', {name: /^Clip 1/}));
   return scope;
 }
 
@@ -90,14 +90,14 @@ for (const [hostName, host] of Object.entries(HOSTS)) {
 }
 
 test('Back returns from an item to the search in the card', async ({phone}) => {
-  await phone.start({
+  await phone.startPreview({
     gestures: {tap: 'clipboard'},
     collections: {clips: buildClips(3)},
   });
   await phone.openCard('tap');
   await phone.getCardButton('Search').click();
   await phone.card.getByRole('textbox').fill('2');
-  await phone.longPress(phone.getCardButton('Clip 2'));
+  await phone.longPressElement(phone.getCardButton('Clip 2'));
   await phone.getCardButton('Save as note').waitFor();
 
   await phone.pressBack();
@@ -108,10 +108,10 @@ test('Back returns from an item to the search in the card', async ({phone}) => {
 test('the keyboard of a search does not cover the buttons of an item', async ({
   phone,
 }) => {
-  await phone.start({collections: {clips: buildClips(3)}});
+  await phone.startPreview({collections: {clips: buildClips(3)}});
   await phone.pressControls('Clipboard');
   await phone.getControl('textbox', 'Search').fill('2');
-  await phone.longPress(phone.getButton('Clip 2'));
+  await phone.longPressElement(phone.getButton('Clip 2'));
 
   await phone.pressControls('Delete');
 

@@ -29,7 +29,7 @@ async function expectLaunches(phone, labels) {
 
 /** Starts the stopwatch, and returns a point at the capsule's left or right end. */
 async function showCapsule(phone, end) {
-  await phone.start({gestures: STOPWATCH_GESTURES});
+  await phone.startPreview({gestures: STOPWATCH_GESTURES});
   await phone.pressHome();
   await phone.performGesture('swipe_left');
   await phone.capsule.waitFor();
@@ -41,7 +41,7 @@ for (const [gesture, label] of Object.entries(APP_LABELS_BY_GESTURE)) {
   test(`${gesture} runs only its own action with Brim open`, async ({
     phone,
   }) => {
-    await phone.start({gestures});
+    await phone.startPreview({gestures});
 
     await phone.performGesture(gesture);
 
@@ -51,7 +51,7 @@ for (const [gesture, label] of Object.entries(APP_LABELS_BY_GESTURE)) {
   test(`${gesture} runs only its own action with Brim closed`, async ({
     phone,
   }) => {
-    await phone.start({gestures});
+    await phone.startPreview({gestures});
     await phone.closeFromRecents();
 
     await phone.performGesture(gesture);
@@ -60,11 +60,11 @@ for (const [gesture, label] of Object.entries(APP_LABELS_BY_GESTURE)) {
   });
 }
 
-for (const control of ['killProcess', 'reboot']) {
+for (const control of ['killProcess', 'rebootDevice']) {
   test(`gestures work without opening Brim after ${control}`, async ({
     phone,
   }) => {
-    await phone.start({gestures});
+    await phone.startPreview({gestures});
     await phone[control]();
 
     await phone.performGesture('swipe_left');
@@ -75,7 +75,7 @@ for (const control of ['killProcess', 'reboot']) {
 }
 
 test('all six gestures start as No Action', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
 
   await phone.pressControls('Gestures');
 
@@ -87,7 +87,7 @@ test('all six gestures start as No Action', async ({phone}) => {
 test('the suggested set gives swipe down the notifications', async ({
   phone,
 }) => {
-  await phone.start();
+  await phone.startPreview();
   await phone.pressControls('Gestures', 'Use it');
   await phone.getButton('Use it').waitFor({state: 'hidden'});
 
@@ -97,7 +97,7 @@ test('the suggested set gives swipe down the notifications', async ({
 });
 
 test('the Gestures screen highlights the zone', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
 
   await phone.pressControls('Gestures');
 
@@ -107,7 +107,7 @@ test('the Gestures screen highlights the zone', async ({phone}) => {
 test('with nothing assigned, leaving Brim removes the zone', async ({
   phone,
 }) => {
-  await phone.start();
+  await phone.startPreview();
   await phone.pressControls('Gestures');
   await phone.zone.waitFor();
 
@@ -117,7 +117,7 @@ test('with nothing assigned, leaving Brim removes the zone', async ({
 });
 
 test('the picker marks the current action', async ({phone}) => {
-  await phone.start({gestures: {long_press: 'flashlight'}});
+  await phone.startPreview({gestures: {long_press: 'flashlight'}});
 
   await phone.pressControls('Gestures', 'Long press');
 
@@ -135,7 +135,7 @@ for (const [rotation, gesture] of [
   test(`${gesture} works from the middle of the zone at rotation ${rotation}`, async ({
     phone,
   }) => {
-    await phone.start({gestures, rotation});
+    await phone.startPreview({gestures, rotation});
 
     await phone.performGesture(gesture);
 
@@ -144,7 +144,7 @@ for (const [rotation, gesture] of [
 }
 
 test('a swipe directly after a tap runs both actions', async ({phone}) => {
-  await phone.start({gestures});
+  await phone.startPreview({gestures});
 
   await phone.performGesture('tap');
   await phone.performGesture('swipe_right');
@@ -153,7 +153,7 @@ test('a swipe directly after a tap runs both actions', async ({phone}) => {
 });
 
 test('a card closes the open shade', async ({phone}) => {
-  await phone.start({gestures: {tap: 'quick_note'}, isShadeOpen: true});
+  await phone.startPreview({gestures: {tap: 'quick_note'}, isShadeOpen: true});
 
   await phone.performGesture('tap');
 

@@ -1,7 +1,7 @@
 import {expect, test} from './support';
 
 async function openHelp(phone, options, ...labels) {
-  await phone.start(options);
+  await phone.startPreview(options);
   await phone.pressControls('Help and privacy', ...labels);
 }
 
@@ -45,7 +45,7 @@ test('Home’s banner leads back after the service was turned off', async ({
 });
 
 test('a stopped service links from Home to its answer', async ({phone}) => {
-  await phone.start({isServiceCrashed: true});
+  await phone.startPreview({isServiceCrashed: true});
 
   await phone.pressControls('Keep it from happening');
 

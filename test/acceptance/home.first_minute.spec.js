@@ -3,7 +3,7 @@ import {expect, PACKAGES, test} from './support';
 const SUGGESTION = 'Use the suggested gestures';
 
 async function acceptSuggestion(phone) {
-  await phone.start();
+  await phone.startPreview();
   await phone.pressControls(SUGGESTION);
 }
 
@@ -18,7 +18,7 @@ for (const [situation, options] of Object.entries({
   'the gestures are unreadable': {failsStorageReads: ['bindings']},
 })) {
   test(`Home offers no suggestion while ${situation}`, async ({phone}) => {
-    await phone.start({gestures: {tap: 'flashlight'}, ...options});
+    await phone.startPreview({gestures: {tap: 'flashlight'}, ...options});
 
     await expect(phone.getButton('Gestures')).toBeVisible();
     await expect(phone.getButton(SUGGESTION)).toBeHidden();
@@ -100,7 +100,7 @@ for (const [gesture, expectedState] of Object.entries({
 test('a suggestion that could not be stored is marked as unsaved', async ({
   phone,
 }) => {
-  await phone.start({failsStorageWrites: true});
+  await phone.startPreview({failsStorageWrites: true});
 
   await phone.pressControls(SUGGESTION);
 

@@ -10,14 +10,14 @@ for (const [tile, expectedSummary] of Object.entries({
   Stopwatch: 'Ready',
 })) {
   test(`the ${tile} tile summarizes its data`, async ({phone}) => {
-    await phone.start({collections: buildSampleCollections(Date.now())});
+    await phone.startPreview({collections: buildSampleCollections(Date.now())});
 
     await expect(phone.getButton(tile)).toContainText(expectedSummary);
   });
 }
 
 test('the header opens Help and privacy', async ({phone}) => {
-  await phone.start();
+  await phone.startPreview();
 
   await phone.pressControls('Help and privacy');
 
@@ -25,7 +25,7 @@ test('the header opens Help and privacy', async ({phone}) => {
 });
 
 test('the master switch pauses Brim', async ({phone}) => {
-  await phone.start({gestures});
+  await phone.startPreview({gestures});
   await expect(phone.zone).toBeVisible();
 
   await phone.app.getByRole('switch').click();
@@ -35,7 +35,7 @@ test('the master switch pauses Brim', async ({phone}) => {
 });
 
 test('pausing keeps the accessibility grant', async ({phone}) => {
-  await phone.start({gestures});
+  await phone.startPreview({gestures});
 
   await phone.app.getByRole('switch').click();
 
@@ -44,7 +44,7 @@ test('pausing keeps the accessibility grant', async ({phone}) => {
 });
 
 test('the master switch resumes a paused Brim', async ({phone}) => {
-  await phone.start({
+  await phone.startPreview({
     gestures,
     collections: {settings: {serviceEnabled: false}},
   });
@@ -63,10 +63,10 @@ for (const [field, message] of Object.entries({
   test(`losing ${field} shows the banner and removes the zone`, async ({
     phone,
   }) => {
-    await phone.start({gestures});
+    await phone.startPreview({gestures});
     await expect(phone.zone).toBeVisible();
 
-    await phone.update({[field]: false});
+    await phone.updateState({[field]: false});
 
     await expect(phone.getText(message)).toBeVisible();
     await expect(phone.getText('Needs permission')).toBeVisible();
@@ -77,7 +77,7 @@ for (const [field, message] of Object.entries({
 test('the banner leads to the overlay setting and goes once it is granted', async ({
   phone,
 }) => {
-  await phone.start({canDrawOverlays: false});
+  await phone.startPreview({canDrawOverlays: false});
 
   await phone.pressControls('Fix');
   await phone.getPage('Display over other apps').getByRole('switch').click();
@@ -90,7 +90,7 @@ test('the banner leads to the overlay setting and goes once it is granted', asyn
 test('an enabled but disconnected service shows how to restart it', async ({
   phone,
 }) => {
-  await phone.start({isServiceCrashed: true});
+  await phone.startPreview({isServiceCrashed: true});
   await expect(phone.getText(/Android stopped Brim/)).toBeVisible();
   await expect(phone.getText('Running')).toBeHidden();
 

@@ -13,7 +13,7 @@ async function expectAboveKeyboard(phone, locator) {
 }
 
 async function openNoteEditor(phone, options) {
-  await phone.start(options);
+  await phone.startPreview(options);
   await phone.pressControls('Notes', 'New note');
 }
 
@@ -22,7 +22,7 @@ for (const [orientation, rotation] of [
   ['landscape', 90],
 ]) {
   test(`a card ends above the keyboard in ${orientation}`, async ({phone}) => {
-    await phone.start({gestures: {tap: 'quick_note'}, rotation});
+    await phone.startPreview({gestures: {tap: 'quick_note'}, rotation});
 
     await phone.openCard('tap');
 
@@ -39,7 +39,7 @@ for (const [orientation, rotation] of [
 }
 
 test('the keyboard closes with its card', async ({phone}) => {
-  await phone.start({gestures: {tap: 'quick_note'}});
+  await phone.startPreview({gestures: {tap: 'quick_note'}});
   await phone.openCard('tap');
   await expect(getKeyboard(phone)).toBeVisible();
 

@@ -13,7 +13,7 @@ test('the preview replaces a stale cache with the limits server’s values', asy
 }) => {
   const pendingResponse = page.waitForResponse('**/limits');
 
-  await phone.start({collections: {remoteLimits: CACHED_LIMITS}});
+  await phone.startPreview({collections: {remoteLimits: CACHED_LIMITS}});
 
   const response = await pendingResponse;
   expect(await response.json()).toEqual({
@@ -31,7 +31,7 @@ test('Premium lists the free numbers from the server', async ({phone}) => {
     freeClipLimit: 12,
     freePanelSlots: 4,
   });
-  await phone.start();
+  await phone.startPreview();
 
   await phone.pressControls('Premium');
 
@@ -52,7 +52,7 @@ test('a server error leaves the cached limits in force', async ({
   );
   const pendingResponse = page.waitForResponse('**/limits');
 
-  await phone.start({collections: {remoteLimits: CACHED_LIMITS}});
+  await phone.startPreview({collections: {remoteLimits: CACHED_LIMITS}});
   await pendingResponse;
 
   await phone.pressControls('Notes');

@@ -12,12 +12,12 @@ const getRows = phone =>
 const getTextField = phone => phone.getControl('textbox', 'Note text');
 
 async function openNotes(phone, notes = [], options = {}) {
-  await phone.start({collections: {notes}, ...options});
+  await phone.startPreview({collections: {notes}, ...options});
   await phone.pressControls('Notes');
 }
 
 async function chooseFromMenu(phone, noteLabel, optionLabel) {
-  await phone.longPress(phone.getButton(noteLabel));
+  await phone.longPressElement(phone.getButton(noteLabel));
   await phone.pressControls(optionLabel);
 }
 
@@ -40,7 +40,7 @@ test.describe('list', () => {
   test('a long press does not copy', async ({phone}) => {
     await openNotes(phone, buildNotes(1));
 
-    await phone.longPress(phone.getButton('Note 1'));
+    await phone.longPressElement(phone.getButton('Note 1'));
 
     await expect(phone.getButton('Edit')).toBeVisible();
     expect((await phone.getState()).clip).toBeNull();
@@ -172,7 +172,7 @@ test.describe('an opened note', () => {
   test('says so when a card deletes it', async ({phone}) => {
     await openList(phone, {gestures: {tap: 'show_notes'}});
     await phone.performGesture('tap');
-    await phone.longPress(phone.getCardButton('List'));
+    await phone.longPressElement(phone.getCardButton('List'));
 
     await phone.getCardButton('Delete').click();
 
@@ -182,7 +182,7 @@ test.describe('an opened note', () => {
 
 test.describe('chooser', () => {
   async function openChooser(phone, notes) {
-    await phone.start({collections: {notes}});
+    await phone.startPreview({collections: {notes}});
     await phone.pressControls('Gestures', 'Tap', 'Use one note');
   }
 
@@ -299,7 +299,7 @@ test.describe('editor', () => {
   test('the draft survives a force-stop while typing', async ({phone}) => {
     await typeNewNote(phone);
 
-    await phone.forceStop();
+    await phone.forceStopApp();
     await phone.openBrim();
 
     await phone.pressControls('Notes');

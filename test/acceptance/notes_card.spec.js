@@ -22,7 +22,7 @@ async function pressInCard(phone, ...labels) {
 }
 
 async function openCard(phone, gesture, notes, options) {
-  await phone.start({gestures, collections: {notes}, ...options});
+  await phone.startPreview({gestures, collections: {notes}, ...options});
   await phone.openCard(gesture);
 }
 
@@ -87,7 +87,7 @@ test.describe('the list', () => {
 
   test('pins from the menu of a long press', async ({phone}) => {
     await openNotes(phone);
-    await phone.longPress(phone.getCardButton('Note 1'));
+    await phone.longPressElement(phone.getCardButton('Note 1'));
 
     await pressInCard(phone, 'Pin');
 
@@ -96,7 +96,7 @@ test.describe('the list', () => {
 
   test('undoes a deletion', async ({phone}) => {
     await openNotes(phone);
-    await phone.longPress(phone.getCardButton('Note 2'));
+    await phone.longPressElement(phone.getCardButton('Note 2'));
 
     await pressInCard(phone, 'Delete', 'Undo');
 
@@ -120,7 +120,7 @@ test.describe('the list', () => {
     await openNotes(phone);
     await pressInCard(phone, 'Search');
     await getField(phone, 'Search notes').fill('2');
-    await phone.longPress(phone.getCardButton('Note 2'));
+    await phone.longPressElement(phone.getCardButton('Note 2'));
     await pressInCard(phone, 'Edit');
     await getField(phone, 'Note text').fill('Edited');
 
@@ -181,7 +181,7 @@ test.describe('an opened note', () => {
     await openNote(phone);
     await getItem(phone, 'eggs').click();
 
-    await phone.reboot();
+    await phone.rebootDevice();
 
     await phone.expectStored('notes', 'text', ['Shopping\n☑ milk\n☑ eggs']);
   });

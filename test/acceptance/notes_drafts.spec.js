@@ -11,7 +11,7 @@ const getCardField = phone =>
 const getEditorField = phone => phone.getControl('textbox', 'Note text');
 
 async function openNotes(phone, collections, options) {
-  await phone.start({gestures, collections, ...options});
+  await phone.startPreview({gestures, collections, ...options});
   await phone.pressControls('Notes');
 }
 
@@ -24,10 +24,10 @@ async function typeInCard(phone, collections) {
 test.describe('after a failed Save', () => {
   async function failSave(phone) {
     await typeInCard(phone);
-    await phone.update({failsStorageWrites: true});
+    await phone.updateState({failsStorageWrites: true});
     await phone.getCardButton('Save').click();
     await expect(phone.card).toContainText('Couldn’t save this note');
-    await phone.update({failsStorageWrites: false});
+    await phone.updateState({failsStorageWrites: false});
     await phone.pressBack();
   }
 
@@ -40,8 +40,8 @@ test.describe('after a failed Save', () => {
   test('the draft is there after a reboot', async ({phone}) => {
     await failSave(phone);
 
-    await phone.reboot();
-    await phone.unlock();
+    await phone.rebootDevice();
+    await phone.unlockScreen();
     await phone.openBrim();
     await phone.pressControls('Notes');
 
@@ -66,10 +66,10 @@ test('Discard changes after a failed Save keeps the original', async ({
 }) => {
   await openNotes(phone, {notes: buildNotes(1), drafts: [EDIT_DRAFT]});
   await phone.pressControls('Edited');
-  await phone.update({failsStorageWrites: true});
+  await phone.updateState({failsStorageWrites: true});
   await phone.pressControls('Save');
   await expect(phone.app).toContainText('Couldn’t save this note');
-  await phone.update({failsStorageWrites: false});
+  await phone.updateState({failsStorageWrites: false});
 
   await phone.pressControls('Back', 'Discard changes');
 
@@ -142,7 +142,7 @@ test('Not now at the limit keeps the text', async ({phone}) => {
 test.describe('a draft’s row', () => {
   async function deleteEditedNote(phone) {
     await openNotes(phone, {notes: buildNotes(1), drafts: [EDIT_DRAFT]});
-    await phone.longPress(phone.getButton('Note 1'));
+    await phone.longPressElement(phone.getButton('Note 1'));
     await phone.app.getByRole('button', {name: 'Delete', exact: true}).click();
   }
 
@@ -205,7 +205,7 @@ test('text typed while drafts are unreadable stays apart from them', async ({
   );
   await phone.performGesture('tap');
   await getCardField(phone).fill('Pay 200');
-  await phone.update({failsStorageReads: false});
+  await phone.updateState({failsStorageReads: false});
 
   await phone.getCardButton('Retry').click();
 
@@ -215,7 +215,7 @@ test('text typed while drafts are unreadable stays apart from them', async ({
 test.describe('an unwritten draft', () => {
   async function typeWhileWritesFail(phone) {
     await typeInCard(phone);
-    await phone.update({failsStorageWrites: true});
+    await phone.updateState({failsStorageWrites: true});
     await getCardField(phone).fill('more');
   }
 

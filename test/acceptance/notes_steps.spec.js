@@ -6,7 +6,7 @@ const TICKED_LIST = 'Shopping\n☑ milk';
 
 /** Starts in another app, with action on the Tap gesture. */
 const startPhone = (phone, action) =>
-  phone.start({
+  phone.startPreview({
     foregroundApp: PACKAGES.calculator,
     gestures: {tap: action},
     collections: {

@@ -5,7 +5,7 @@ const SERVER_LIMITS = {freeNoteLimit: 2, freeClipLimit: 3, freePanelSlots: 4};
 
 test('check 12: every feature works in airplane mode', async ({phone}) => {
   test.slow();
-  await phone.start({
+  await phone.startPreview({
     isOnboarded: false,
     isAirplaneMode: true,
     contactsDialogAnswer: 'allow',
@@ -89,7 +89,7 @@ test('check 12: the default limits apply offline without a cache', async ({
 }) => {
   await phone.mockLimits(SERVER_LIMITS);
 
-  await phone.start({
+  await phone.startPreview({
     isAirplaneMode: true,
     slots: ['flashlight'],
     collections: {notes: buildNotes(1), settings: CAPTURE_ON},
@@ -104,14 +104,14 @@ test('check 12: the cached limits apply offline after a reboot', async ({
   phone,
 }) => {
   await phone.mockLimits(SERVER_LIMITS);
-  await phone.start({
+  await phone.startPreview({
     slots: ['flashlight'],
     collections: {notes: buildNotes(2), settings: CAPTURE_ON},
   });
   await phone.expectStored('remoteLimits', 'freeNoteLimit', [2]);
 
-  await phone.update({isAirplaneMode: true});
-  await phone.reboot(7 * 24 * 60 * 60 * 1000);
+  await phone.updateState({isAirplaneMode: true});
+  await phone.rebootDevice(7 * 24 * 60 * 60 * 1000);
   await phone.openBrim();
 
   await expect(phone.getButton('Clipboard')).toContainText(/0 of 3$/);
@@ -123,7 +123,7 @@ test('check 12: the cached limits apply offline after a reboot', async ({
 });
 
 test('Premium stays active offline', async ({phone}) => {
-  await phone.start({isPremium: true, isAirplaneMode: true});
+  await phone.startPreview({isPremium: true, isAirplaneMode: true});
 
   await phone.pressControls('Premium');
 

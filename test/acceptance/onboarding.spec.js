@@ -13,7 +13,7 @@ async function grantInSettings(phone, pageTitle) {
 }
 
 test('granting both permissions ends on a running Home', async ({phone}) => {
-  await phone.start(FRESH_INSTALL);
+  await phone.startPreview(FRESH_INSTALL);
 
   await phone.pressControls('Get started', 'Agree and open settings');
   await grantInSettings(phone, 'Accessibility');
@@ -27,7 +27,7 @@ test('granting both permissions ends on a running Home', async ({phone}) => {
 test('Skip leads to Home, which names both missing permissions', async ({
   phone,
 }) => {
-  await phone.start(FRESH_INSTALL);
+  await phone.startPreview(FRESH_INSTALL);
 
   await phone.pressControls('Skip');
 
@@ -37,17 +37,17 @@ test('Skip leads to Home, which names both missing permissions', async ({
 });
 
 test('skipped onboarding does not return after a restart', async ({phone}) => {
-  await phone.start(FRESH_INSTALL);
+  await phone.startPreview(FRESH_INSTALL);
   await phone.pressControls('Skip');
 
-  await phone.forceStop();
+  await phone.forceStopApp();
   await phone.openBrim();
 
   await expect(phone.getText('Needs permission')).toBeVisible();
 });
 
 test('declining both permissions opens no settings page', async ({phone}) => {
-  await phone.start(FRESH_INSTALL);
+  await phone.startPreview(FRESH_INSTALL);
 
   await phone.pressControls('Get started', 'Not now', 'Not now');
 
@@ -56,7 +56,7 @@ test('declining both permissions opens no settings page', async ({phone}) => {
 });
 
 test('Back returns to the previous step', async ({phone}) => {
-  await phone.start(FRESH_INSTALL);
+  await phone.startPreview(FRESH_INSTALL);
   await phone.pressControls('Get started');
 
   await phone.pressBack();
@@ -77,11 +77,11 @@ for (const {step, labels, field} of [
   },
 ]) {
   test(`the ${step} step shows a live status`, async ({phone}) => {
-    await phone.start(FRESH_INSTALL);
+    await phone.startPreview(FRESH_INSTALL);
     await phone.pressControls(...labels);
     await expect(phone.getText('Missing')).toBeVisible();
 
-    await phone.update({[field]: true});
+    await phone.updateState({[field]: true});
 
     await expect(phone.getText('Granted')).toBeVisible();
   });
@@ -104,7 +104,7 @@ for (const {route, options, labels} of [
   test(`the disclosure precedes the accessibility settings from ${route}`, async ({
     phone,
   }) => {
-    await phone.start(options);
+    await phone.startPreview(options);
 
     await phone.pressControls(...labels);
 
@@ -118,7 +118,7 @@ for (const {route, options, labels} of [
 test('returning without the grant shows the restricted settings steps', async ({
   phone,
 }) => {
-  await phone.start(FRESH_INSTALL);
+  await phone.startPreview(FRESH_INSTALL);
   await phone.pressControls('Get started', 'Agree and open settings');
 
   await phone.pressBack();
@@ -131,7 +131,7 @@ test('returning without the grant shows the restricted settings steps', async ({
 test('onboarding resumes at its step after the process dies', async ({
   phone,
 }) => {
-  await phone.start(FRESH_INSTALL);
+  await phone.startPreview(FRESH_INSTALL);
   await phone.pressControls('Get started', 'Not now', 'Open settings');
 
   await phone.killProcess();
@@ -143,7 +143,7 @@ test('onboarding resumes at its step after the process dies', async ({
 test('Back reaches the earlier step of a resumed onboarding', async ({
   phone,
 }) => {
-  await phone.start({
+  await phone.startPreview({
     ...FRESH_INSTALL,
     collections: {settings: {onboardingStepIndex: 2}},
   });
@@ -154,7 +154,7 @@ test('Back reaches the earlier step of a resumed onboarding', async ({
 });
 
 test('the overlay step says to choose Brim in the list', async ({phone}) => {
-  await phone.start(FRESH_INSTALL);
+  await phone.startPreview(FRESH_INSTALL);
 
   await phone.pressControls('Get started', 'Not now');
 
@@ -168,7 +168,7 @@ for (const [isAccessibilityEnabled, label] of [
   test(`the picture of the switch says ${label} as the setting does`, async ({
     phone,
   }) => {
-    await phone.start({...FRESH_INSTALL, isAccessibilityEnabled});
+    await phone.startPreview({...FRESH_INSTALL, isAccessibilityEnabled});
 
     await phone.pressControls('Get started');
 
@@ -177,7 +177,7 @@ for (const [isAccessibilityEnabled, label] of [
 }
 
 test('the disclosure links to Privacy', async ({phone}) => {
-  await phone.start(FRESH_INSTALL);
+  await phone.startPreview(FRESH_INSTALL);
 
   await phone.pressControls('Get started', 'Privacy');
 
@@ -191,7 +191,7 @@ for (const [windowName, options] of Object.entries({
   'at 320 dp in landscape': {screenSize: 'small', rotation: 90},
 })) {
   test(`each main button is in view ${windowName}`, async ({phone}) => {
-    await phone.start({...FRESH_INSTALL, ...options});
+    await phone.startPreview({...FRESH_INSTALL, ...options});
     const expectInView = label =>
       expect(phone.getButton(label)).toBeInViewport({ratio: 1});
 
@@ -203,7 +203,7 @@ for (const [windowName, options] of Object.entries({
   });
 
   test(`the whole disclosure is in view ${windowName}`, async ({phone}) => {
-    await phone.start({...FRESH_INSTALL, ...options});
+    await phone.startPreview({...FRESH_INSTALL, ...options});
 
     await phone.pressControls('Get started');
 

@@ -21,7 +21,7 @@ const getSlots = scope =>
 
 test.describe('editor', () => {
   async function openEditor(phone, slots, options) {
-    await phone.start({gestures, slots, ...options});
+    await phone.startPreview({gestures, slots, ...options});
     await phone.pressControls('Shortcut panel');
   }
 
@@ -164,7 +164,7 @@ test.describe('editor', () => {
 
 test.describe('card', () => {
   async function openPanel(phone, slots, options) {
-    await phone.start({
+    await phone.startPreview({
       gestures,
       slots,
       foregroundApp: PACKAGES.launcher,
@@ -228,7 +228,7 @@ test.describe('card', () => {
   const CARD_EXITS = {
     'a tap outside': phone => phone.getCardButton('Close').click(),
     'a swipe up': phone =>
-      phone.drag(phone.getCardButton('Flashlight'), {deltaY: -36}),
+      phone.dragElement(phone.getCardButton('Flashlight'), {deltaY: -36}),
     Back: phone => phone.pressBack(),
   };
   for (const [name, leaveCard] of Object.entries(CARD_EXITS)) {

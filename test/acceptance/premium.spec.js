@@ -4,7 +4,7 @@ const FREE_PLAN = 'You’re on the free plan';
 const PREMIUM_ACTIVE = 'Premium is active';
 
 async function openPremium(phone, options) {
-  await phone.start(options);
+  await phone.startPreview(options);
   await phone.pressControls('Premium');
 }
 
@@ -32,7 +32,7 @@ test('a price that cannot load is explained', async ({phone}) => {
 test('Retry loads a price that was unavailable', async ({phone}) => {
   await openPremium(phone, {isAirplaneMode: true});
   await phone.getButton('Retry').waitFor();
-  await phone.update({isAirplaneMode: false});
+  await phone.updateState({isAirplaneMode: false});
 
   await phone.pressControls('Retry');
 
@@ -44,7 +44,7 @@ test('Retry withdraws the notice of a failed Restore', async ({phone}) => {
   await openPremium(phone, {isAirplaneMode: true});
   await phone.pressControls('Restore');
   await notice.waitFor();
-  await phone.update({isAirplaneMode: false});
+  await phone.updateState({isAirplaneMode: false});
 
   await phone.pressControls('Retry');
 
@@ -89,7 +89,7 @@ test.describe('a pending payment', () => {
 
   test('is reported once it is declined', async ({phone}) => {
     await phone.pressHome();
-    await phone.update({purchaseStatus: 'not_owned'});
+    await phone.updateState({purchaseStatus: 'not_owned'});
 
     await phone.openBrim();
 
@@ -105,7 +105,7 @@ for (const [storeOutcome, title] of Object.entries({
     test.beforeEach(async ({phone}) => {
       await openPremium(phone);
       await phone.getButton('Buy').waitFor();
-      await phone.update({storeOutcome});
+      await phone.updateState({storeOutcome});
       await phone.pressControls('Buy');
     });
 
@@ -114,7 +114,7 @@ for (const [storeOutcome, title] of Object.entries({
     });
 
     test('can be retried', async ({phone}) => {
-      await phone.update({storeOutcome: 'purchased'});
+      await phone.updateState({storeOutcome: 'purchased'});
 
       await phone.pressControls('Buy');
 
@@ -162,9 +162,9 @@ test('Restore without a purchase says there is nothing to restore', async ({
 test('a purchase completed while Brim was closed applies when it opens', async ({
   phone,
 }) => {
-  await phone.start({purchaseStatus: 'pending'});
-  await phone.forceStop();
-  await phone.update({purchaseStatus: 'purchased'});
+  await phone.startPreview({purchaseStatus: 'pending'});
+  await phone.forceStopApp();
+  await phone.updateState({purchaseStatus: 'purchased'});
 
   await phone.openBrim();
 

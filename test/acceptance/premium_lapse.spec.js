@@ -4,7 +4,7 @@ const ENDED_TITLE = 'Premium has ended';
 
 /** Starts an owner's phone on which Google Play answers from a stale cache. */
 const startAfterLapse = (phone, collections) =>
-  phone.start({
+  phone.startPreview({
     isPremium: true,
     staleCacheStatus: 'not_owned',
     collections: {settings: {clipCaptureEnabled: true}, ...collections},
@@ -22,7 +22,7 @@ test('Home says that Premium ended until Got it', async ({phone}) => {
 test('Restore on Home brings Premium back', async ({phone}) => {
   await startAfterLapse(phone);
   await phone.getText(ENDED_TITLE).waitFor();
-  await phone.update({staleCacheStatus: null});
+  await phone.updateState({staleCacheStatus: null});
 
   await phone.pressControls('Restore');
 
@@ -32,7 +32,7 @@ test('Restore on Home brings Premium back', async ({phone}) => {
 test('someone who never bought is offered Upgrade, not Restore', async ({
   phone,
 }) => {
-  await phone.start({collections: {clips: buildClips(34)}});
+  await phone.startPreview({collections: {clips: buildClips(34)}});
 
   await expect(phone.app.getByRole('status').getByRole('button')).toHaveText(
     'Upgrade',

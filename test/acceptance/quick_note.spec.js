@@ -14,13 +14,17 @@ const getTextField = phone =>
   phone.card.getByRole('textbox', {name: 'Note text'});
 
 async function startTyping(phone, options, text = TEXT) {
-  await phone.start({gestures, foregroundApp: PACKAGES.launcher, ...options});
+  await phone.startPreview({
+    gestures,
+    foregroundApp: PACKAGES.launcher,
+    ...options,
+  });
   await phone.openCard('swipe_down');
   await getTextField(phone).fill(text);
 }
 
 test('Save returns to the app that was in front', async ({phone}) => {
-  await phone.start({gestures, foregroundApp: PACKAGES.calculator});
+  await phone.startPreview({gestures, foregroundApp: PACKAGES.calculator});
   await phone.performGesture('swipe_down');
   await expect(getTextField(phone)).toBeFocused();
   await phone.page.keyboard.type(TEXT);
@@ -41,7 +45,7 @@ test('white space cannot be saved', async ({phone}) => {
 test('a double tap on Save makes one note', async ({phone}) => {
   await startTyping(phone);
 
-  await phone.doubleTap(phone.getCardButton('Save'));
+  await phone.doubleTapElement(phone.getCardButton('Save'));
 
   await phone.expectToast('Note saved');
   await phone.expectStored('notes', 'text', [TEXT]);
@@ -50,7 +54,7 @@ test('a double tap on Save makes one note', async ({phone}) => {
 test('a saved note appears at once at the top of an open list', async ({
   phone,
 }) => {
-  await phone.start({gestures, collections: {notes: buildNotes(3)}});
+  await phone.startPreview({gestures, collections: {notes: buildNotes(3)}});
   await phone.pressControls('Notes');
   await phone.performGesture('swipe_down');
   await getTextField(phone).fill('Note 4');
@@ -84,25 +88,25 @@ const CARD_EXITS = {
     leaveCard: phone => phone.performGesture('swipe_left'),
   },
   'the lock screen': {
-    leaveCard: phone => phone.lock(),
-    recover: phone => phone.unlock(),
+    leaveCard: phone => phone.lockScreen(),
+    removeCause: phone => phone.unlockScreen(),
   },
   'process death': {leaveCard: phone => phone.killProcess()},
   'a force-stop': {
-    leaveCard: phone => phone.forceStop(),
-    recover: phone => phone.update({isAccessibilityEnabled: true}),
+    leaveCard: phone => phone.forceStopApp(),
+    removeCause: phone => phone.updateState({isAccessibilityEnabled: true}),
   },
   'losing the overlay permission': {
-    leaveCard: phone => phone.update({canDrawOverlays: false}),
-    recover: phone => phone.update({canDrawOverlays: true}),
+    leaveCard: phone => phone.updateState({canDrawOverlays: false}),
+    removeCause: phone => phone.updateState({canDrawOverlays: true}),
   },
   'losing the accessibility permission': {
-    leaveCard: phone => phone.update({isAccessibilityEnabled: false}),
-    recover: phone => phone.update({isAccessibilityEnabled: true}),
+    leaveCard: phone => phone.updateState({isAccessibilityEnabled: false}),
+    removeCause: phone => phone.updateState({isAccessibilityEnabled: true}),
   },
 };
 
-for (const [name, {leaveCard, recover}] of Object.entries(CARD_EXITS)) {
+for (const [name, {leaveCard, removeCause}] of Object.entries(CARD_EXITS)) {
   test(`${name} closes the card and keeps the draft`, async ({phone}) => {
     await startTyping(phone);
 
@@ -119,7 +123,7 @@ test('rotation keeps the text, with Save on the screen', async ({phone}) => {
   const text = 'line\n'.repeat(40);
   await startTyping(phone, {screenSize: 'small'}, text);
 
-  await phone.rotate();
+  await phone.rotateScreen();
 
   await expect(getTextField(phone)).toHaveValue(text);
   await expectInside(phone.getCardButton('Save'), phone.screen);
@@ -131,7 +135,7 @@ test('text kept at the limit is saved after a note is deleted', async ({
   await startTyping(phone, {collections: {notes: buildNotes(20)}});
   await phone.getCardButton('Save').click();
   await phone.getCardButton('Open list').click();
-  await phone.longPress(phone.getCardButton('Note 20'));
+  await phone.longPressElement(phone.getCardButton('Note 20'));
   await phone.card.getByRole('button', {name: 'Delete', exact: true}).click();
   await phone.expectToast('Note deleted');
 
@@ -201,10 +205,10 @@ test('the note count shows three notes below the limit', async ({phone}) => {
 
 test('Save after a failed write makes one note', async ({phone}) => {
   await startTyping(phone);
-  await phone.update({failsStorageWrites: true});
+  await phone.updateState({failsStorageWrites: true});
   await phone.getCardButton('Save').click();
   await expect(phone.card).toContainText('Couldn’t save this note');
-  await phone.update({failsStorageWrites: false});
+  await phone.updateState({failsStorageWrites: false});
 
   await phone.getCardButton('Save').click();
 

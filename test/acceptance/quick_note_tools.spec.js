@@ -4,7 +4,7 @@ const getTextField = phone =>
   phone.card.getByRole('textbox', {name: 'Note text'});
 
 async function startTyping(phone, text, collections) {
-  await phone.start({gestures: {tap: 'quick_note'}, collections});
+  await phone.startPreview({gestures: {tap: 'quick_note'}, collections});
   await phone.openCard('tap');
   await getTextField(phone).fill(text);
 }

@@ -6,7 +6,7 @@ const getTimer = phone => phone.app.getByRole('timer');
 
 /** Leaves the Stopwatch screen open, running and frozen at 10 seconds. */
 async function startStopwatch(phone, options) {
-  await phone.start({clock: {isRealTime: false}, ...options});
+  await phone.startPreview({clock: {isRealTime: false}, ...options});
   await phone.pressControls('Stopwatch', 'Start');
   await phone.advanceTime(10000);
 }
@@ -84,7 +84,7 @@ test.describe('screen', () => {
       phone,
     }) => {
       const laps = Array.from({length: 12}, (_, index) => (index + 1) * 1000);
-      await phone.start({
+      await phone.startPreview({
         screenSize: 'small',
         rotation,
         collections: {stopwatch: {state: 'paused', accumulatedMs: 12000, laps}},
@@ -102,7 +102,7 @@ test.describe('screen', () => {
 
   test('renders only the newest of 1,000 laps', async ({phone}) => {
     const laps = Array.from({length: 1000}, (_, index) => (index + 1) * 1000);
-    await phone.start({
+    await phone.startPreview({
       collections: {stopwatch: {state: 'paused', accumulatedMs: 1000000, laps}},
     });
 
@@ -130,7 +130,7 @@ test.describe('capsule', () => {
   test('returns after a reboot with the downtime counted', async ({phone}) => {
     await startStopwatch(phone);
 
-    await phone.reboot(60000);
+    await phone.rebootDevice(60000);
 
     await expect(phone.capsule).toHaveText('01:10');
   });
@@ -179,7 +179,7 @@ test.describe('mini card', () => {
   test('the first lap does not move the Lap button', async ({phone}) => {
     await openMiniCard(phone);
 
-    await phone.doubleTap(phone.getCardButton('Lap'));
+    await phone.doubleTapElement(phone.getCardButton('Lap'));
 
     await phone.expectStored('stopwatch', 'laps', [[10000, 10000]]);
   });

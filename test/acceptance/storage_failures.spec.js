@@ -3,9 +3,9 @@ import {buildNotes, expect, test} from './support';
 test('a failed write shows a toast and keeps the change in effect', async ({
   phone,
 }) => {
-  await phone.start();
+  await phone.startPreview();
   await phone.pressControls('Gestures', 'Tap');
-  await phone.update({failsStorageWrites: true});
+  await phone.updateState({failsStorageWrites: true});
 
   await phone.pressControls('Open notifications');
 
@@ -15,13 +15,13 @@ test('a failed write shows a toast and keeps the change in effect', async ({
 });
 
 test('Retry opens notes that could not be read', async ({phone}) => {
-  await phone.start({
+  await phone.startPreview({
     collections: {notes: buildNotes(1)},
     failsStorageReads: ['notes'],
   });
   await phone.pressControls('Notes');
   await expect(phone.getHeading('Couldn’t open your notes')).toBeVisible();
-  await phone.update({failsStorageReads: false});
+  await phone.updateState({failsStorageReads: false});
 
   await phone.pressControls('Retry');
 
@@ -31,12 +31,12 @@ test('Retry opens notes that could not be read', async ({phone}) => {
 test('Retry on Home recovers from a start with unreadable storage', async ({
   phone,
 }) => {
-  await phone.start({
+  await phone.startPreview({
     gestures: {tap: 'notifications'},
     failsStorageReads: true,
   });
   await expect(phone.getText('Some data didn’t open')).toBeVisible();
-  await phone.update({failsStorageReads: false});
+  await phone.updateState({failsStorageReads: false});
 
   await phone.pressControls('Retry');
 
@@ -47,7 +47,7 @@ test('Retry on Home recovers from a start with unreadable storage', async ({
 test('a quick note does not overwrite notes that could not be read', async ({
   phone,
 }) => {
-  await phone.start({
+  await phone.startPreview({
     gestures: {tap: 'quick_note'},
     collections: {notes: buildNotes(1)},
     failsStorageReads: ['notes'],
@@ -56,7 +56,7 @@ test('a quick note does not overwrite notes that could not be read', async ({
   await phone.card.getByRole('textbox').fill('buy milk');
   await phone.getCardButton('Save').click();
   await expect(phone.card).toContainText('Couldn’t open your notes');
-  await phone.update({failsStorageReads: false});
+  await phone.updateState({failsStorageReads: false});
 
   await phone.getCardButton('Save').click();
 
@@ -64,7 +64,7 @@ test('a quick note does not overwrite notes that could not be read', async ({
 });
 
 test('damaged data is reported until it is acknowledged', async ({phone}) => {
-  await phone.start({storageRows: {notes: '{"version":1,"rec'}});
+  await phone.startPreview({storageRows: {notes: '{"version":1,"rec'}});
   const notice = phone.getText('Some saved data was damaged');
   await expect(notice).toBeVisible();
 
@@ -76,7 +76,7 @@ test('damaged data is reported until it is acknowledged', async ({phone}) => {
 test('Brim is neither paused nor running while its settings cannot be read', async ({
   phone,
 }) => {
-  await phone.start({
+  await phone.startPreview({
     gestures: {tap: 'notifications'},
     collections: {settings: {serviceEnabled: false}},
     failsStorageReads: ['settings'],
@@ -88,7 +88,7 @@ test('Brim is neither paused nor running while its settings cannot be read', asy
 
 test.describe('a card reopened after a failed Save', () => {
   test.beforeEach(async ({phone}) => {
-    await phone.start({
+    await phone.startPreview({
       gestures: {tap: 'quick_note'},
       failsStorageWrites: true,
     });
@@ -97,7 +97,7 @@ test.describe('a card reopened after a failed Save', () => {
     await phone.getCardButton('Save').click();
     await expect(phone.card).toContainText('Couldn’t save this note');
     await phone.pressBack();
-    await phone.update({failsStorageWrites: false});
+    await phone.updateState({failsStorageWrites: false});
     await phone.openCard('tap');
   });
 
@@ -118,11 +118,11 @@ test.describe('a card reopened after a failed Save', () => {
 test('Home reports an unwritten change until a retry stores it', async ({
   phone,
 }) => {
-  await phone.start({failsStorageWrites: true});
+  await phone.startPreview({failsStorageWrites: true});
   await phone.getControl('switch', 'Brim on or off').click();
   const notice = phone.getText('Some changes aren’t saved yet');
   await expect(notice).toBeVisible();
-  await phone.update({failsStorageWrites: false});
+  await phone.updateState({failsStorageWrites: false});
 
   await phone.pressControls('Retry');
 

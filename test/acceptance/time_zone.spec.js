@@ -5,7 +5,7 @@ test('note times follow a change of time zone', async ({page, phone}) => {
   const setTimeZone = timezoneId =>
     session.send('Emulation.setTimezoneOverride', {timezoneId});
   await setTimeZone('Europe/London');
-  await phone.start({
+  await phone.startPreview({
     clock: {isRealTime: false, wallTimeMs: Date.parse('2027-01-10T22:00:00Z')},
     collections: {
       notes: buildNotes(1, () => ({

@@ -36,10 +36,10 @@ it.each([
   ['not_owned', []],
 ])('on unlock after %s, reports %j', async (purchaseStatus, expected) => {
   const {phone, statuses} = await createDisconnectedPhone({purchaseStatus});
-  phone.lock();
+  phone.lockScreen();
   phone.setPurchaseStatus('purchased');
 
-  phone.unlock();
+  phone.unlockScreen();
 
   expect(statuses).toEqual(expected);
 });

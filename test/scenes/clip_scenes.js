@@ -25,10 +25,11 @@ async function swipeClipHalfway(phone) {
   await phone.page.mouse.move(x + 110, y + 30, {steps: 8});
 }
 
-const longPressClip = name => phone => phone.longPress(phone.getButton(name));
+const longPressClip = name => phone =>
+  phone.longPressElement(phone.getButton(name));
 
 const longPressClipInCard = name => phone =>
-  phone.longPress(phone.getCardButton(name));
+  phone.longPressElement(phone.getCardButton(name));
 
 const copyText = text => phone => phone.copyText(text);
 

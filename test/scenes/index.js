@@ -14,7 +14,7 @@ const ANIMATION_DURATION_MS = 600;
 
 /**
  * Every screen, card and state, as {name, options, steps, isMain}. options are
- * those of phone.start, and steps lead from there to the state.
+ * those of phone.startPreview, and steps lead from there to the state.
  */
 export const SCENES = Object.entries({
   ...ONBOARDING_SCENES,
@@ -35,7 +35,7 @@ export const SCENES = Object.entries({
 }));
 
 export async function showScene(phone, scene, extraOptions) {
-  await phone.start({...scene.options, ...extraOptions});
+  await phone.startPreview({...scene.options, ...extraOptions});
   await phone.app.getByRole('heading').first().waitFor();
   for (const step of scene.steps) {
     await step(phone);

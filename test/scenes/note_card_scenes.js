@@ -35,7 +35,7 @@ export const NOTE_CARD_SCENES = {
     options: withNotes(),
     steps: [
       openNotesCard,
-      phone => phone.longPress(phone.getCardButton('Home address')),
+      phone => phone.longPressElement(phone.getCardButton('Home address')),
     ],
   },
   card_notes_empty: {options: withNotes({notes: []}), steps: [openNotesCard]},

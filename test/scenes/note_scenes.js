@@ -11,7 +11,8 @@ import {
 
 const openNotes = pressControls('Notes');
 
-const holdNote = phone => phone.longPress(phone.getButton('Pinned, Gate code'));
+const holdNote = phone =>
+  phone.longPressElement(phone.getButton('Pinned, Gate code'));
 
 const performGesture = gesture => phone => phone.performGesture(gesture);
 
@@ -133,7 +134,7 @@ export const NOTE_SCENES = {
       openNotes,
       pressControls('Open note: Shopping'),
       performGesture('tap'),
-      phone => phone.longPress(phone.getCardButton('Shopping')),
+      phone => phone.longPressElement(phone.getCardButton('Shopping')),
       pressInCard('Delete'),
       phone => phone.pressBack(),
     ],

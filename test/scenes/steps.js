@@ -22,7 +22,7 @@ export const pressControls =
 export const typeText = text => phone =>
   phone.app.getByRole('textbox').last().fill(text);
 
-export const updatePhone = changes => phone => phone.update(changes);
+export const updatePhone = changes => phone => phone.updateState(changes);
 
 export const openCard = gesture => phone => phone.openCard(gesture);
 

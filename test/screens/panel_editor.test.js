@@ -119,7 +119,7 @@ describe.each([288, 328, 568])(
 
 it('says that a change is not saved yet', async () => {
   const {phone} = await renderEditor();
-  phone.update({failsStorageWrites: true});
+  phone.updateState({failsStorageWrites: true});
 
   await pressButton('Remove Flashlight');
 

@@ -26,7 +26,7 @@ describe('the Stopwatch screen', () => {
 
   it('says that a change is not saved yet', async () => {
     const {phone} = await renderScreen('Stopwatch');
-    phone.update({failsStorageWrites: true});
+    phone.updateState({failsStorageWrites: true});
 
     await pressButton('Start');
 

@@ -97,10 +97,12 @@ describe('paging', () => {
 
 it('round-trips after any edits, write failures and restarts', () => {
   const EDITS = {
-    append: (records, _, record) => [...records, record],
-    insert: (records, index, record) => records.toSpliced(index, 0, record),
-    replace: (records, index, record) => records.toSpliced(index, 1, record),
-    remove: (records, index) => records.toSpliced(index, 1),
+    appendRecord: (records, _, record) => [...records, record],
+    insertRecord: (records, index, record) =>
+      records.toSpliced(index, 0, record),
+    replaceRecord: (records, index, record) =>
+      records.toSpliced(index, 1, record),
+    removeRecord: (records, index) => records.toSpliced(index, 1),
     removeRange: (records, index) => records.toSpliced(index, 5),
     moveToEnd: (records, index) => [
       ...records.toSpliced(index, 1),
@@ -128,7 +130,7 @@ it('round-trips after any edits, write failures and restarts', () => {
             id: 100 + stepIndex,
             text: 'x'.repeat(step.textLength),
           });
-          phone.update({failsStorageWrites: step.failsWrite});
+          phone.updateState({failsStorageWrites: step.failsWrite});
           if (await writeItems(records)) {
             expectedRecords = records;
           }

@@ -150,7 +150,7 @@ describe('recovery', () => {
       {failsStorageWrites: true},
     );
     await writeItems([]);
-    phone.update({failsStorageWrites: false});
+    phone.updateState({failsStorageWrites: false});
 
     await writeItems([]);
 

@@ -150,7 +150,7 @@ it('stores nothing before the user confirms', async () => {
 it('keeps the opened file when the next picker is cancelled', async () => {
   const store = await createBackupStore();
   await openBackupFile(store, BACKUP_FIXTURE_TEXT);
-  store.phone.update({documentStatus: 'cancelled'});
+  store.phone.updateState({documentStatus: 'cancelled'});
 
   await store.backup.openBackup();
 

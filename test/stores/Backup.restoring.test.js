@@ -236,7 +236,7 @@ describe('the write', () => {
   it('changes nothing when it fails', async () => {
     const store = await createBackupStore();
     const state = getBackedUpState(store);
-    store.phone.update({failsStorageWrites: ['bindings']});
+    store.phone.updateState({failsStorageWrites: ['bindings']});
 
     const {outcome} = await restoreBackupFile(store, BACKUP_FIXTURE_TEXT);
 
@@ -246,9 +246,9 @@ describe('the write', () => {
 
   it('can be repeated after a failure', async () => {
     const store = await createBackupStore();
-    store.phone.update({failsStorageWrites: true});
+    store.phone.updateState({failsStorageWrites: true});
     await restoreBackupFile(store, BACKUP_FIXTURE_TEXT);
-    store.phone.update({failsStorageWrites: false});
+    store.phone.updateState({failsStorageWrites: false});
 
     await store.backup.restoreBackup();
 

@@ -44,7 +44,7 @@ describe('Save current clipboard', () => {
     ],
     [
       'a clip that throws when it is read',
-      phone => phone.update({failsClipboardReads: true}),
+      phone => phone.updateState({failsClipboardReads: true}),
       'Couldn’t read your clipboard. Try again.',
     ],
   ])(

@@ -36,8 +36,8 @@ it('replaces the card in the same window on the gesture of another card', async 
 it.each([
   ['Back', phone => phone.pressBack()],
   ['Home', phone => phone.pressHome()],
-  ['lock', phone => phone.lock()],
-  ['a lost permission', phone => phone.update({canDrawOverlays: false})],
+  ['lock', phone => phone.lockScreen()],
+  ['a lost permission', phone => phone.updateState({canDrawOverlays: false})],
 ])('closes the card without a toast on %s', async (_, leaveCard) => {
   const {cards, phone} = await openQuickNote();
 

@@ -18,16 +18,16 @@ describe('over any captures, pins, deletions and tier changes', () => {
   const getClipId = (clips, index) => clips.records[index % clips.count].id;
 
   const EDITS = {
-    capture: ({phone}, index) => copyInOtherApp(phone, `Clip ${index}`),
-    pin: ({clips}, index) => clips.togglePin(getClipId(clips, index)),
-    remove: ({clips}, index) => clips.deleteClip(getClipId(clips, index)),
-    undo: ({toasts}) => toasts.runUndo(),
+    captureClip: ({phone}, index) => copyInOtherApp(phone, `Clip ${index}`),
+    togglePin: ({clips}, index) => clips.togglePin(getClipId(clips, index)),
+    removeClip: ({clips}, index) => clips.deleteClip(getClipId(clips, index)),
+    runUndo: ({toasts}) => toasts.runUndo(),
     setTier: ({phone}, index) =>
       setPurchaseStatus(phone, index % 2 ? 'purchased' : 'not_owned'),
   };
   const editsArbitrary = fc.array(
     fc.tuple(
-      fc.constantFrom('capture', 'capture', ...Object.keys(EDITS)),
+      fc.constantFrom('captureClip', 'captureClip', ...Object.keys(EDITS)),
       fc.nat(9),
     ),
     {minLength: 10, maxLength: 30},
@@ -44,9 +44,9 @@ describe('over any captures, pins, deletions and tier changes', () => {
       });
       for (const [name, index] of edits) {
         const previousClips = store.clips.records;
-        const editName = previousClips.length === 0 ? 'capture' : name;
+        const editName = previousClips.length === 0 ? 'captureClip' : name;
         await EDITS[editName](store, index);
-        if (editName === 'capture') {
+        if (editName === 'captureClip') {
           checkCapture(
             getStoredRecords(store.phone, 'clips'),
             previousClips,

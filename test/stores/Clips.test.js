@@ -148,7 +148,7 @@ describe('the free limit', () => {
       storageRows: {entitlement: '{'},
       phoneState: {isAirplaneMode: true},
     });
-    phone.update({isAirplaneMode: false});
+    phone.updateState({isAirplaneMode: false});
     await setPurchaseStatus(phone, 'not_owned');
 
     await copyInOtherApp(phone, 'new');
@@ -164,7 +164,7 @@ describe('the free limit', () => {
     capture.captureCopy({text: 'new', sourcePackage: null, copiedAt: 1});
     await flushPromises();
 
-    phone.update({stallsStorageReads: false});
+    phone.updateState({stallsStorageReads: false});
     await flushPromises();
 
     expect(clips.count).toBe(41);

@@ -39,7 +39,7 @@ describe('permission', () => {
   ])('is requested again after %s', async (_, contactsDialogAnswer) => {
     const {contacts, phone} = await openChooser({contactsDialogAnswer});
     contacts.clearContacts();
-    phone.update({contactsDialogAnswer: 'allow'});
+    phone.updateState({contactsDialogAnswer: 'allow'});
 
     await contacts.loadContacts();
 
@@ -56,7 +56,7 @@ describe('permission', () => {
 
   it('is picked up after a grant in Settings', async () => {
     const {contacts, phone} = await openChooser({contactsDialogAnswer: 'deny'});
-    phone.update({canReadContacts: true});
+    phone.updateState({canReadContacts: true});
 
     await contacts.refreshContacts();
 
@@ -113,7 +113,7 @@ describe('list', () => {
       canReadContacts: true,
       contacts: [],
     });
-    phone.update({contacts: [ANA]});
+    phone.updateState({contacts: [ANA]});
 
     await contacts.refreshContacts();
 

@@ -35,7 +35,7 @@ describe('readClipboard', () => {
     ],
     [
       'a clipboard exception',
-      phone => phone.update({failsClipboardReads: true}),
+      phone => phone.updateState({failsClipboardReads: true}),
       READ_OUTCOMES.failed,
     ],
   ])('returns no text for %s', async (_, prepareClipboard, outcome) => {

@@ -23,13 +23,13 @@ async function failSave(text, {noteId, ...options} = {}) {
   });
   const savedId = noteId ?? store.notes.quickNoteId;
   const outcome = await saveText(store.notes, text, savedId);
-  store.phone.update({failsStorageWrites: false});
+  store.phone.updateState({failsStorageWrites: false});
   return {...store, noteId: savedId, outcome};
 }
 
 async function rebootPhone(phone) {
   await flushPromises();
-  phone.reboot();
+  phone.rebootDevice();
   return restartProcess(phone);
 }
 
@@ -191,7 +191,7 @@ describe('while the notes are unreadable', () => {
 
   it('retries the read', async () => {
     const {notes, phone} = await createUnreadableStore();
-    phone.update({failsStorageReads: false});
+    phone.updateState({failsStorageReads: false});
 
     await saveText(notes, 'buy milk');
 

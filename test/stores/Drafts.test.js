@@ -66,9 +66,9 @@ describe('typing', () => {
     ['an outside tap', ({cards}) => cards.closeCard()],
     ['Back', ({phone}) => phone.pressBack()],
     ['opening the app', ({root}) => root.openScreens([{name: 'Notes'}])],
-    ['lock', ({phone}) => phone.lock()],
-    ['rotation', ({phone}) => phone.rotate()],
-    ['a force-stop', ({phone}) => phone.forceStop()],
+    ['lock', ({phone}) => phone.lockScreen()],
+    ['rotation', ({phone}) => phone.rotateScreen()],
+    ['a force-stop', ({phone}) => phone.forceStopApp()],
   ])('keeps the text through %s and a restart', async (_, leaveCard) => {
     const store = await typeInCard('half a thought');
 
@@ -284,7 +284,7 @@ describe('stored drafts', () => {
       cardDrafts: [{noteId: 'old', text: 'from the card'}],
       phoneState: {failsStorageWrites: true},
     });
-    phone.update({failsStorageWrites: false});
+    phone.updateState({failsStorageWrites: false});
     await restartProcess(phone);
 
     const {notes} = await restartProcess(phone);
@@ -301,7 +301,7 @@ describe('text typed while the drafts are unreadable', () => {
       phoneState: {failsStorageReads: ['drafts']},
     });
     store.notes.setDraftText(typedNoteId, 'Pay 200');
-    store.phone.update({failsStorageReads: false});
+    store.phone.updateState({failsStorageReads: false});
     await store.persistence.retryFailures();
     return store;
   }

@@ -91,7 +91,7 @@ describe('adding a line', () => {
 
   it('keeps the line out of the note while writes fail', async () => {
     const {noteLines, notes, phone} = await createListStore();
-    phone.update({failsStorageWrites: true});
+    phone.updateState({failsStorageWrites: true});
 
     await addLine(noteLines, 'basil');
 
@@ -191,7 +191,7 @@ describe('a tick', () => {
 
   it('is reported as unwritten while writes fail', async () => {
     const {noteLines, notes, phone} = await createListStore();
-    phone.update({failsStorageWrites: true});
+    phone.updateState({failsStorageWrites: true});
 
     noteLines.setTicks('list', [EGGS_KEY], true);
     await flushPromises();

@@ -48,8 +48,8 @@ function deleteText(model, key, text) {
 }
 
 function lockAndUnlock(phone) {
-  phone.lock();
-  phone.unlock();
+  phone.lockScreen();
+  phone.unlockScreen();
 }
 
 // Each command acts on run.store and states the expected effect on run.model.
@@ -116,12 +116,12 @@ const COMMANDS = {
   },
 
   failWrites({model, store: {phone}}) {
-    phone.update({failsStorageWrites: true});
+    phone.updateState({failsStorageWrites: true});
     model.failsWrites = true;
   },
 
   recoverStorage({model, store: {phone, toasts}}) {
-    phone.update({failsStorageReads: false, failsStorageWrites: false});
+    phone.updateState({failsStorageReads: false, failsStorageWrites: false});
     toasts.dismissUndo();
     lockAndUnlock(phone);
     for (const key of model.unreadableKeys) {
@@ -138,7 +138,7 @@ const COMMANDS = {
     const {failsWrites, stored} = run.model;
     const {phone} = run.store;
     phone.killProcess();
-    phone.update({...BRIM_IN_FRONT, failsStorageReads: unreadableKeys});
+    phone.updateState({...BRIM_IN_FRONT, failsStorageReads: unreadableKeys});
     run.store = await startProcess(phone);
     const listed = {...stored};
     unreadableKeys.forEach(key => (listed[key] = []));

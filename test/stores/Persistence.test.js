@@ -13,8 +13,8 @@ import {
 } from '../support';
 
 function lockAndUnlock({phone}) {
-  phone.lock();
-  phone.unlock();
+  phone.lockScreen();
+  phone.unlockScreen();
 }
 
 const WINDOWLESS_EVENTS = [
@@ -24,7 +24,7 @@ const WINDOWLESS_EVENTS = [
 
 describe.each([
   ['a gesture', ({phone}) => phone.performGesture('tap')],
-  ['a card', ({phone}) => phone.runtime.emit('capsulePress')],
+  ['a card', ({phone}) => phone.runtime.emitEvent('capsulePress')],
   ...WINDOWLESS_EVENTS,
 ])('%s', (_, causeEvent) => {
   const createStore = phoneState =>
@@ -35,7 +35,10 @@ describe.each([
     });
 
   async function recoverStorage(store) {
-    store.phone.update({failsStorageReads: false, failsStorageWrites: false});
+    store.phone.updateState({
+      failsStorageReads: false,
+      failsStorageWrites: false,
+    });
     causeEvent(store);
     await flushPromises();
   }
@@ -75,7 +78,7 @@ it.each(WINDOWLESS_EVENTS)(
       gestures: {tap: 'flashlight'},
       phoneState: {failsStorageReads: true},
     });
-    store.phone.update({failsStorageReads: false});
+    store.phone.updateState({failsStorageReads: false});
     causeEvent(store);
     await flushPromises();
 
@@ -103,7 +106,7 @@ describe('an unwritten change', () => {
 
   it('is no longer reported after another write stored it', async () => {
     const {persistence, phone, settings} = await failPinWrite();
-    phone.update({failsStorageWrites: false});
+    phone.updateState({failsStorageWrites: false});
 
     settings.setTheme('light');
     await flushPromises();
@@ -227,7 +230,7 @@ describe('the hash of the last copy that release 1.0.0 stored', () => {
       storageRows,
       phoneState: {failsStorageWrites: true},
     });
-    store.phone.update({failsStorageWrites: false});
+    store.phone.updateState({failsStorageWrites: false});
 
     lockAndUnlock(store);
     await flushPromises();

@@ -63,7 +63,7 @@ describe('a lapse', () => {
 
   it('ends with Restore once the cache is fresh', async () => {
     const {phone, premium} = await createLapsedStore();
-    phone.update({staleCacheStatus: null});
+    phone.updateState({staleCacheStatus: null});
 
     await premium.restorePremium();
 
@@ -73,7 +73,7 @@ describe('a lapse', () => {
   it('is announced again when Premium ends a second time', async () => {
     const {phone, premium} = await createLapsedStore();
     premium.acknowledgeLapse();
-    phone.update({staleCacheStatus: null});
+    phone.updateState({staleCacheStatus: null});
     await premium.restorePremium();
 
     await setPurchaseStatus(phone, 'not_owned');
@@ -96,7 +96,7 @@ describe('a lapse', () => {
         failsStorageReads: ['entitlement'],
       },
     });
-    phone.update({failsStorageReads: false});
+    phone.updateState({failsStorageReads: false});
 
     await root.persistence.retryFailures();
     await flushPromises();

@@ -43,7 +43,7 @@ describe('price', () => {
   it('withdraws a failed Restore on Retry', async () => {
     const {phone, premium} = await createShopStore({isAirplaneMode: true});
     await premium.restorePremium();
-    phone.update({isAirplaneMode: false});
+    phone.updateState({isAirplaneMode: false});
 
     await premium.retryPrice();
 
@@ -162,7 +162,7 @@ describe('a pending purchase', () => {
     const {phone, premium} = await createShopStore({storeOutcome: 'pending'});
     await premium.buyPremium();
     await setPurchaseStatus(phone, 'not_owned');
-    phone.update({storeOutcome: 'cancelled'});
+    phone.updateState({storeOutcome: 'cancelled'});
 
     await premium.buyPremium();
 
@@ -191,7 +191,7 @@ describe('a pending purchase', () => {
 describe('Restore', () => {
   it('recovers Premium after a reinstall', async () => {
     const {phone} = await createTestStore({isPremium: true});
-    phone.reinstall();
+    phone.reinstallApp();
     const {premium} = await restartProcess(phone);
 
     await premium.restorePremium();
@@ -257,7 +257,7 @@ describe('the stored entitlement', () => {
     });
     await setPurchaseStatus(phone, 'purchased');
 
-    phone.update({stallsStorageReads: false});
+    phone.updateState({stallsStorageReads: false});
     await flushPromises();
 
     expect(premium.isActive).toBe(true);
@@ -269,7 +269,7 @@ describe('the stored entitlement', () => {
       {entitlement: {premium: false}},
     );
     await premium.buyPremium();
-    phone.update({failsStorageReads: false});
+    phone.updateState({failsStorageReads: false});
     await root.persistence.retryFailures();
 
     const restarted = await restartProcess(phone);

@@ -18,24 +18,24 @@ describe('after any edits', () => {
     shortcuts.slots[index % shortcuts.slots.length].id;
 
   const EDITS = {
-    add: ({shortcuts}) =>
+    addSlot: ({shortcuts}) =>
       shortcuts.assignAction(NEW_SLOT, {type: 'flashlight'}),
-    change: ({shortcuts}, index) =>
+    changeSlot: ({shortcuts}, index) =>
       shortcuts.assignAction(
         {slotId: getSlotId(shortcuts, index)},
         {type: 'stopwatch'},
       ),
-    move: ({shortcuts}, fromIndex, toIndex) =>
+    moveSlot: ({shortcuts}, fromIndex, toIndex) =>
       shortcuts.moveSlot(
         fromIndex % shortcuts.slots.length,
         toIndex % shortcuts.slots.length,
       ),
-    remove: ({shortcuts}, index) =>
+    removeSlot: ({shortcuts}, index) =>
       shortcuts.removeSlot(getSlotId(shortcuts, index)),
-    undo: ({toasts}) => toasts.runUndo(),
-    bind: ({shortcuts}, index) =>
+    runUndo: ({toasts}) => toasts.runUndo(),
+    bindGesture: ({shortcuts}, index) =>
       shortcuts.assignAction({gesture: GESTURES[index % 6]}, {type: 'panel'}),
-    unbind: ({shortcuts}, index) =>
+    unbindGesture: ({shortcuts}, index) =>
       shortcuts.assignAction({gesture: GESTURES[index % 6]}, {type: 'none'}),
     setTier: ({phone}, index) =>
       phone.setPurchaseStatus(index % 2 ? 'purchased' : 'not_owned'),
@@ -51,7 +51,7 @@ describe('after any edits', () => {
       phoneState: BRIM_IN_FRONT,
     });
     for (const [name, ...indexes] of edits) {
-      EDITS[store.shortcuts.slots.length === 0 ? 'add' : name](
+      EDITS[store.shortcuts.slots.length === 0 ? 'addSlot' : name](
         store,
         ...indexes,
       );

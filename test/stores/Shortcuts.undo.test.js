@@ -119,7 +119,7 @@ describe('removing slots', () => {
     const {phone, shortcuts, toasts} = await createVisibleStore({
       slots: FULL_PANEL,
     });
-    phone.update({failsStorageWrites: true});
+    phone.updateState({failsStorageWrites: true});
 
     shortcuts.removeSlot('slot-1');
     await flushPromises();

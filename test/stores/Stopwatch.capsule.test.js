@@ -92,8 +92,8 @@ describe('capsule', () => {
       const writes = await recordWrites(phone, () => {
         phone.advanceTime(HOUR_MS);
         jest.advanceTimersByTime(HOUR_MS);
-        phone.lock();
-        phone.unlock();
+        phone.lockScreen();
+        phone.unlockScreen();
       });
 
       expect(phone.windows.capsule).not.toBeNull();

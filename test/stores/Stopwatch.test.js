@@ -16,7 +16,7 @@ async function shiftSystemTime(phone, shiftMs) {
 
 async function rebootPhone(phone, downtimeMs) {
   await flushPromises();
-  phone.reboot(downtimeMs);
+  phone.rebootDevice(downtimeMs);
   return restartProcess(phone);
 }
 
@@ -34,7 +34,7 @@ describe('elapsed time', () => {
 
   it('continues after a force-stop', async () => {
     const {phone} = await runStopwatch(10_000);
-    phone.forceStop();
+    phone.forceStopApp();
     phone.advanceTime(5000);
 
     const {stopwatch} = await restartProcess(phone);
@@ -106,7 +106,7 @@ describe.each([HOUR_MS, -HOUR_MS])('a system time change of %i ms', shiftMs => {
 
   it('is corrected at the next start when the process was dead', async () => {
     const {phone} = await runStopwatch(10_000);
-    phone.forceStop();
+    phone.forceStopApp();
     await shiftSystemTime(phone, shiftMs);
     await restartProcess(phone);
 
@@ -173,7 +173,7 @@ describe('a stored run with damaged start fields', () => {
 
 it('includes a clock change made between a force-stop and a reboot', async () => {
   const {phone} = await runStopwatch(10_000);
-  phone.forceStop();
+  phone.forceStopApp();
   await shiftSystemTime(phone, HOUR_MS);
 
   const {stopwatch} = await rebootPhone(phone, 0);

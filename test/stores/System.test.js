@@ -36,10 +36,10 @@ describe('a visit to the accessibility settings', () => {
 
   it('is no refusal when a grant is revoked later', async () => {
     const {phone, system} = await openSettings();
-    phone.update({isAccessibilityEnabled: true});
+    phone.updateState({isAccessibilityEnabled: true});
     phone.pressBack();
 
-    phone.update({isAccessibilityEnabled: false});
+    phone.updateState({isAccessibilityEnabled: false});
 
     expect(system.wasAccessibilityRefused).toBe(false);
   });

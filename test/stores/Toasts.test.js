@@ -93,7 +93,7 @@ describe('Undo', () => {
 
   it('stays beside a write failure', async () => {
     const {notes, phone, toasts} = await deleteNotes();
-    phone.update({failsStorageWrites: true});
+    phone.updateState({failsStorageWrites: true});
 
     notes.deleteNote('note-1');
     await flushPromises();

@@ -109,7 +109,7 @@ describe('trimmed items', () => {
 
   it('stay aside while the entitlement is unreadable', async () => {
     const {phone} = await trimClips();
-    phone.update({failsStorageReads: ['entitlement']});
+    phone.updateState({failsStorageReads: ['entitlement']});
 
     const {clips} = await restartProcess(phone);
 

@@ -30,7 +30,7 @@ it('keeps the offset from the cutout when the phone unfolds', async () => {
   const {phone, zone} = await createZoneStore();
   zone.saveZone({zoneOffsetDp: 30});
 
-  phone.update({screenSize: 'tablet'});
+  phone.updateState({screenSize: 'tablet'});
 
   const {x, width} = phone.windows.zone.zoneBounds;
   expect(x + width / 2).toBe(800 / 2 + 30);

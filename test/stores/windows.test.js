@@ -14,7 +14,7 @@ const updateSettings =
 const updatePhone =
   patch =>
   ({phone}) =>
-    phone.update(patch);
+    phone.updateState(patch);
 
 // [state, enterState, leaveState]
 const WINDOWLESS_STATES = [
@@ -100,7 +100,7 @@ describe.each(WINDOWLESS_STATES)('while %s', (_, enterState, leaveState) => {
 it('keeps all windows in landscape by default', async () => {
   const {phone} = await showAllWindows({});
 
-  phone.rotate(90);
+  phone.rotateScreen(90);
 
   expect(getRequestedWindows(phone)).toEqual({
     zone: true,
@@ -169,7 +169,7 @@ describe('zone', () => {
   it('follows the cutout on rotation', async () => {
     const {phone} = await createTestStore({gestures: {tap: 'panel'}});
 
-    phone.rotate(90);
+    phone.rotateScreen(90);
 
     expect(phone.windows.zone.zoneBounds).toEqual({
       x: 0,
@@ -249,7 +249,7 @@ describe('capsule', () => {
     stopwatch.toggleRunning();
     await restartProcess(phone);
 
-    phone.reboot(90_000);
+    phone.rebootDevice(90_000);
     await restartProcess(phone);
 
     expect(

@@ -23,7 +23,7 @@ export async function createBackupBytes(options) {
 
 /** Picks a file with contents, which is a string or bytes. */
 export function openBackupFile({backup, phone}, contents) {
-  phone.update({
+  phone.updateState({
     documentFile: {name: 'backup.json', bytes: Buffer.from(contents)},
   });
   return backup.openBackup();

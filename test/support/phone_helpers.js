@@ -42,10 +42,10 @@ export async function copyInOtherApp(phone, text, options) {
  */
 export async function setPurchaseStatus(phone, purchaseStatus) {
   const {foregroundApp} = phone.state;
-  phone.update(BRIM_IN_FRONT);
+  phone.updateState(BRIM_IN_FRONT);
   phone.setPurchaseStatus(purchaseStatus);
   await flushPromises();
-  phone.update({foregroundApp});
+  phone.updateState({foregroundApp});
 }
 
 /** Runs callback, and resolves with the keys of each storage write it causes. */

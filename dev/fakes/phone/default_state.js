@@ -2,7 +2,7 @@ import {SAMPLE_APPS} from '../../sample_data/apps';
 import {SAMPLE_CONTACTS} from '../../sample_data/contacts';
 import {PACKAGES} from './packages';
 
-/** Any field can be an option of createPhone or be set with phone.update. */
+/** Any field can be an option of createPhone or be set with phone.updateState. */
 export const DEFAULT_STATE = {
   screenSize: 'phone', // A key of SCREEN_SIZES.
   cutoutShape: 'center_hole', // A key of CUTOUT_SHAPES.

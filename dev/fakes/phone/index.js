@@ -55,20 +55,23 @@ export function createPhone({storageRows = {}, clock, ...initialState} = {}) {
       return getWindows(phone.state);
     },
 
-    update(patch) {
+    updateState(patch) {
       assertKnownFields(patch);
       const previousState = phone.state;
       const state = startRequiredComponents({...previousState, ...patch});
       const cardRefusal = state.card && getCardRefusal(state);
       phone.state = cardRefusal ? {...state, card: null} : state;
-      phone.runtime.emit('stateChange', {state: phone.state, previousState});
+      phone.runtime.emitEvent('stateChange', {
+        state: phone.state,
+        previousState,
+      });
       if (cardRefusal) {
-        phone.runtime.emit('cardDismiss', cardRefusal);
+        phone.runtime.emitEvent('cardDismiss', cardRefusal);
       }
       [...subscribers].forEach(subscriber => subscriber());
     },
 
-    subscribe(subscriber) {
+    addStateListener(subscriber) {
       subscribers.add(subscriber);
       return () => subscribers.delete(subscriber);
     },

@@ -30,7 +30,7 @@ export function createLifecycleControls(phone) {
 
   function endProcess(patch) {
     replaceRuntime();
-    phone.update({
+    phone.updateState({
       ...RUNTIME_STATE,
       ...getStateWithoutActivity(),
       isProcessRunning: false,
@@ -42,23 +42,23 @@ export function createLifecycleControls(phone) {
   return {
     startRuntime() {
       replaceRuntime();
-      phone.update({...RUNTIME_STATE, isProcessRunning: true});
+      phone.updateState({...RUNTIME_STATE, isProcessRunning: true});
       return phone.runtime;
     },
 
     /** Destroys the Activity and leaves the process running. */
     closeFromRecents() {
       phone.dismissCard(DISMISS_REASONS.systemAction);
-      phone.update(getStateWithoutActivity());
+      phone.updateState(getStateWithoutActivity());
     },
 
     /** An enabled accessibility service then starts a new process. */
     killProcess: () => endProcess(),
 
-    forceStop: () => endProcess({isAccessibilityEnabled: false}),
+    forceStopApp: () => endProcess({isAccessibilityEnabled: false}),
 
     /** Ends on the launcher, unlocked, after downtimeMs. */
-    reboot(downtimeMs = 0) {
+    rebootDevice(downtimeMs = 0) {
       phone.clock.advanceTime(downtimeMs);
       phone.clock.recordBoot();
       endProcess({
@@ -72,7 +72,7 @@ export function createLifecycleControls(phone) {
     },
 
     /** Clears storage and permissions. The Play purchase stays. */
-    reinstall() {
+    reinstallApp() {
       phone.storageRows.clear();
       endProcess({
         isAccessibilityEnabled: false,

@@ -3,7 +3,7 @@ import {PACKAGES} from './packages';
 
 export function createNavigationControls(phone) {
   function showLauncher() {
-    phone.update({
+    phone.updateState({
       foregroundApp: PACKAGES.launcher,
       intent: null,
       backStack: [],
@@ -26,7 +26,7 @@ export function createNavigationControls(phone) {
       ].filter(
         entry => ![packageName, PACKAGES.recents].includes(entry.foregroundApp),
       );
-      phone.update({
+      phone.updateState({
         foregroundApp: packageName,
         intent,
         backStack,
@@ -42,14 +42,17 @@ export function createNavigationControls(phone) {
       if (backStack.length === 0) {
         showLauncher();
       } else {
-        phone.update({...backStack.at(-1), backStack: backStack.slice(0, -1)});
+        phone.updateState({
+          ...backStack.at(-1),
+          backStack: backStack.slice(0, -1),
+        });
       }
     },
 
     dismissCard(reason) {
       if (phone.state.card !== null) {
-        phone.update({card: null});
-        phone.runtime.emit('cardDismiss', reason);
+        phone.updateState({card: null});
+        phone.runtime.emitEvent('cardDismiss', reason);
       }
     },
 
@@ -73,7 +76,7 @@ export function createNavigationControls(phone) {
     },
 
     openShade: (shadePage = 'notifications') =>
-      phone.update({isShadeOpen: true, shadePage}),
+      phone.updateState({isShadeOpen: true, shadePage}),
 
     pressBack() {
       const {state, runtime} = phone;
@@ -81,26 +84,27 @@ export function createNavigationControls(phone) {
         return;
       }
       if (state.isShadeOpen) {
-        phone.update({isShadeOpen: false});
+        phone.updateState({isShadeOpen: false});
       } else if (state.card !== null) {
-        runtime.emit('cardBack');
+        runtime.emitEvent('cardBack');
       } else if (state.dialog !== null) {
         dismissDialog();
       } else if (
         state.foregroundApp === PACKAGES.brim &&
         runtime.hasListener('backPress')
       ) {
-        runtime.emit('backPress');
+        runtime.emitEvent('backPress');
       } else {
         phone.leaveApp();
       }
     },
 
-    lock: () => phone.update({isLocked: true, isShadeOpen: false, toast: null}),
+    lockScreen: () =>
+      phone.updateState({isLocked: true, isShadeOpen: false, toast: null}),
 
-    unlock: () => phone.update({isLocked: false}),
+    unlockScreen: () => phone.updateState({isLocked: false}),
 
-    rotate: (rotation = phone.state.rotation === 0 ? 90 : 0) =>
-      phone.update({rotation}),
+    rotateScreen: (rotation = phone.state.rotation === 0 ? 90 : 0) =>
+      phone.updateState({rotation}),
   };
 }

@@ -41,7 +41,7 @@ export function createRuntime() {
 
     // As on Android, an event caused by a service call arrives after that call
     // returns. An event caused by a control of the phone arrives at once.
-    emit(eventName, payload) {
+    emitEvent(eventName, payload) {
       eventQueue.push({eventName, payload});
       if (isInServiceCall) {
         Promise.resolve().then(flushEvents);

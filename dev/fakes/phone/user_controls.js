@@ -6,7 +6,7 @@ export function createUserControls(phone) {
     const copiedAt = phone.state.recordsClipTimestamps
       ? phone.clock.getWallTimeMs()
       : 0;
-    phone.update({clip: {text, isSensitive, copiedAt}});
+    phone.updateState({clip: {text, isSensitive, copiedAt}});
   }
 
   return {
@@ -16,12 +16,12 @@ export function createUserControls(phone) {
       if (!zone?.enabledGestures.includes(gesture)) {
         return false;
       }
-      phone.vibrate(zone.hapticLevel);
-      phone.runtime.emit('gesture', gesture);
+      phone.recordVibration(zone.hapticLevel);
+      phone.runtime.emitEvent('gesture', gesture);
       return true;
     },
 
-    vibrate(hapticLevel) {
+    recordVibration(hapticLevel) {
       if (hapticLevel > 0) {
         phone.logs.vibrations.push(hapticLevel);
       }
@@ -29,7 +29,7 @@ export function createUserControls(phone) {
 
     pressCapsule() {
       if (phone.windows.capsule) {
-        phone.runtime.emit('capsulePress');
+        phone.runtime.emitEvent('capsulePress');
       }
     },
 
@@ -47,7 +47,10 @@ export function createUserControls(phone) {
       isFromPasswordField = false,
     } = {}) {
       if (phone.state.isCaptureEnabled && isServiceConnected(phone.state)) {
-        phone.runtime.emit('copyClick', {sourcePackage, isFromPasswordField});
+        phone.runtime.emitEvent('copyClick', {
+          sourcePackage,
+          isFromPasswordField,
+        });
       }
     },
 
@@ -57,11 +60,13 @@ export function createUserControls(phone) {
      * Closes the open dialog. answer is 'allow' or 'deny' for contacts, a
      * buy() status for a purchase, or null to dismiss it.
      */
-    answerDialog: answer => phone.runtime.emit('dialogAnswer', answer),
+    answerDialog: answer => phone.runtime.emitEvent('dialogAnswer', answer),
 
     uninstallApp(packageName) {
       const {apps, foregroundApp} = phone.state;
-      phone.update({apps: apps.filter(app => app.packageName !== packageName)});
+      phone.updateState({
+        apps: apps.filter(app => app.packageName !== packageName),
+      });
       if (foregroundApp === packageName) {
         phone.leaveApp();
       }
@@ -72,18 +77,19 @@ export function createUserControls(phone) {
      * Without a connection to Play, Brim learns of it from its next query.
      */
     setPurchaseStatus(purchaseStatus) {
-      phone.update({purchaseStatus});
-      phone.runtime.emit('storeUpdate');
+      phone.updateState({purchaseStatus});
+      phone.runtime.emitEvent('storeUpdate');
     },
 
     /** Play sends no update for a declined payment; the next query shows it. */
-    declinePendingPayment: () => phone.update({purchaseStatus: 'not_owned'}),
+    declinePendingPayment: () =>
+      phone.updateState({purchaseStatus: 'not_owned'}),
 
     advanceTime: durationMs => phone.clock.advanceTime(durationMs),
 
     setSystemTime(wallTimeMs) {
       phone.clock.setWallTime(wallTimeMs);
-      phone.runtime.emit('timeChange');
+      phone.runtime.emitEvent('timeChange');
     },
   };
 }

@@ -49,7 +49,7 @@ export function createFakeBilling(phone, runtime) {
       status === PURCHASE_STATUSES.pending ||
       (isSettled && state.hasUnsettledPurchase)
     ) {
-      phone.update({hasUnsettledPurchase: !isSettled});
+      phone.updateState({hasUnsettledPurchase: !isSettled});
     }
     return createResult(status);
   }
@@ -59,7 +59,7 @@ export function createFakeBilling(phone, runtime) {
   function refreshPurchase() {
     connectToStore();
     if (!phone.state.isStoreStalled) {
-      runtime.emit('purchaseChange', queryPurchase());
+      runtime.emitEvent('purchaseChange', queryPurchase());
     }
   }
 
@@ -72,7 +72,7 @@ export function createFakeBilling(phone, runtime) {
     const isOrdered =
       answer === PURCHASE_STATUSES.purchased ||
       answer === PURCHASE_STATUSES.pending;
-    phone.update({
+    phone.updateState({
       dialog: null,
       purchaseStatus: isOrdered ? answer : purchaseStatus,
     });
@@ -108,7 +108,7 @@ export function createFakeBilling(phone, runtime) {
         return createResult(PURCHASE_STATUSES.unavailable);
       }
       // The purchase sheet asks Play's server, which also refreshes the cache.
-      phone.update({staleCacheStatus: null});
+      phone.updateState({staleCacheStatus: null});
       return state.purchaseStatus === PURCHASE_STATUSES.notOwned
         ? processStatus(await runPurchaseFlow())
         : queryPurchase();

@@ -31,7 +31,7 @@ export function createFakeClipboard(phone, runtime) {
     }
     handledClip = {id: getClipId(clip), isPassword: isFromPasswordField};
     if (!isFromPasswordField) {
-      runtime.emit('copy', {
+      runtime.emitEvent('copy', {
         text: clip.text.trimStart().slice(0, MAX_COPY_EVENT_LENGTH),
         sourcePackage,
         copiedAt: clip.copiedAt,
@@ -72,7 +72,8 @@ export function createFakeClipboard(phone, runtime) {
       }
     },
 
-    setCaptureEnabled: isEnabled => phone.update({isCaptureEnabled: isEnabled}),
+    setCaptureEnabled: isEnabled =>
+      phone.updateState({isCaptureEnabled: isEnabled}),
 
     addCopyListener: listener => runtime.addListener('copy', listener),
   };

@@ -36,7 +36,7 @@ export function createFakeContacts(phone, runtime) {
         state.contactsDialogAnswer === 'prompt'
           ? await promptDialog(phone, runtime, 'contacts')
           : state.contactsDialogAnswer;
-      phone.update({
+      phone.updateState({
         dialog: null,
         canReadContacts: answer === 'allow',
         contactsDenialCount:

@@ -4,7 +4,7 @@ import {isServiceConnected} from '../phone/selectors';
 
 const GLOBAL_ACTION_EFFECTS = {
   [GLOBAL_ACTIONS.back]: phone => phone.pressBack(),
-  [GLOBAL_ACTIONS.lockScreen]: phone => phone.lock(),
+  [GLOBAL_ACTIONS.lockScreen]: phone => phone.lockScreen(),
   [GLOBAL_ACTIONS.notifications]: phone => phone.openShade(),
   [GLOBAL_ACTIONS.quickSettings]: phone => phone.openShade('quick_settings'),
   [GLOBAL_ACTIONS.recents]: phone => phone.pressRecents(),
@@ -23,7 +23,7 @@ export function createFakeDevice(phone) {
     async toggleFlashlight() {
       const {torch} = phone.state;
       if (torch === 'on' || torch === 'off') {
-        phone.update({torch: torch === 'on' ? 'off' : 'on'});
+        phone.updateState({torch: torch === 'on' ? 'off' : 'on'});
       }
       return phone.state.torch;
     },
@@ -34,7 +34,7 @@ export function createFakeDevice(phone) {
       }
       phone.dismissCard(DISMISS_REASONS.systemAction);
       phone.logs.screenshots.push({foregroundApp: phone.state.foregroundApp});
-      phone.update({screenshotCount: phone.state.screenshotCount + 1});
+      phone.updateState({screenshotCount: phone.state.screenshotCount + 1});
       return true;
     },
 
@@ -51,7 +51,9 @@ export function createFakeDevice(phone) {
     async sendMediaKey(key) {
       const {media} = phone.state;
       if (media !== null) {
-        phone.update({media: {...media, ...MEDIA_KEY_PATCHES[key](media)}});
+        phone.updateState({
+          media: {...media, ...MEDIA_KEY_PATCHES[key](media)},
+        });
       }
       phone.logs.mediaKeys.push(key);
     },

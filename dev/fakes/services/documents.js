@@ -9,7 +9,7 @@ const createResult = (status, name = null, text = null) => ({
 /** Saves to phone.state.documentFile, and picks that file. */
 function createMemoryPicker(phone) {
   return {
-    saveFile: documentFile => phone.update({documentFile}),
+    saveFile: documentFile => phone.updateState({documentFile}),
     pickFile: async () => phone.state.documentFile,
   };
 }

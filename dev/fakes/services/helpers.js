@@ -33,7 +33,7 @@ export function promptDialog(phone, runtime, dialog) {
       unsubscribe();
       resolve(answer);
     });
-    phone.update({dialog});
+    phone.updateState({dialog});
   });
 }
 

@@ -14,21 +14,21 @@ export function createFakeNotch(phone, runtime) {
     queuedGesture = null;
     const ageMs = phone.clock.getElapsedRealtimeMs() - queuedAtMs;
     if (ageMs <= MAX_QUEUED_GESTURE_AGE_MS) {
-      runtime.emit('gesture', gesture);
+      runtime.emitEvent('gesture', gesture);
     }
   }
 
   return {
     showZone: zone =>
-      phone.update({
+      phone.updateState({
         requestedZone: {
           ...zone,
           zoneBounds: {...zone.zoneBounds},
           enabledGestures: [...zone.enabledGestures],
         },
       }),
-    hideZone: () => phone.update({requestedZone: null}),
-    vibrate: hapticLevel => phone.vibrate(hapticLevel),
+    hideZone: () => phone.updateState({requestedZone: null}),
+    vibrate: hapticLevel => phone.recordVibration(hapticLevel),
     addGestureListener(listener) {
       stopQueueing();
       const unsubscribe = runtime.addListener('gesture', listener);

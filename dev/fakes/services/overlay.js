@@ -7,33 +7,35 @@ export function createFakeOverlay(phone, runtime) {
   const createWindowId = () => ++windowCount;
 
   return {
-    // phone.update dismisses a card that Android would refuse.
+    // phone.updateState dismisses a card that Android would refuse.
     showCard({needsKeyboard}) {
       const {card} = phone.state;
-      phone.update(
+      phone.updateState(
         card
           ? {card: {...card, needsKeyboard}}
           : {card: {id: createWindowId(), needsKeyboard}, isShadeOpen: false},
       );
     },
-    hideCard: () => phone.update({card: null}),
+    hideCard: () => phone.updateState({card: null}),
     addCardBackListener: listener => runtime.addListener('cardBack', listener),
     addCardDismissListener: listener =>
       runtime.addListener('cardDismiss', listener),
 
     showCapsule: capsule =>
-      phone.update({requestedCapsule: {...capsule, style: {...capsule.style}}}),
-    hideCapsule: () => phone.update({requestedCapsule: null}),
+      phone.updateState({
+        requestedCapsule: {...capsule, style: {...capsule.style}},
+      }),
+    hideCapsule: () => phone.updateState({requestedCapsule: null}),
     addCapsulePressListener: listener =>
       runtime.addListener('capsulePress', listener),
 
     showToast(message, tone = 'info') {
       if (canDrawWindows(phone.state)) {
         phone.logs.toasts.push(message);
-        phone.update({toast: {id: createWindowId(), message, tone}});
+        phone.updateState({toast: {id: createWindowId(), message, tone}});
       }
     },
-    hideToast: () => phone.update({toast: null}),
+    hideToast: () => phone.updateState({toast: null}),
     openActivity: () => launchPackage(phone, PACKAGES.brim),
   };
 }

@@ -29,7 +29,7 @@ export function createFakePermissions(phone, runtime) {
       if (!isServiceConnected(phone.state)) {
         return false;
       }
-      phone.update({isAccessibilityEnabled: false});
+      phone.updateState({isAccessibilityEnabled: false});
       return true;
     },
   };

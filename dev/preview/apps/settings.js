@@ -8,19 +8,22 @@ const PAGES = {
     label: 'Use Brim',
     field: 'isAccessibilityEnabled',
     setValue: (phone, isOn) =>
-      phone.update({isAccessibilityEnabled: isOn, isServiceCrashed: false}),
+      phone.updateState({
+        isAccessibilityEnabled: isOn,
+        isServiceCrashed: false,
+      }),
   },
   overlay: {
     title: 'Display over other apps',
     label: 'Allow display over other apps',
     field: 'canDrawOverlays',
-    setValue: (phone, isOn) => phone.update({canDrawOverlays: isOn}),
+    setValue: (phone, isOn) => phone.updateState({canDrawOverlays: isOn}),
   },
   battery: {
     title: 'Battery optimization',
     label: 'Optimize Brim',
     field: 'isBatteryOptimized',
-    setValue: (phone, isOn) => phone.update({isBatteryOptimized: isOn}),
+    setValue: (phone, isOn) => phone.updateState({isBatteryOptimized: isOn}),
   },
   app: {
     title: 'App info',
@@ -28,7 +31,7 @@ const PAGES = {
     field: 'canReadContacts',
     setValue: (phone, isOn) =>
       isOn
-        ? phone.update({canReadContacts: true})
+        ? phone.updateState({canReadContacts: true})
         : phone.revokeContactsPermission(),
   },
 };

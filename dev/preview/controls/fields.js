@@ -11,12 +11,12 @@ export function Group({title, children}) {
 }
 
 export function FieldSwitch({label, field}) {
-  const {state, update} = usePhone();
+  const {state, updateState} = usePhone();
   return (
     <Switch
       label={label}
       isOn={Boolean(state[field])}
-      onChange={isOn => update({[field]: isOn})}
+      onChange={isOn => updateState({[field]: isOn})}
     />
   );
 }
@@ -38,13 +38,13 @@ export function Select({label, options, value, onChange}) {
 }
 
 export function FieldSelect({label, field, options}) {
-  const {state, update} = usePhone();
+  const {state, updateState} = usePhone();
   return (
     <Select
       label={label}
       options={options}
       value={state[field]}
-      onChange={value => update({[field]: value})}
+      onChange={value => updateState({[field]: value})}
     />
   );
 }

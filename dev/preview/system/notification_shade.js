@@ -2,7 +2,7 @@ import {usePhone} from '../phone_context';
 import {Switch} from '../switch';
 
 export function NotificationShade() {
-  const {state, update} = usePhone();
+  const {state, updateState} = usePhone();
   const isQuickSettings = state.shadePage === 'quick_settings';
   return (
     <section
@@ -11,18 +11,18 @@ export function NotificationShade() {
       <Switch
         label="Flashlight"
         isOn={state.torch === 'on'}
-        onChange={isOn => update({torch: isOn ? 'on' : 'off'})}
+        onChange={isOn => updateState({torch: isOn ? 'on' : 'off'})}
       />
       <Switch
         label="Airplane mode"
         isOn={state.isAirplaneMode}
-        onChange={isAirplaneMode => update({isAirplaneMode})}
+        onChange={isAirplaneMode => updateState({isAirplaneMode})}
       />
       {isQuickSettings && (
         <Switch
           label="Dark theme"
           isOn={state.isDarkMode}
-          onChange={isDarkMode => update({isDarkMode})}
+          onChange={isDarkMode => updateState({isDarkMode})}
         />
       )}
       {state.media && (
@@ -32,7 +32,7 @@ export function NotificationShade() {
         </div>
       )}
       <p>{isQuickSettings ? 'Quick settings' : 'No notifications'}</p>
-      <button onClick={() => update({isShadeOpen: false})}>Close</button>
+      <button onClick={() => updateState({isShadeOpen: false})}>Close</button>
     </section>
   );
 }

@@ -18,11 +18,14 @@ const ICONS = {
 };
 
 export function Toast({toast}) {
-  const {update} = usePhone();
+  const {updateState} = usePhone();
   useEffect(() => {
-    const timer = setTimeout(() => update({toast: null}), TOAST_DURATION_MS);
+    const timer = setTimeout(
+      () => updateState({toast: null}),
+      TOAST_DURATION_MS,
+    );
     return () => clearTimeout(timer);
-  }, [update]);
+  }, [updateState]);
 
   return (
     <div

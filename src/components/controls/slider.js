@@ -2,7 +2,7 @@ import {useRef, useState} from 'react';
 import {Text, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useTheme} from '../../theme/theme_context';
-import {clamp} from '../../utils/math';
+import {clampNumber} from '../../utils/math';
 import {getAccessibilityActionProps} from './accessibility_actions';
 import {isSecondTap} from './use_double_tap_guard';
 
@@ -26,7 +26,7 @@ export function Slider({
 }) {
   const {tw} = useTheme();
   const [width, setWidth] = useState(0);
-  const value = clamp(unclampedValue, min, max);
+  const value = clampNumber(unclampedValue, min, max);
   const draggedValue = useRef(value);
   const ignoresTap = useRef(false);
   const trackLength = Math.max(width - THUMB_SIZE, 1);
@@ -34,13 +34,13 @@ export function Slider({
 
   const getValueAt = x =>
     Math.round(
-      min + clamp((x - THUMB_SIZE / 2) / trackLength, 0, 1) * (max - min),
+      min + clampNumber((x - THUMB_SIZE / 2) / trackLength, 0, 1) * (max - min),
     );
   const moveThumb = ({x}) => {
     draggedValue.current = getValueAt(x);
     onChange(draggedValue.current);
   };
-  const commitStep = step => onCommit(clamp(value + step, min, max));
+  const commitStep = step => onCommit(clampNumber(value + step, min, max));
 
   // Gesture handler events have no time stamp, so the double tap guard reads
   // React Native's event for the same touch, without becoming its responder.

@@ -3,7 +3,7 @@ import {useId} from 'react';
 import {Text, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from '../../theme/theme_context';
-import {clamp} from '../../utils/math';
+import {clampNumber} from '../../utils/math';
 import {getUprightDisplay, getUprightZone} from '../../utils/zone_geometry';
 import {useStore} from '../store_context';
 import {TouchDemo} from './touch_demo';
@@ -34,7 +34,7 @@ function getShapes(display, zoneSettings) {
     anchorX: drawnAnchorX,
     cutout,
     zone: {
-      left: clamp(
+      left: clampNumber(
         zoneLeft,
         SCREEN_MARGIN,
         PHONE_WIDTH - SCREEN_MARGIN - zoneWidth,

@@ -1,4 +1,4 @@
-import {clamp} from '../../utils/math';
+import {clampNumber} from '../../utils/math';
 
 export const GRID_PADDING = 8;
 export const SLOT_ICON_SIZE = 52;
@@ -35,9 +35,9 @@ export function createGridLayout({maxWidth, columnCount, rowGap = 0}) {
     }),
     /** Returns the index, below cellCount, of the cell nearest to a position. */
     findIndex({x, y}, cellCount) {
-      const column = clamp(Math.round(x / cellWidth), 0, columnCount - 1);
+      const column = clampNumber(Math.round(x / cellWidth), 0, columnCount - 1);
       const lastRow = getRowCount(cellCount) - 1;
-      const row = clamp(Math.round(y / rowHeight), 0, lastRow);
+      const row = clampNumber(Math.round(y / rowHeight), 0, lastRow);
       return Math.min(row * columnCount + column, cellCount - 1);
     },
   };

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {observer} from 'mobx-react-lite';
 import {useTheme} from '../../theme/theme_context';
-import {clamp} from '../../utils/math';
+import {clampNumber} from '../../utils/math';
 import {useActionDescription} from '../actions/use_action_description';
 import {IconButton} from '../controls/icon_button';
 import {SLOT_ICON_SIZE} from './grid_layout';
@@ -26,7 +26,7 @@ export const RemoveBadge = observer(function RemoveBadge({
       // The target grows only away from the icon, where a tap changes the slot.
       hitSlop={{
         top: MAX_HIT_SLOP,
-        right: clamp(distanceToNextIcon, 0, MAX_HIT_SLOP),
+        right: clampNumber(distanceToNextIcon, 0, MAX_HIT_SLOP),
       }}
       onPress={onPress}
       style={[

@@ -1,7 +1,7 @@
 import {useWindowDimensions, View} from 'react-native';
 import {MAX_SCREEN_WIDTH} from '../../components/layout/screen';
 import {useTheme} from '../../theme/theme_context';
-import {clamp} from '../../utils/math';
+import {clampNumber} from '../../utils/math';
 
 const MAX_COLUMN_COUNT = 3;
 // The window width in dp that one column needs at a font scale of 1, with its
@@ -11,7 +11,7 @@ const MIN_COLUMN_WIDTH = 104;
 export function getColumnCount({width, fontScale}) {
   const gridWidth = Math.min(width, MAX_SCREEN_WIDTH);
   const count = Math.floor(gridWidth / (MIN_COLUMN_WIDTH * fontScale));
-  return clamp(count, 1, MAX_COLUMN_COUNT);
+  return clampNumber(count, 1, MAX_COLUMN_COUNT);
 }
 
 /** Rows of equally wide tiles, with fewer columns at large font sizes. */

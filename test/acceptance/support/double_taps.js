@@ -68,7 +68,7 @@ export async function paceClicks(page) {
  * Taps the center of locator, lets the screen change, and taps the same point.
  * The events are stamped TAP_INTERVAL_MS apart, however slow the machine is.
  */
-export async function doubleTap(locator) {
+export async function doubleTapElement(locator) {
   const page = locator.page();
   await locator.hover();
   await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);

@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 import {PACKAGES} from '../../../dev/fakes';
 import {readStoredRecords} from '../../../dev/sample_data';
-import {doubleTap, paceClicks} from './double_taps';
+import {doubleTapElement, paceClicks} from './double_taps';
 import {buildPhoneOptions} from './phone_options';
 import {
   dragElement,
@@ -13,19 +13,19 @@ import {recordToasts} from './toast_recorder';
 
 // Each becomes an async method that calls that control of createPhone.
 const CONTROL_NAMES = [
-  'update',
+  'updateState',
   'openApp',
   'openBrim',
   'pressHome',
   'pressBack',
-  'lock',
-  'unlock',
-  'rotate',
+  'lockScreen',
+  'unlockScreen',
+  'rotateScreen',
   'closeFromRecents',
   'killProcess',
-  'forceStop',
-  'reboot',
-  'reinstall',
+  'forceStopApp',
+  'rebootDevice',
+  'reinstallApp',
   'revokeContactsPermission',
   'uninstallApp',
   'setPurchaseStatus',
@@ -58,17 +58,17 @@ export class PhoneDriver {
     this.capsule = page.getByTestId('capsule');
     this.nativeToast = page.getByTestId('toast');
 
-    this.doubleTap = doubleTap;
-    this.drag = dragElement;
+    this.doubleTapElement = doubleTapElement;
+    this.dragElement = dragElement;
     this.startDrag = startDrag;
-    this.longPress = longPressElement;
+    this.longPressElement = longPressElement;
     for (const name of CONTROL_NAMES) {
       this[name] = (...args) => this.callControl(name, args);
     }
   }
 
   /** Loads the preview, once for each test. See buildPhoneOptions. */
-  async start(options = {}) {
+  async startPreview(options = {}) {
     await this.page.addInitScript(phoneOptions => {
       if (window === window.top) {
         window.phoneOptions = phoneOptions;
@@ -102,7 +102,7 @@ export class PhoneDriver {
     );
   }
 
-  /** Makes GET /limits respond with body. Call it before start. */
+  /** Makes GET /limits respond with body. Call it before startPreview. */
   async mockLimits(body, status = 200) {
     await this.page.route('**/limits', route =>
       route.fulfill({status, json: body}),

@@ -57,7 +57,7 @@ describe('a failed write', () => {
 
   it('is retried with the next write of any collection', async () => {
     const {phone, settings} = await failPinWrite();
-    phone.update({failsStorageWrites: false});
+    phone.updateState({failsStorageWrites: false});
 
     await settings.updateRecord({theme: 'light'});
 
@@ -124,7 +124,7 @@ describe('an unreadable collection', () => {
       notes: buildNotes(2),
       phoneState: {failsStorageReads: true},
     });
-    phone.update({failsStorageReads: false});
+    phone.updateState({failsStorageReads: false});
 
     await root.persistence.retryFailures();
 
@@ -137,7 +137,7 @@ describe('an unreadable collection', () => {
       phoneState: {failsStorageReads: ['settings']},
     });
     await settings.updateRecord({onboardingDone: true});
-    phone.update({failsStorageReads: false});
+    phone.updateState({failsStorageReads: false});
     await root.persistence.retryFailures();
 
     const restarted = await restartProcess(phone);
