@@ -113,7 +113,7 @@ for (const [name, {leaveCard, removeCause}] of Object.entries(CARD_EXITS)) {
     await leaveCard(phone);
 
     await expect(getTextField(phone)).toBeHidden();
-    await recover?.(phone);
+    await removeCause?.(phone);
     await phone.openCard('swipe_down');
     await expect(getTextField(phone)).toHaveValue(TEXT);
   });
