@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react-lite';
 import {useState} from 'react';
-import {FlatList, View} from 'react-native';
+import {FlatList} from 'react-native';
 import {CardNoteCell} from '../components/cells/card_note_cell';
 import {NoResultsState} from '../components/feedback/empty_state';
 import {StorageGate} from '../components/feedback/storage_gate';
@@ -26,12 +26,7 @@ const MAX_LIST_HEIGHT = 342;
 
 const isDraft = row => row.noteId !== undefined;
 
-function Divider() {
-  const {tw} = useTheme();
-  return <View style={tw`h-px bg-border`} />;
-}
-
-function DraftRow({draft: {noteId, text}, query, onShowView}) {
+function DraftRow({draft: {noteId, text}, query, hasDivider, onShowView}) {
   const {noteLines, notes} = useStore();
 
   function getView() {
@@ -47,6 +42,7 @@ function DraftRow({draft: {noteId, text}, query, onShowView}) {
   return (
     <CardNoteCell
       isDraft
+      hasDivider={hasDivider}
       text={text}
       query={query}
       status="Not saved yet"
@@ -57,7 +53,15 @@ function DraftRow({draft: {noteId, text}, query, onShowView}) {
   );
 }
 
-function NoteRow({note, query, nowMs, isMenuOpen, onToggleMenu, onShowView}) {
+function NoteRow({
+  note,
+  query,
+  nowMs,
+  hasDivider,
+  isMenuOpen,
+  onToggleMenu,
+  onShowView,
+}) {
   const {cards, notes} = useStore();
   const options = getNoteMenuOptions(notes, note, noteId =>
     onShowView({type: CARD_TYPES.noteEditor, noteId}),
@@ -73,6 +77,7 @@ function NoteRow({note, query, nowMs, isMenuOpen, onToggleMenu, onShowView}) {
   return (
     <CardNoteCell
       text={note.text}
+      hasDivider={hasDivider}
       query={query}
       status={note.pinned && 'Pinned'}
       date={formatTimestamp(note.createdAt, nowMs)}
@@ -99,12 +104,18 @@ export const NoteCardRows = observer(function NoteCardRows({
     .filter(draft => matchesQuery(draft.text, query))
     .concat(pinned, recent);
 
-  const renderRow = ({item: row}) =>
+  const renderRow = ({item: row, index}) =>
     isDraft(row) ? (
-      <DraftRow draft={row} query={query} onShowView={onShowView} />
+      <DraftRow
+        draft={row}
+        hasDivider={index > 0}
+        query={query}
+        onShowView={onShowView}
+      />
     ) : (
       <NoteRow
         note={row}
+        hasDivider={index > 0}
         query={query}
         nowMs={nowMs}
         isMenuOpen={row.id === menuNoteId}
@@ -139,7 +150,6 @@ export const NoteCardRows = observer(function NoteCardRows({
           data={rows}
           keyExtractor={row => (isDraft(row) ? `draft/${row.noteId}` : row.id)}
           renderItem={renderRow}
-          ItemSeparatorComponent={Divider}
           keyboardShouldPersistTaps="handled"
           initialNumToRender={INITIAL_ROW_COUNT}
           windowSize={WINDOW_SIZE}

@@ -1,4 +1,4 @@
-import {observable} from 'mobx';
+import {compareStructural, observable} from 'mobx';
 import {flow, getEnv, types} from 'mobx-state-tree';
 import {createNameRanker, normalizeName, rankItems} from '../utils/name_search';
 import {createSearchIndex} from '../utils/search_index';
@@ -99,11 +99,19 @@ export const AppsStore = types
       }),
 
       setAppInfo(packageName, appInfo) {
-        self.appInfos.set(packageName, appInfo);
+        if (!compareStructural(self.appInfos.get(packageName), appInfo)) {
+          self.appInfos.set(packageName, appInfo);
+        }
       },
 
-      invalidateAppInfos() {
+      /** Views that mount from now on load their app info again. */
+      expireAppInfos() {
         requestedPackages.clear();
+      },
+
+      /** Mounted views load it again too. */
+      invalidateAppInfos() {
+        self.expireAppInfos();
         self.infoRevision += 1;
       },
     };

@@ -63,7 +63,7 @@ function startReactions(root, services) {
   );
   // Apps can be installed or removed only while the user is elsewhere.
   runOnCondition(isActivityVisible, apps.invalidateAppInfos);
-  runOnCondition(isCardOpen, apps.invalidateAppInfos);
+  runOnCondition(isCardOpen, apps.expireAppInfos);
   reaction(
     () => capture.isActive,
     isActive => services.clipboard.setCaptureEnabled(isActive),

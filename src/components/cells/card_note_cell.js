@@ -33,6 +33,7 @@ export function CardNoteCell({
   status,
   date,
   isDraft = false,
+  hasDivider,
   menuOptions,
   onCornerPress,
   ...props
@@ -45,6 +46,7 @@ export function CardNoteCell({
     <View
       style={[
         tw`flex-row items-center pr-1`,
+        hasDivider && tw`border-t border-border`,
         menuOptions && tw`bg-surfaceMuted`,
       ]}>
       <Touchable

@@ -3,6 +3,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pin from 'lucide-react-native/icons/pin';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {observer} from 'mobx-react-lite';
+import {useDeferredValue} from 'react';
 import {ScrollView, Text, View} from 'react-native';
 import {CARD_TYPES} from '../../stores/Cards';
 import {useTheme} from '../../theme/theme_context';
@@ -76,8 +77,13 @@ const SuggestedChips = observer(function SuggestedChips() {
 export const NoteChips = observer(function NoteChips({onRestore, style}) {
   const {tw} = useTheme();
   const {cancelledDraft, count} = useStore().notes;
+  // The chips follow the first render, so that the field and keyboard do not wait.
+  const isFirstRender = useDeferredValue(false, true);
   if (!cancelledDraft && count === 0) {
     return null;
+  }
+  if (isFirstRender) {
+    return <View style={tw`h-12`} />;
   }
   return (
     <ScrollView
