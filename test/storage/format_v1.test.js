@@ -8,6 +8,8 @@ import {
 
 // The drafts move to one key, and the last copy is removed.
 const MIGRATED_KEYS = ['cardDrafts', 'editorDrafts', 'lastCopy'];
+// Android itself now decides whether to ask for contacts access again.
+const OBSOLETE_FIELDS = ['hasRequestedContacts'];
 const COLLECTION_KEYS = Object.keys(FORMAT_V1_ROWS).filter(
   key => /^\w+$/.test(key) && !MIGRATED_KEYS.includes(key),
 );
@@ -20,6 +22,11 @@ const openFixture = () =>
 
 const getFixtureRecords = key =>
   readStoredRecords(new Map(Object.entries(FORMAT_V1_ROWS)), key);
+
+const removeObsoleteFields = record =>
+  Object.fromEntries(
+    Object.entries(record).filter(([name]) => !OBSOLETE_FIELDS.includes(name)),
+  );
 
 const findCollection = (root, key) =>
   root.persistence.collections.find(
@@ -34,7 +41,7 @@ it.each(COLLECTION_KEYS)('opens every record and field of %s', async key => {
   expect({isDamaged, readStatus, records}).toMatchObject({
     isDamaged: false,
     readStatus: 'ready',
-    records: getFixtureRecords(key),
+    records: getFixtureRecords(key).map(removeObsoleteFields),
   });
 });
 
