@@ -25,14 +25,16 @@ function getHeaderTitle([firstLine, ...otherLines], fontScale) {
   return fitsHeader && otherLines.some(hasLabel) ? title : null;
 }
 
-function NoteHeader({title = 'Note', children}) {
+/** title is the first line of the note, or null if the text shows that line. */
+function NoteHeader({title = null, children}) {
   const {cards} = useStore();
   return (
     <CardHeader
       icon={NotebookPen}
       tint="amber"
-      title={title}
+      title={title ?? 'Note'}
       titleLineCount={2}
+      isTitleSelectable={title !== null}
       onBack={cards.hasPreviousView && (() => cards.goBack())}>
       {children}
     </CardHeader>
@@ -50,7 +52,7 @@ function OpenedNote({note, isAdding, maxHeight}) {
   return (
     <>
       {fitsHeader && (
-        <NoteHeader title={headerTitle ?? undefined}>
+        <NoteHeader title={headerTitle}>
           <NoteButtons
             note={note}
             onCopy={() => cards.closeCardAndRun(() => notes.copyNote(note.id))}

@@ -15,6 +15,7 @@ import {useStore} from '../components/store_context';
 import {CARD_TYPES} from '../stores/Cards';
 import {useTheme} from '../theme/theme_context';
 import {formatTimestamp} from '../utils/format';
+import {describeLineDraft} from '../utils/note_summary';
 import {matchesQuery} from '../utils/search';
 import {isBlank} from '../utils/text';
 
@@ -27,10 +28,10 @@ const MAX_LIST_HEIGHT = 342;
 const isDraft = row => row.noteId !== undefined;
 
 function DraftRow({draft: {noteId, text}, query, hasDivider, onShowView}) {
-  const {noteLines, notes} = useStore();
+  const {notes} = useStore();
+  const lineNote = notes.findLineNote(noteId);
 
   function getView() {
-    const lineNote = noteLines.findLineNote(noteId);
     if (lineNote) {
       return {type: CARD_TYPES.note, noteId: lineNote.id, isAdding: true};
     }
@@ -45,7 +46,7 @@ function DraftRow({draft: {noteId, text}, query, hasDivider, onShowView}) {
       hasDivider={hasDivider}
       text={text}
       query={query}
-      status="Not saved yet"
+      status={lineNote ? describeLineDraft(lineNote) : 'Not saved yet'}
       accessibilityHint="Continues this draft"
       onPress={() => onShowView(getView())}
       onCornerPress={() => notes.deleteDraft(noteId)}

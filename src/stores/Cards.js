@@ -3,6 +3,8 @@ import {types} from 'mobx-state-tree';
 export const CARD_TYPES = {
   quickNote: 'quick_note',
   notes: 'notes',
+  /** With query and saveCount once another view has covered it. */
+  noteSearch: 'note_search',
   /** With noteId, and isAdding to focus the field that adds a line. */
   note: 'note',
   /** With noteId. */
@@ -22,6 +24,7 @@ export const CARD_TYPES = {
 const CARD_DECLARATIONS = {
   [CARD_TYPES.quickNote]: {needsKeyboard: () => true},
   [CARD_TYPES.noteEditor]: {needsKeyboard: () => true},
+  [CARD_TYPES.noteSearch]: {needsKeyboard: view => view.query === undefined},
   [CARD_TYPES.note]: {needsKeyboard: view => view.isAdding === true},
 };
 

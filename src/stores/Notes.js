@@ -1,10 +1,11 @@
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {nanoid} from 'nanoid/non-secure';
-import {isEmptyNote} from '../utils/checklist';
+import {appendLines, isEmptyNote} from '../utils/checklist';
 import {describeCount, formatNumber} from '../utils/format';
-import {DraftsStore, getLineDraftId, updateDraft} from './Drafts';
+import {DraftsStore, getLineDraftId, getLineNoteId} from './Drafts';
 import {commitUpdates} from './models/Collection';
 import {createTextListModel} from './models/TextList';
+import {getLineUpdates, getNoteUpdates} from './note_updates';
 import {MAX_DRAFT_LENGTH, MAX_NOTE_LENGTH, noteSchema} from './schemas/notes';
 
 export const SAVE_OUTCOMES = {
@@ -20,35 +21,9 @@ export const SAVE_OUTCOMES = {
 const NEAR_LIMIT_COUNT = 3;
 
 /**
- * Returns the outcome of lastAttempt, {noteId, outcome} or null, if it failed
- * for noteId and validate(noteId) shows that the reason still applies.
- */
-export function getCurrentError(lastAttempt, noteId, validate) {
-  if (lastAttempt?.noteId !== noteId) {
-    return null;
-  }
-  const {outcome} = lastAttempt;
-  const isCurrent = outcome === (validate(noteId) ?? SAVE_OUTCOMES.writeFailed);
-  return isCurrent && outcome !== SAVE_OUTCOMES.emptyText ? outcome : null;
-}
-
-/** Returns an update for commitUpdates that edits or appends the note id. */
-const storeNoteText = (id, text, nowMs) => notes => {
-  const index = notes.findIndex(note => note.id === id);
-  if (index === -1) {
-    return [
-      ...notes,
-      {id, text, pinned: false, createdAt: nowMs, updatedAt: nowMs},
-    ];
-  }
-  return notes[index].text === text
-    ? notes
-    : notes.toSpliced(index, 1, {...notes[index], text, updatedAt: nowMs});
-};
-
-/**
  * Saved notes, and the state of every view that edits one. A note is listed
- * only once it is stored; until then its text is a draft.
+ * only once it is stored; until then its text is a draft. Where noteId names a
+ * draft, it can be that of getLineDraftId, whose save appends it to its note.
  */
 export const NotesStore = createTextListModel({
   key: 'notes',
@@ -103,48 +78,76 @@ export const NotesStore = createTextListModel({
       );
       return draft?.noteId ?? self.nextQuickNoteId;
     },
-    /** Returns the outcome that prevents saving noteId now, or null. */
-    validateSave(noteId) {
-      const text = self.getEditorText(noteId);
+    /** Returns the note to which the draft noteId adds a line, if any. */
+    findLineNote(noteId) {
+      const lineNoteId = getLineNoteId(noteId);
+      return lineNoteId === null ? undefined : self.findRecord(lineNoteId);
+    },
+    /** Returns the length of the note that a save of text as noteId stores. */
+    getSavedLength(noteId, text = self.getEditorText(noteId)) {
+      const lineNote = self.findLineNote(noteId);
+      return (lineNote ? appendLines(lineNote.text, text) : text).length;
+    },
+    /** Returns the outcome that prevents a save of text as noteId, or null. */
+    validateSave(noteId, text) {
       if (isEmptyNote(text)) {
         return SAVE_OUTCOMES.emptyText;
       }
-      if (text.length > MAX_NOTE_LENGTH) {
+      if (self.getSavedLength(noteId, text) > MAX_NOTE_LENGTH) {
         return SAVE_OUTCOMES.textTooLong;
       }
       if (!self.isReady) {
         return SAVE_OUTCOMES.readFailed;
       }
-      const isAtLimit = self.count >= getRoot(self).limits.noteLimit;
-      return isAtLimit && !self.findRecord(noteId)
+      const isNew = !self.findRecord(noteId) && !self.findLineNote(noteId);
+      return isNew && self.count >= getRoot(self).limits.noteLimit
         ? SAVE_OUTCOMES.limitReached
         : null;
     },
     /** Returns the outcome of a failed save of noteId while it applies, or null. */
     getSaveError(noteId) {
-      return getCurrentError(self.lastSave, noteId, self.validateSave);
+      const {noteId: savedId, outcome} = self.lastSave ?? {};
+      if (savedId !== noteId || outcome === SAVE_OUTCOMES.emptyText) {
+        return null;
+      }
+      const refusal = self.validateSave(noteId, self.getEditorText(noteId));
+      return outcome === (refusal ?? SAVE_OUTCOMES.writeFailed)
+        ? outcome
+        : null;
     },
   }))
   .actions(self => {
     const {clock} = getEnv(self);
     const root = getRoot(self);
 
-    async function storeDraft(noteId) {
-      const text = self.getEditorText(noteId);
+    async function storeDraft(draft) {
+      const isLine = self.findLineNote(draft.noteId) !== undefined;
+      if (isLine) {
+        // An emptied draft of the note would get the line as its only text.
+        self.clearRedundantDrafts();
+      }
+      const getUpdates = isLine ? getLineUpdates : getNoteUpdates;
+      const {updateNotes, updateDrafts} = getUpdates(
+        draft,
+        clock.getWallTimeMs(),
+      );
       const isStored = await commitUpdates([
-        {
-          collection: self,
-          update: storeNoteText(noteId, text, clock.getWallTimeMs()),
-        },
-        {
-          collection: self.drafts,
-          // Text that was typed during the write stays a draft.
-          update: updateDraft(noteId, draftText =>
-            draftText === text ? null : draftText,
-          ),
-        },
+        {collection: self, update: updateNotes},
+        {collection: self.drafts, update: updateDrafts},
       ]);
       return isStored ? SAVE_OUTCOMES.saved : SAVE_OUTCOMES.writeFailed;
+    }
+
+    /**
+     * Adds draft again, which was cleared when its note had noteText. If that has
+     * changed, it becomes the draft of a new note, so that a save reverts nothing.
+     */
+    function restoreDraft(draft, noteText) {
+      const note = self.findRecord(draft.noteId);
+      const isOutdated = note !== undefined && note.text !== noteText;
+      self.drafts.restoreDraft(
+        isOutdated ? {...draft, noteId: nanoid()} : draft,
+      );
     }
 
     return {
@@ -176,8 +179,10 @@ export const NotesStore = createTextListModel({
         }
         self.isSaving = true;
         const isQuickNote = noteId === self.quickNoteId;
+        const text = self.getEditorText(noteId);
         yield Promise.all([self.loadRecords(), root.loadLimits()]);
-        const outcome = self.validateSave(noteId) ?? (yield storeDraft(noteId));
+        const outcome =
+          self.validateSave(noteId, text) ?? (yield storeDraft({noteId, text}));
         self.lastSave = {noteId, outcome};
         if (outcome === SAVE_OUTCOMES.saved) {
           self.saveCount += 1;
@@ -205,7 +210,7 @@ export const NotesStore = createTextListModel({
       restoreCancelledDraft() {
         if (self.cancelledDraft) {
           self.clearRedundantDrafts();
-          self.drafts.restoreDraft(self.cancelledDraft);
+          restoreDraft(self.cancelledDraft, null);
           self.cancelledDraft = null;
         }
       },
@@ -213,12 +218,13 @@ export const NotesStore = createTextListModel({
       /** Discards a draft, and offers Undo if it had changes. */
       deleteDraft(noteId) {
         const draft = self.hasChanges(noteId) && self.drafts.findDraft(noteId);
+        const noteText = self.findRecord(noteId)?.text;
         self.discardDraft(noteId);
         if (draft) {
           root.toasts.offerUndo({
             kind: self.drafts.storageKey,
             describe: count => describeCount(count, 'draft', 'deleted'),
-            undo: () => self.drafts.restoreDraft(draft),
+            undo: () => restoreDraft(draft, noteText),
           });
         }
       },

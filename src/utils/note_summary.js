@@ -12,6 +12,9 @@ export function getNoteTitle(text) {
   return getPreview(parseLines(text).find(hasLabel)?.label ?? text);
 }
 
+export const describeLineDraft = note =>
+  `Draft line for “${getNoteTitle(note.text)}”`;
+
 /** Returns "2 of 5 done" for the result of parseLines, or null without checkboxes. */
 export function describeProgress(lines) {
   const {tickedCount, itemCount} = getProgress(lines);

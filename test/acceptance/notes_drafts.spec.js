@@ -105,6 +105,31 @@ test.describe('with one draft in both the editor and the card', () => {
   });
 });
 
+test.describe('when a card deletes the note of the editor', () => {
+  async function deleteEditedNote(phone) {
+    await openNotes(phone, {notes: buildNotes(1), drafts: [EDIT_DRAFT]});
+    await phone.pressControls('Edited');
+    await phone.performGesture('tap');
+    await phone.getCardButton('Open list').click();
+    await phone.longPressElement(phone.getCardButton('Note 1'));
+    await phone.getCardButton('Delete').last().click();
+  }
+
+  test('the editor says so', async ({phone}) => {
+    await deleteEditedNote(phone);
+
+    await expect(phone.getText('This note was deleted')).toBeVisible();
+  });
+
+  test('Undo returns the edited text to the editor', async ({phone}) => {
+    await deleteEditedNote(phone);
+
+    await phone.getCardButton('Undo').click();
+
+    await expect(getEditorField(phone)).toHaveValue('Edited');
+  });
+});
+
 test('the next card brings back a cancelled note', async ({phone}) => {
   await typeInCard(phone);
   await phone.getCardButton('Cancel').click();

@@ -192,6 +192,17 @@ describe('Cancel', () => {
     expect(getCardText(notes)).toBe('by mistake');
   });
 
+  it('can be taken back after an editor saved other text as that note', async () => {
+    const {noteId, notes} = await cancelInCard();
+    notes.setDraftText(noteId, 'from the editor');
+    await notes.saveDraft(noteId);
+
+    notes.restoreCancelledDraft();
+
+    expect(getCardText(notes)).toBe('by mistake');
+    expect(notes.getEditorText(noteId)).toBe('from the editor');
+  });
+
   it('cannot be taken back after a restart', async () => {
     const {phone} = await cancelInCard();
 

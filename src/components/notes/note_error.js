@@ -16,18 +16,22 @@ const UNWRITTEN_DESCRIPTION = {
   message: 'Brim will try again.',
 };
 
-function describeError({errorCode, text}, noteCount, noteLimit) {
-  const excessCount = noteCount - noteLimit + 1;
+function describeError({errorCode, noteId}, notes, noteLimit) {
+  const excessCount = notes.count - noteLimit + 1;
+  const excessLength = notes.getSavedLength(noteId) - MAX_NOTE_LENGTH;
   const descriptions = {
     [SAVE_OUTCOMES.limitReached]: {
       icon: Crown,
       tint: 'orange',
-      title: `All ${noteLimit} free notes are used`,
+      title:
+        noteLimit === 1
+          ? 'Your free note is used'
+          : `All ${noteLimit} free notes are used`,
       message: `Your text is kept. Delete ${excessCount > 1 ? `${excessCount} notes` : 'a note'} or go unlimited.`,
     },
     [SAVE_OUTCOMES.textTooLong]: {
       title: 'This note is too long',
-      message: `A note holds ${formatNumber(MAX_NOTE_LENGTH)} characters. Remove ${formatCount(text.length - MAX_NOTE_LENGTH, 'character')} to save it.`,
+      message: `A note holds ${formatNumber(MAX_NOTE_LENGTH)} characters. Remove ${formatCount(excessLength, 'character')} to save it.`,
     },
     [SAVE_OUTCOMES.readFailed]: {
       title: 'Couldn’t open your notes',
@@ -57,7 +61,7 @@ function CompactMessage({tint, title, message, style}) {
   );
 }
 
-/** Says why form, {errorCode, text}, was not saved. isCompact keeps it to two lines. */
+/** Says why a form of useNoteForm was not saved. isCompact keeps it to two lines. */
 export const NoteError = observer(function NoteError({
   form,
   isCompact = false,
@@ -67,7 +71,7 @@ export const NoteError = observer(function NoteError({
   if (!form.errorCode) {
     return null;
   }
-  const description = describeError(form, notes.count, limits.noteLimit);
+  const description = describeError(form, notes, limits.noteLimit);
   const Message = isCompact ? CompactMessage : Notice;
   return <Message {...description} style={style} />;
 });

@@ -5,6 +5,7 @@ import {useTheme} from '../../theme/theme_context';
 import {getProgress, isCheckbox} from '../../utils/checklist';
 import {groupLines} from '../../utils/note_blocks';
 import {describeProgress} from '../../utils/note_summary';
+import {getAccessibilityActionProps} from '../controls/accessibility_actions';
 import {Button} from '../controls/button';
 import {Touchable} from '../controls/touchable';
 import {useStore} from '../store_context';
@@ -13,6 +14,7 @@ import {CheckboxMark} from './checkbox_mark';
 
 const INITIAL_ROW_COUNT = 8;
 
+// Selectable text would take the tap and the focus, so a long press copies it.
 const CheckboxRow = memo(function CheckboxRow({
   noteId,
   lineKey,
@@ -20,13 +22,18 @@ const CheckboxRow = memo(function CheckboxRow({
   isTicked,
 }) {
   const {tw} = useTheme();
-  const {noteLines} = useStore();
+  const {copying, noteLines} = useStore();
+  const copyLabel = () => copying.copyText(label, 'Item copied');
   return (
     <Touchable
       isRepeatable
       role="checkbox"
       aria-checked={isTicked}
       onPress={() => noteLines.setTicks(noteId, [lineKey], !isTicked)}
+      onLongPress={copyLabel}
+      {...getAccessibilityActionProps([
+        {name: 'copy', label: 'Copy', onAction: copyLabel},
+      ])}
       style={tw`min-h-12 flex-row items-center gap-3.5 px-4 py-1.5`}>
       <CheckboxMark isTicked={isTicked} size={22} />
       <Text
@@ -151,7 +158,7 @@ export function NoteReader({
         contentContainerStyle={contentStyle}
       />
       <AddLineField
-        note={note}
+        noteId={note.id}
         label={itemCount > 0 ? 'Add an item' : 'Add a line'}
         onAdded={showAddedLine}
         {...fieldProps}

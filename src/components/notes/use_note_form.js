@@ -14,6 +14,7 @@ export function useNoteForm({noteId, onSaved}) {
   }
 
   return {
+    noteId,
     text,
     errorCode: notes.getSaveError(noteId),
     canSave: !isEmptyNote(text),

@@ -11,6 +11,7 @@ import {ChecklistButton} from '../../components/notes/checklist_button';
 import {CancelledDraftChip} from '../../components/notes/note_chips';
 import {NoteStatus} from '../../components/notes/note_error';
 import {NoteInput} from '../../components/notes/note_input';
+import {DeletedNoteState} from '../../components/notes/note_states';
 import {SaveNoteButton} from '../../components/notes/save_note_button';
 import {useNoteEditing} from '../../components/notes/use_note_editing';
 import {useNoteForm} from '../../components/notes/use_note_form';
@@ -18,14 +19,10 @@ import {OptionsSheet} from '../../components/sheets/options_sheet';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
 
-export const NoteEditorScreen = observer(function NoteEditorScreen({
-  navigation,
-  route,
-}) {
+const NoteEditor = observer(function NoteEditor({navigation, noteId}) {
   const {tw} = useTheme();
   const {notes, toasts} = useStore();
   const isShortWindow = useIsShortWindow();
-  const {noteId} = route.params;
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState(null);
   const form = useNoteForm({noteId, onSaved: () => setIsSaved(true)});
@@ -105,5 +102,25 @@ export const NoteEditorScreen = observer(function NoteEditorScreen({
         />
       )}
     </Screen>
+  );
+});
+
+/** Edits the draft of noteId in its route, until a card deletes that note. */
+export const NoteEditorScreen = observer(function NoteEditorScreen({
+  navigation,
+  route,
+}) {
+  const {noteId} = route.params;
+  const isListed = useStore().notes.findRecord(noteId) !== undefined;
+  const [wasListed, setWasListed] = useState(isListed);
+  if (isListed && !wasListed) {
+    setWasListed(true);
+  }
+  return wasListed && !isListed ? (
+    <Screen title="Edit note">
+      <DeletedNoteState onShowNotes={() => navigation.popTo('Notes')} />
+    </Screen>
+  ) : (
+    <NoteEditor navigation={navigation} noteId={noteId} />
   );
 });

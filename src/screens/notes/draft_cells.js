@@ -4,7 +4,7 @@ import {useLayoutEffect, useState} from 'react';
 import {NoteCell} from '../../components/cells/note_cell';
 import {SectionHeader} from '../../components/layout/section_header';
 import {useStore} from '../../components/store_context';
-import {getNoteTitle} from '../../utils/note_summary';
+import {describeLineDraft} from '../../utils/note_summary';
 
 /**
  * Returns the unsaved drafts. While another screen or a card covers the list it
@@ -27,18 +27,16 @@ export function useListedDrafts() {
 }
 
 function DraftCell({draft: {noteId, text}, query}) {
-  const {noteLines, notes} = useStore();
+  const {notes} = useStore();
   const navigation = useNavigation();
-  const lineNote = noteLines.findLineNote(noteId);
+  const lineNote = notes.findLineNote(noteId);
   return (
     <NoteCell
       isDraft
       text={text}
       query={query}
       footnote={
-        lineNote
-          ? `Draft line for “${getNoteTitle(lineNote.text)}”`
-          : 'Draft. Tap to continue.'
+        lineNote ? describeLineDraft(lineNote) : 'Draft. Tap to continue.'
       }
       onPress={() =>
         lineNote
