@@ -1,11 +1,20 @@
+import {observer} from 'mobx-react-lite';
 import {Text, View} from 'react-native';
 import {AVATAR_TEXT_COLOR, getAvatarFill} from '../../theme/avatar_colors';
 import {useTheme} from '../../theme/theme_context';
 import {getInitials} from '../../utils/text';
+import {useStore} from '../store_context';
 
-export function ContactAvatar({name, lookupKey, size = 38}) {
+export const ContactAvatar = observer(function ContactAvatar({
+  name,
+  lookupKey,
+  size = 38,
+}) {
   const {tw} = useTheme();
-  const backgroundColor = getAvatarFill(lookupKey ?? name);
+  const panelLookupKeys = useStore()
+    .shortcuts.slots.map(slot => slot.action.contactLookupKey)
+    .filter(Boolean);
+  const backgroundColor = getAvatarFill(lookupKey, panelLookupKeys);
   return (
     <View
       aria-hidden
@@ -17,10 +26,10 @@ export function ContactAvatar({name, lookupKey, size = 38}) {
         allowFontScaling={false}
         style={[
           tw`font-medium`,
-          {color: AVATAR_TEXT_COLOR, fontSize: Math.round(size * 0.38)},
+          {color: AVATAR_TEXT_COLOR, fontSize: Math.round(size * 0.35)},
         ]}>
         {getInitials(name)}
       </Text>
     </View>
   );
-}
+});
