@@ -37,7 +37,7 @@ const SlotGrid = observer(function SlotGrid({slots, maxWidth}) {
           action={slot.action}
           slots={slots}
           onPress={() => runSlot(root, slot)}
-          style={cellSize}
+          cellSize={cellSize}
         />
       ))}
     </View>

@@ -17,7 +17,8 @@ const FULL_PANEL = Array.from(
       'flashlight',
       'screenshot',
       'notifications',
-    ][index % 6],
+      'quick_settings',
+    ][index % 7],
 );
 
 const [ANA, , BEN] = SAMPLE_CONTACTS;

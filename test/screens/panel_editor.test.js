@@ -4,6 +4,7 @@ import ActionSheet from 'react-native-actions-sheet';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {SLOT_ICON_SIZE} from '../../src/components/panel/grid_layout';
 import {SlotGridEditor} from '../../src/components/panel/slot_grid_editor';
+import {PromptSheet} from '../../src/components/sheets/prompt_sheet';
 import {
   pressButton,
   renderScreen,
@@ -141,3 +142,17 @@ it('ends the opening spring of a sheet within 250 ms of animation time', async (
 
   expect(onEnd).toHaveBeenCalledWith({finished: true});
 });
+
+it.each([
+  [6, /^Remove a shortcut/],
+  [9, /^Drag a locked shortcut/],
+])(
+  'advises what helps when Add is refused at %i slots',
+  async (count, advice) => {
+    await renderEditor({slots: Array(count).fill('flashlight')});
+
+    await pressButton('Add');
+
+    expect(screen.UNSAFE_getByType(PromptSheet).props.message).toMatch(advice);
+  },
+);

@@ -79,7 +79,7 @@ export function DraggableSlot({
             // A press that is held this long is a drag, and must not also be a tap.
             delayLongPress={HOLD_DURATION_MS}
             onLongPress={() => {}}
-            style={cellSize}
+            cellSize={cellSize}
             {...getAccessibilityActionProps([
               ...moveActions,
               {name: 'remove', label: 'Remove', onAction: onRemove},

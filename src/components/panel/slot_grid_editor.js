@@ -21,7 +21,8 @@ function AddTile({position, cellSize, onPress}) {
     <GridTile
       caption="Add"
       onPress={onPress}
-      style={[tw`absolute`, cellSize, {left: position.x, top: position.y}]}>
+      cellSize={cellSize}
+      style={[tw`absolute`, {left: position.x, top: position.y}]}>
       <View
         style={[
           tw`items-center justify-center rounded-2xl border border-dashed border-accentText`,
@@ -115,7 +116,7 @@ export function SlotGridEditor(props) {
       onLayout={({nativeEvent: {layout}}) =>
         layout.width > 0 && setWidth(layout.width)
       }
-      style={tw`min-h-26 rounded-3xl bg-overlaySurface`}>
+      style={tw`min-h-26 rounded-3xl border border-border bg-overlaySurface`}>
       {width > 0 && <SlotGrid width={width} {...props} />}
     </View>
   );

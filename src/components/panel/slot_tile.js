@@ -11,20 +11,32 @@ import {SLOT_ICON_SIZE} from './grid_layout';
 const LOCKED_BADGE = {label: 'Locked', icon: Lock};
 
 // From the tile's horizontal center to the bottom right corner of its icon.
-const BADGE_POSITION = {top: 42, transform: [{translateX: 18}]};
+const BADGE_POSITION = {top: 43, transform: [{translateX: 20}]};
+
+// In a narrower cell, "Notifications" and "Quick settings" need the smaller font.
+const MIN_REGULAR_CELL_WIDTH = 80;
+const NARROW_CAPTION_STYLE = {fontSize: 11};
 
 /** A cell of the slot grid: children, the icon, above caption. */
-export function GridTile({caption, style, children, ...props}) {
+export function GridTile({caption, cellSize, style, children, ...props}) {
   const {tw} = useTheme();
+  const isNarrow = cellSize.width < MIN_REGULAR_CELL_WIDTH;
   return (
     <Touchable
-      style={[tw`items-center gap-1.5 rounded-2xl px-1 pt-2.5`, style]}
+      style={[
+        tw`items-center gap-1.5 rounded-2xl px-[3px] pt-2.5`,
+        cellSize,
+        style,
+      ]}
       {...props}>
       {children}
       <Text
         numberOfLines={1}
         maxFontSizeMultiplier={1.25}
-        style={tw`max-w-full text-caption tracking-tight text-text`}>
+        style={[
+          tw`max-w-full text-caption tracking-tight text-text`,
+          isNarrow && NARROW_CAPTION_STYLE,
+        ]}>
         {caption}
       </Text>
     </Touchable>

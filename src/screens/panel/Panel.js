@@ -18,6 +18,7 @@ import {PromptSheet} from '../../components/sheets/prompt_sheet';
 import {useStore} from '../../components/store_context';
 import {PREMIUM_SLOT_LIMIT} from '../../stores/schemas/premium';
 import {ThemeProvider, useTheme} from '../../theme/theme_context';
+import {formatCount} from '../../utils/format';
 
 function getHint(slotCount, slotLimit) {
   if (slotCount === 0) {
@@ -28,9 +29,20 @@ function getHint(slotCount, slotLimit) {
     : 'Tap to change. Hold and drag to reorder.';
 }
 
+function describeLimit(slotCount, slotLimit) {
+  const offer = `get room for ${PREMIUM_SLOT_LIMIT} with Premium`;
+  return {
+    title: `The free plan has ${formatCount(slotLimit, 'slot')}`,
+    message:
+      slotCount > slotLimit
+        ? `Drag a locked shortcut forward to use it, or ${offer}.`
+        : `Remove a shortcut, or ${offer}.`,
+  };
+}
+
 export const PanelScreen = observer(function PanelScreen({navigation}) {
   const {tw} = useTheme();
-  const {limits, shortcuts} = useStore();
+  const {limits, premium, shortcuts} = useStore();
   const openTarget = useOpenTarget();
   const cardScheme = useCardScheme();
   const [isPromptOpen, setIsPromptOpen] = useState(false);
@@ -47,7 +59,7 @@ export const PanelScreen = observer(function PanelScreen({navigation}) {
     }
   }
 
-  const usageBadge = shortcuts.isReady && (
+  const usageBadge = shortcuts.isReady && premium.isTierKnown && (
     <Badge
       label={`${slotCount} of ${slotLimit}`}
       tint={slotCount > slotLimit ? 'orange' : 'neutral'}
@@ -97,8 +109,7 @@ export const PanelScreen = observer(function PanelScreen({navigation}) {
       </StorageGate>
       {isPromptOpen && (
         <PromptSheet
-          title={`All ${slotLimit} free slots are used`}
-          message={`Remove a shortcut, or get room for ${PREMIUM_SLOT_LIMIT} with Premium.`}
+          {...describeLimit(slotCount, slotLimit)}
           confirmLabel="Upgrade"
           cancelLabel="Not now"
           onConfirm={openPremium}
