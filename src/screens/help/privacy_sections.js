@@ -19,9 +19,12 @@ export const PRIVACY_SECTIONS = [
       ],
       [
         'Contacts, if you allow it',
-        'Names and numbers while you choose a contact, and that contact’s current name and number when its shortcut runs.',
+        'Names and numbers while you choose a contact, and that contact’s current name and number when its shortcut runs and when you open Brim.',
       ],
-      ['Your apps', 'Their names and icons, so that you can choose one.'],
+      [
+        'Your apps',
+        'Their names and icons, to show your shortcuts and where a copy came from. The icons stay in Brim’s cache.',
+      ],
     ],
   ],
   [
