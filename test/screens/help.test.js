@@ -1,5 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {createBackupBytes} from '../support/backup_helpers';
+import {
+  BACKUP_FIXTURE_TEXT,
+  createBackupBytes,
+} from '../support/backup_helpers';
 import {buildNotes} from '../support';
 import {pressButton, renderScreen} from './render_app';
 
@@ -33,4 +36,16 @@ it('explains the free limit before a restore exceeds it', async () => {
   await pressButton('Choose a file');
 
   expect(screen.getByText(/Every note is restored/)).toBeOnTheScreen();
+});
+
+it('shows no date for a backup that has none', async () => {
+  const backup = {...JSON.parse(BACKUP_FIXTURE_TEXT), createdAt: undefined};
+  const bytes = Buffer.from(JSON.stringify(backup));
+  await renderScreen('RestoreBackup', {
+    phoneState: {documentFile: {name: 'backup.json', bytes}},
+  });
+
+  await pressButton('Choose a file');
+
+  expect(screen.queryByText(/1970|1969/)).toBeNull();
 });

@@ -90,7 +90,9 @@ export const BackupPreview = observer(function BackupPreview({
         <Row
           leading={<IconTile icon={FileText} tint="neutral" />}
           title={name ?? 'Brim backup'}
-          subtitle={formatTimestamp(contents.createdAt, nowMs)}
+          subtitle={
+            contents.createdAt > 0 && formatTimestamp(contents.createdAt, nowMs)
+          }
         />
       </Group>
       <Section title="In this backup">
