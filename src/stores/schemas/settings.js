@@ -21,6 +21,4 @@ export const settingsSchema = z.object({
   capsuleStyle: z.enum(CAPSULE_STYLE_NAMES).default(DEFAULT_CAPSULE_STYLE),
   onboardingDone: flag,
   onboardingStepIndex: integer.nonnegative().default(0),
-  // Unused since 1.1.0. A field of format version 1 cannot be removed.
-  hasRequestedContacts: flag,
 });
