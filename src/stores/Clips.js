@@ -103,7 +103,11 @@ export const ClipsStore = createTextListModel({
     function clearTrimmedClips(describe) {
       const {count} = self.trimmed;
       if (count > 0) {
-        const undo = self.trimmed.clearClips();
+        const restoreClips = self.trimmed.clearClips();
+        const undo = () => {
+          restoreClips();
+          self.trimmed.removeDuplicates(self.records);
+        };
         toasts.offerUndo({kind: self.storageKey, count, describe, undo});
       }
     }

@@ -120,7 +120,11 @@ export const PremiumStore = createSingleRecordModel({
         }
       }),
 
+      /** Also withdraws a failure to reach the store, which the result supersedes. */
       loadPrice: flow(function* () {
+        if (self.lastOutcome?.status === PURCHASE_STATUSES.unavailable) {
+          self.lastOutcome = null;
+        }
         self.priceStatus = PRICE_STATUSES.loading;
         const product = yield billing
           .getProduct()
@@ -130,12 +134,6 @@ export const PremiumStore = createSingleRecordModel({
           ? PRICE_STATUSES.ready
           : PRICE_STATUSES.unavailable;
       }),
-
-      /** Loads the price again, and withdraws the failure that it follows. */
-      retryPrice() {
-        self.lastOutcome = null;
-        return self.loadPrice();
-      },
 
       buyPremium() {
         return runOperation(BILLING_OPERATIONS.buy);

@@ -9,6 +9,7 @@ import {
   pressInCard,
   typeInCard,
   typeText,
+  updatePhone,
   withSampleData,
   withTapAction,
 } from './steps';
@@ -72,6 +73,17 @@ export const CLIP_SCENES = {
     options: withSampleData(),
     steps: [openClipboard, swipeClipHalfway],
   },
+  clipboard_undo_and_message: {
+    isMain: true,
+    options: withSampleData(),
+    steps: [
+      openClipboard,
+      updatePhone({failsStorageWrites: true}),
+      longPressClip('14 Harbour'),
+      pressControls('Delete'),
+      phone => phone.getButton('Undo').waitFor(),
+    ],
+  },
   clipboard_clear: {
     options: withSampleData(),
     steps: [pressControls('Clipboard', 'Clear unpinned')],
@@ -112,6 +124,15 @@ export const CLIP_SCENES = {
     isMain: true,
     options: withTapAction('clipboard', {clips: LONG_CLIPS}),
     steps: [openCard('tap'), longPressClipInCard('Chapter one')],
+  },
+  card_clipboard_undo_and_message: {
+    options: withTapAction('clipboard'),
+    steps: [
+      openCard('tap'),
+      longPressClipInCard('14 Harbour'),
+      pressInCard('Delete'),
+      pressInCard('Save current clipboard'),
+    ],
   },
   card_clipboard_note_limit: {
     options: withTapAction('clipboard', {notes: buildNotes(20)}),

@@ -51,3 +51,13 @@ it.each([
     expect(illustration.props).toMatchObject({isZoneActive, caption});
   },
 );
+
+it('Clipboard says that unreadable settings stop the capture', async () => {
+  await renderScreen('Clipboard', {
+    phoneState: {failsStorageReads: ['settings']},
+  });
+
+  expect(
+    screen.getByText(/until Brim can open your settings/),
+  ).toBeOnTheScreen();
+});

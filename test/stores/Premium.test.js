@@ -45,7 +45,7 @@ describe('price', () => {
     await premium.restorePremium();
     phone.updateState({isAirplaneMode: false});
 
-    await premium.retryPrice();
+    await premium.loadPrice();
 
     expect(premium.lastOutcome).toBeNull();
   });

@@ -188,3 +188,17 @@ describe.each([
     expect(getTrimmedTexts(phone)).toEqual(getTexts(buildClips(11)));
   });
 });
+
+it('does not set aside on Undo a text that was copied again', async () => {
+  const {clips, phone, toasts} = await trimClips(buildClips(40), {
+    phoneState: BRIM_IN_FRONT,
+  });
+  const [text] = getTrimmedTexts(phone);
+  clips.deleteTrimmedClips();
+  await copyInOtherApp(phone, text);
+
+  toasts.runUndo();
+  await flushPromises();
+
+  expect(getTrimmedTexts(phone)).toEqual(getTexts(buildClips(11)).slice(1));
+});

@@ -1,11 +1,9 @@
 import Crown from 'lucide-react-native/icons/crown';
 import {observer} from 'mobx-react-lite';
-import {View} from 'react-native';
 import {RETENTION_DAY_COUNT} from '../../stores/TrimmedClips';
-import {useTheme} from '../../theme/theme_context';
 import {formatCount} from '../../utils/format';
-import {Button} from '../controls/button';
 import {Notice} from '../feedback/notice';
+import {NoticeButtons} from '../feedback/notice_buttons';
 import {useStore} from '../store_context';
 import {usePremiumAction} from './use_premium_action';
 
@@ -18,7 +16,6 @@ const describeFreeLimits = ({noteLimit, slotLimit, clipLimit}) =>
 
 /** Shows from a lapse of Premium until the user acknowledges it. */
 export const PremiumEndedNotice = observer(function PremiumEndedNotice() {
-  const {tw} = useTheme();
   const {freeLimits, premium} = useStore();
   const restoreAction = usePremiumAction();
   if (!premium.hasUnacknowledgedLapse) {
@@ -29,14 +26,12 @@ export const PremiumEndedNotice = observer(function PremiumEndedNotice() {
       icon={Crown}
       title="Premium has ended"
       message={describeFreeLimits(freeLimits)}>
-      <View style={tw`-mb-2 -mr-2 flex-row flex-wrap justify-end`}>
-        <Button variant="link" {...restoreAction} />
-        <Button
-          variant="link"
-          label="Got it"
-          onPress={() => premium.acknowledgeLapse()}
-        />
-      </View>
+      <NoticeButtons
+        actions={[
+          restoreAction,
+          {label: 'Got it', onPress: () => premium.acknowledgeLapse()},
+        ]}
+      />
     </Notice>
   );
 });

@@ -21,13 +21,16 @@ import {ClipList} from './clip_list';
 const INACTIVE_MESSAGES = {
   [SERVICE_STATES.paused]: 'Not saving while Brim is paused',
   [SERVICE_STATES.needsPermission]: 'Not saving until Brim has its permissions',
+  [SERVICE_STATES.settingsUnreadable]:
+    'Not saving until Brim can open your settings',
 };
 
 const CaptureControls = observer(function CaptureControls() {
   const {tw} = useTheme();
   const {clips, service, settings} = useStore();
   const isOn = settings.record.clipCaptureEnabled;
-  const inactiveMessage = isOn && INACTIVE_MESSAGES[service.state];
+  const inactiveMessage =
+    (isOn || !settings.isReady) && INACTIVE_MESSAGES[service.state];
   return (
     <View style={tw`mx-4 gap-2.5`}>
       <UnwrittenNotice collections={clips.collections} />

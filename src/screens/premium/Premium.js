@@ -1,9 +1,9 @@
+import Check from 'lucide-react-native/icons/check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Crown from 'lucide-react-native/icons/crown';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Palette from 'lucide-react-native/icons/palette';
-import Check from 'lucide-react-native/icons/check';
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {ScrollView, Text, useWindowDimensions, View} from 'react-native';
@@ -17,10 +17,19 @@ import {UnsavedNoteNotice} from '../../components/notes/unsaved_note_notice';
 import {useStore} from '../../components/store_context';
 import {PREMIUM_SLOT_LIMIT} from '../../stores/schemas/premium';
 import {useTheme} from '../../theme/theme_context';
+import {formatNumber} from '../../utils/format';
 import {PurchaseControls} from './purchase_controls';
 
-function Headline({isActive}) {
+function describePlan({isActive, isTierKnown}) {
+  if (isActive) {
+    return 'Premium is active';
+  }
+  return isTierKnown ? 'You’re on the free plan' : 'Couldn’t check your plan';
+}
+
+const Headline = observer(function Headline() {
   const {tw} = useTheme();
+  const {premium} = useStore();
   const isShortWindow = useIsShortWindow();
   return (
     <View
@@ -41,13 +50,13 @@ function Headline({isActive}) {
         accessibilityLiveRegion="polite"
         style={tw.style(
           'text-center text-body',
-          isActive ? 'font-medium text-accentText' : 'text-textMuted',
+          premium.isActive ? 'font-medium text-accentText' : 'text-textMuted',
         )}>
-        {isActive ? 'Premium is active' : 'You’re on the free plan'}
+        {describePlan(premium)}
       </Text>
     </View>
   );
-}
+});
 
 function listBenefits({noteLimit, clipLimit, slotLimit}) {
   return [
@@ -55,13 +64,13 @@ function listBenefits({noteLimit, clipLimit, slotLimit}) {
       icon: NotebookPen,
       tint: 'amber',
       title: 'Unlimited notes',
-      subtitle: `${noteLimit} on the free plan`,
+      subtitle: `${formatNumber(noteLimit)} on the free plan`,
     },
     {
       icon: ClipboardList,
       tint: 'blue',
       title: 'Unlimited clipboard history',
-      subtitle: `${clipLimit} on the free plan`,
+      subtitle: `${formatNumber(clipLimit)} on the free plan`,
     },
     {
       icon: LayoutGrid,
@@ -127,7 +136,7 @@ export const PremiumScreen = observer(function PremiumScreen() {
             hasColumns && [padding, tw`pr-0`],
           ]}>
           <HeroCard>
-            <Headline isActive={premium.isActive} />
+            <Headline />
           </HeroCard>
           {unsavedDraft && <UnsavedNoteNotice noteId={unsavedDraft.noteId} />}
           <Benefits />

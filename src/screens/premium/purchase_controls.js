@@ -20,7 +20,7 @@ function getBuyButtonProps(premium) {
     },
     [PRICE_STATUSES.unavailable]: {
       label: 'Retry',
-      onPress: () => premium.retryPrice(),
+      onPress: () => premium.loadPrice(),
     },
     [PRICE_STATUSES.ready]: {
       label: `Buy for ${premium.price}`,
