@@ -23,6 +23,7 @@ import {StopwatchCard} from './StopwatchCard';
 const CARDS = {
   [CARD_TYPES.quickNote]: {label: 'Quick note', Card: QuickNoteCard},
   [CARD_TYPES.notes]: {label: 'Notes', Card: NotesCard},
+  [CARD_TYPES.noteSearch]: {label: 'Notes', Card: NotesCard},
   [CARD_TYPES.note]: {label: 'Note', Card: NoteCard},
   [CARD_TYPES.noteEditor]: {label: 'Note editor', Card: NoteEditorCard},
   [CARD_TYPES.panel]: {

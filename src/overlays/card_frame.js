@@ -60,6 +60,7 @@ export function CardHeader({
   tint,
   title,
   titleLineCount = 1,
+  isTitleSelectable = false,
   onBack,
   children,
 }) {
@@ -74,6 +75,7 @@ export function CardHeader({
       <Text
         role="heading"
         numberOfLines={titleLineCount}
+        selectable={isTitleSelectable}
         style={tw`flex-1 text-row font-medium text-text`}>
         {title}
       </Text>

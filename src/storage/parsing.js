@@ -6,7 +6,7 @@ const envelopeSchema = z.object({
   records: z.unknown(),
 });
 
-/** Returns {version, records}, or null when json is not such a document. */
+/** Returns {version, records}, or null when json has another shape. */
 export function parseEnvelope(json) {
   try {
     return envelopeSchema.parse(JSON.parse(json));

@@ -41,6 +41,37 @@ describe('a failed write', () => {
     return store;
   }
 
+  it('is reported for its collection only', async () => {
+    const {clips, notes} = await failPinWrite();
+
+    expect([notes.hasFailedWrite, clips.hasFailedWrite]).toEqual([true, false]);
+  });
+
+  it('is no longer reported after another write stored it', async () => {
+    const {persistence, phone, settings} = await failPinWrite();
+    phone.updateState({failsStorageWrites: false});
+
+    settings.setTheme('light');
+    await flushPromises();
+
+    expect(persistence.hasFailedWrite).toBe(false);
+  });
+
+  it('shows no second toast when a retry fails', async () => {
+    const store = await failPinWrite();
+
+    await store.persistence.retryFailures();
+    await flushPromises();
+
+    expect(store.phone.logs.toasts).toHaveLength(1);
+  });
+
+  it('is logged', async () => {
+    const {phone} = await failPinWrite();
+
+    expect(phone.logs.failures).toEqual(['writeStorage']);
+  });
+
   it('shows a toast', async () => {
     const {phone} = await failPinWrite();
 
