@@ -7,7 +7,7 @@ test('a double tap on Save in the editor makes one note and stays in Notes', asy
   await phone.pressControls('Notes', 'New note');
   await phone.getControl('textbox', 'Note text').fill('buy milk');
 
-  await phone.getButton('Save').dblclick();
+  await phone.doubleTapElement(phone.getButton('Save'));
 
   await expect(phone.getButton('buy milk')).toBeVisible();
   await phone.expectStored('notes', 'text', ['buy milk']);
@@ -21,7 +21,7 @@ test('a double tap on a slot runs its action once', async ({phone}) => {
   });
   await phone.openCard('tap');
 
-  await phone.getCardButton('Screenshot').dblclick();
+  await phone.doubleTapElement(phone.getCardButton('Screenshot'));
 
   await expect(phone.card).toBeHidden();
   expect((await phone.getLogs()).screenshots).toHaveLength(1);
@@ -32,7 +32,7 @@ test('a double tap on Delete deletes one note', async ({phone}) => {
   await phone.pressControls('Notes');
   await phone.longPressElement(phone.getButton('Note 2'));
 
-  await phone.getButton('Delete').dblclick();
+  await phone.doubleTapElement(phone.getButton('Delete'));
 
   await phone.expectToast('Note deleted');
   await phone.expectStored('notes', 'text', ['Note 1']);

@@ -4,64 +4,49 @@ import {
 } from '../../../src/components/controls/use_double_tap_guard';
 import {getCenter} from './pointer';
 
-const CLICK_METHODS = ['click', 'dblclick', 'check', 'uncheck'];
+const COVER_TEST_ID = 'tap-cover';
 const TAP_INTERVAL_MS = 150;
 const TRANSITION_DURATION_MS = 500;
 
-let lastClickTimeMs = 0;
-let isLocatorPatched = false;
-
-/** Runs in every frame, and keeps the latest event of each of two types. */
-function recordPointerEvents() {
-  window.lastEvents = {};
-  for (const type of ['mousemove', 'click']) {
-    window.addEventListener(type, event => (window.lastEvents[type] = event), {
-      capture: true,
+/** Runs in every frame. Covers each point clicked in the app for durationMs. */
+function coverClickedPoints({testId, radius, durationMs}) {
+  function coverPoint({clientX, clientY}) {
+    const cover = document.createElement('div');
+    cover.dataset.testid = testId;
+    Object.assign(cover.style, {
+      position: 'fixed',
+      zIndex: 100000,
+      left: `${clientX - radius}px`,
+      top: `${clientY - radius}px`,
+      padding: `${radius}px`,
+      borderRadius: '50%',
     });
+    document.body.append(cover);
+    setTimeout(() => cover.remove(), durationMs);
   }
-}
 
-/** Runs in a frame. Waits until a click at the pointer is not a second tap. */
-async function waitForDoubleTapTimeout(_element, {timeoutMs, distance}) {
-  const {mousemove, click} = window.lastEvents;
-  if (
-    click &&
-    Math.hypot(mousemove.x - click.x, mousemove.y - click.y) <= distance
-  ) {
-    const remainingMs = click.timeStamp + timeoutMs - performance.now();
-    await new Promise(resolve => setTimeout(resolve, remainingMs + 20));
+  if (window !== window.top) {
+    window.addEventListener('click', coverPoint, {capture: true});
   }
-}
-
-function paceClickMethod(clickMethod) {
-  return async function clickAsNewTap(options = {}) {
-    if (Date.now() - lastClickTimeMs <= DOUBLE_TAP_TIMEOUT_MS) {
-      // Hovering waits until the element has stopped moving.
-      await this.hover({position: options.position, force: options.force});
-      await this.evaluate(waitForDoubleTapTimeout, {
-        timeoutMs: DOUBLE_TAP_TIMEOUT_MS,
-        distance: SAME_POINT_DISTANCE,
-      });
-    }
-    await clickMethod.call(this, options);
-    lastClickTimeMs = Date.now();
-  };
 }
 
 /**
- * Makes a locator's click wait when the app would ignore it as the second tap of
- * a double tap. Playwright has no hook before an action, so this wraps the
- * methods of Locator.
+ * Makes a locator's click wait while the app would ignore it as the second tap
+ * of a double tap: Playwright does not click a point that is covered. The second
+ * click of dblclick reaches only the cover, so tests use doubleTapElement.
  */
-export async function paceClicks(page) {
-  await page.addInitScript(recordPointerEvents);
-  if (!isLocatorPatched) {
-    isLocatorPatched = true;
-    const locatorPrototype = Object.getPrototypeOf(page.locator('body'));
-    for (const name of CLICK_METHODS) {
-      locatorPrototype[name] = paceClickMethod(locatorPrototype[name]);
-    }
-  }
+export function paceClicks(page) {
+  return page.addInitScript(coverClickedPoints, {
+    testId: COVER_TEST_ID,
+    radius: SAME_POINT_DISTANCE + 2,
+    durationMs: DOUBLE_TAP_TIMEOUT_MS + 10,
+  });
+}
+
+/** Waits until a click at any point of the app counts as a first tap. */
+export function waitForDoubleTapTimeout(page) {
+  const covers = page.frameLocator('iframe').getByTestId(COVER_TEST_ID);
+  return covers.first().waitFor({state: 'detached'});
 }
 
 /**
@@ -70,8 +55,9 @@ export async function paceClicks(page) {
  */
 export async function doubleTapElement(locator) {
   const page = locator.page();
+  await waitForDoubleTapTimeout(page);
+  // Hovering waits until the element has stopped moving.
   await locator.hover();
-  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
   const point = await getCenter(locator);
   const session = await page.context().newCDPSession(page);
   const startTimeMs = Date.now();
@@ -87,6 +73,7 @@ export async function doubleTapElement(locator) {
       events.map(event => session.send('Input.dispatchMouseEvent', event)),
     );
     await page.waitForTimeout(TRANSITION_DURATION_MS);
+    await waitForDoubleTapTimeout(page);
   }
   await session.detach();
 }

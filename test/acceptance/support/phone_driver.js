@@ -1,7 +1,11 @@
 import {expect} from '@playwright/test';
 import {PACKAGES} from '../../../dev/fakes';
 import {readStoredRecords} from '../../../dev/sample_data';
-import {doubleTapElement, paceClicks} from './double_taps';
+import {
+  doubleTapElement,
+  paceClicks,
+  waitForDoubleTapTimeout,
+} from './double_taps';
 import {buildPhoneOptions} from './phone_options';
 import {
   dragElement,
@@ -148,6 +152,11 @@ export class PhoneDriver {
     for (const label of labels) {
       await this.getButton(label).or(this.getControl('radio', label)).click();
     }
+  }
+
+  /** A click that does not wait for this may scroll its target to another point. */
+  waitForDoubleTapTimeout() {
+    return waitForDoubleTapTimeout(this.page);
   }
 
   /** Returns the app or system page with that title, such as "Calculator". */
