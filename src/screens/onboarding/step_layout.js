@@ -15,6 +15,10 @@ import {useTheme} from '../../theme/theme_context';
 // that consent follows the whole text.
 const MAX_FIXED_BUTTONS_FONT_SCALE = 1.25;
 
+// On a tablet, a centered step of this height keeps its buttons near its text.
+const TALL_WINDOW_HEIGHT = 1000;
+const CENTERED_STEP_HEIGHT = 640;
+
 function StatusBadge({status: {isSatisfied, label}}) {
   return (
     <Badge
@@ -101,6 +105,11 @@ function PortraitStep({step, hasFixedButtons}) {
   const {tw} = useTheme();
   const {paddingBottom} = useContentPadding();
   const isShortWindow = useIsShortWindow();
+  const {height, fontScale} = useWindowDimensions();
+  const centeredStyle = height >= TALL_WINDOW_HEIGHT && {
+    marginVertical: 'auto',
+    maxHeight: CENTERED_STEP_HEIGHT * fontScale,
+  };
   const showsHero = !isShortWindow || (step.hasShortText && hasFixedButtons);
   const buttons = (
     <View style={[tw`mt-auto gap-1 px-5 pt-2.5`, {paddingBottom}]}>
@@ -112,7 +121,7 @@ function PortraitStep({step, hasFixedButtons}) {
     </View>
   );
   return (
-    <>
+    <View style={[tw`flex-1`, centeredStyle]}>
       <ScrollView contentContainerStyle={tw`grow`}>
         <View style={tw`gap-2.5 px-5`}>
           {step.notice ?? (showsHero && step.hero)}
@@ -122,7 +131,7 @@ function PortraitStep({step, hasFixedButtons}) {
         {!hasFixedButtons && buttons}
       </ScrollView>
       {hasFixedButtons && buttons}
-    </>
+    </View>
   );
 }
 
