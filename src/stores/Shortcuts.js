@@ -22,6 +22,7 @@ const SUGGESTED_SLOT_TYPES = [
   'lock_screen',
 ];
 
+const PANEL_FULL_MESSAGE = 'The panel is full';
 const SWIPE_DOWN_MESSAGE =
   'Swipe down now opens notifications, because Brim covers that part of the status bar.';
 
@@ -85,7 +86,7 @@ export const ShortcutsStore = ShortcutLayoutModel.named('Shortcuts')
       if (self.canAddSlot || self.slots.length < previousSlotCount) {
         writeShortcuts({slots: self.slots.toSpliced(index, 0, slot)});
       } else {
-        toasts.showError('The panel is full');
+        toasts.showError(PANEL_FULL_MESSAGE);
       }
     }
 
@@ -116,6 +117,10 @@ export const ShortcutsStore = ShortcutLayoutModel.named('Shortcuts')
 
       /** Appends a slot for each of fieldsList, up to the limit, in one write. */
       addSlots(fieldsList) {
+        // The limit can fall while the picker or a chooser is open.
+        if (fieldsList.length > self.freeSlotCount) {
+          toasts.showError(PANEL_FULL_MESSAGE);
+        }
         writeShortcuts({
           slots: [...self.slots, ...createFittingSlots(fieldsList)],
         });

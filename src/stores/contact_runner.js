@@ -1,6 +1,7 @@
 import {getEnv} from 'mobx-state-tree';
 import {findCurrentNumber} from '../utils/contact_numbers';
 import {CONTACT_OUTCOMES} from '../utils/service_outcomes';
+import {CONTACT_MODES} from './schemas/shortcuts';
 
 /** How a contact action compares with the address book. */
 const LOOKUP_STATUSES = {
@@ -45,10 +46,10 @@ async function lookUpAction(root, action) {
   };
 }
 
-/** Returns the mode to open, and an explanation when the user expects another result. */
+/** Returns {mode, explanation}. explanation is set when a fallback is opened. */
 function planOpening(status, {contactMode, contactName}) {
-  const isView = contactMode === 'view';
-  const numberMode = isView ? 'call' : contactMode;
+  const isView = contactMode === CONTACT_MODES.view;
+  const numberMode = isView ? CONTACT_MODES.call : contactMode;
   if (status === LOOKUP_STATUSES.deleted) {
     return {
       mode: numberMode,
@@ -64,7 +65,7 @@ function planOpening(status, {contactMode, contactName}) {
   }
   if (status === LOOKUP_STATUSES.numberUnclear && !isView) {
     return {
-      mode: 'view',
+      mode: CONTACT_MODES.view,
       explanation: `The number you saved for ${contactName} has changed. Here is the contact.`,
     };
   }

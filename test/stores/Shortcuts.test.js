@@ -145,6 +145,14 @@ describe('slots', () => {
     expect(getTypes(shortcuts.slots.slice(5))).toEqual(['back']);
   });
 
+  it('says that the panel is full when a slot does not fit', async () => {
+    const {phone, shortcuts} = await createTestStore({slots: buildSlots(6)});
+
+    shortcuts.assignAction(NEW_SLOT, {type: 'back'});
+
+    expect(phone.logs.toasts).toEqual(['The panel is full']);
+  });
+
   it.each([
     [6, false],
     [16, true],

@@ -10,6 +10,7 @@ export const GESTURES = [
   'swipe_right',
 ];
 
+export const CONTACT_MODES = {call: 'call', message: 'message', view: 'view'};
 export const NOTE_MODES = {copy: 'copy', open: 'open'};
 
 export const actionTypeSchema = z.enum([
@@ -49,7 +50,7 @@ const actionFields = {
   contactName: optionalText,
   contactNumber: optionalText,
   contactNumberLabel: optionalText,
-  contactMode: z.enum(['call', 'message', 'view']).nullable().default(null),
+  contactMode: z.nativeEnum(CONTACT_MODES).nullable().default(null),
   noteId: optionalText,
   noteMode: z.nativeEnum(NOTE_MODES).nullable().default(null),
 };
