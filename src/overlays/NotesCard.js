@@ -3,7 +3,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import {observer} from 'mobx-react-lite';
-import {useCallback, useState} from 'react';
+import {useCallback} from 'react';
 import {View} from 'react-native';
 import {SearchField} from '../components/controls/search_field';
 import {NoteStatus} from '../components/notes/note_error';
@@ -20,7 +20,7 @@ import {
 import {NoteCardRows} from './note_card_rows';
 import {useCardSpace} from './use_card_space';
 
-const NotesHeader = observer(function NotesHeader({onSearch, onNewNote}) {
+const NotesHeader = observer(function NotesHeader() {
   const {tw} = useTheme();
   const root = useStore();
   const {cards, notes} = root;
@@ -32,9 +32,17 @@ const NotesHeader = observer(function NotesHeader({onSearch, onNewNote}) {
       onBack={cards.hasPreviousView && (() => cards.goBack())}>
       <View style={tw`-ml-2 -mr-3 flex-row`}>
         {notes.count > 0 && (
-          <CardHeaderButton icon={Search} label="Search" onPress={onSearch} />
+          <CardHeaderButton
+            icon={Search}
+            label="Search"
+            onPress={() => cards.showView({type: CARD_TYPES.noteSearch})}
+          />
         )}
-        <CardHeaderButton icon={Plus} label="New note" onPress={onNewNote} />
+        <CardHeaderButton
+          icon={Plus}
+          label="New note"
+          onPress={() => cards.showView({type: CARD_TYPES.quickNote})}
+        />
         <CardHeaderButton
           icon={ExternalLink}
           label="Open in Brim"
@@ -45,15 +53,25 @@ const NotesHeader = observer(function NotesHeader({onSearch, onNewNote}) {
   );
 });
 
+function NotesBody({query, onShowView, maxHeight}) {
+  const {tw} = useTheme();
+  const {fitsNotice, isShort} = useCardSpace(maxHeight);
+  return (
+    <>
+      <NoteStatus isCompact={!fitsNotice} style={tw`mx-3.5 mb-1`} />
+      <NoteCardRows query={query} onShowView={onShowView} />
+      {isShort ? <View style={tw`h-2`} /> : <SwipeUpArea />}
+    </>
+  );
+}
+
 /** card.query returns with Back, unless a note was saved since card.saveCount. */
-export const NotesCard = observer(function NotesCard({card, maxHeight}) {
+const SearchView = observer(function SearchView({card, maxHeight}) {
   const {tw} = useTheme();
   const {cards, notes} = useStore();
-  const {fitsNotice, isShort} = useCardSpace(maxHeight);
-  const {query, setQuery, isSearching, fieldProps} = useNoteSearch(
+  const {query, fieldProps} = useNoteSearch(
     card.saveCount === notes.saveCount ? card.query : '',
   );
-  const [isSearchOpen, setIsSearchOpen] = useState(isSearching);
 
   // Stable, so that a change of the card's height renders no row again.
   const showView = useCallback(
@@ -64,32 +82,31 @@ export const NotesCard = observer(function NotesCard({card, maxHeight}) {
     [cards, notes, query],
   );
 
-  function closeSearch() {
-    setQuery('');
-    setIsSearchOpen(false);
-  }
-
   return (
     <>
-      {isSearchOpen ? (
-        <View style={tw`min-h-15 flex-row items-center pl-0.5 pr-2.5`}>
-          <CardBackButton onPress={closeSearch} />
-          <SearchField
-            autoFocus={!isSearching}
-            label="Search notes"
-            style={tw`flex-1`}
-            {...fieldProps}
-          />
-        </View>
-      ) : (
-        <NotesHeader
-          onSearch={() => setIsSearchOpen(true)}
-          onNewNote={() => showView({type: CARD_TYPES.quickNote})}
+      <View style={tw`flex-row items-center pb-0.5 pl-0.5 pr-2.5 pt-2.5`}>
+        <CardBackButton onPress={() => cards.goBack()} />
+        <SearchField
+          autoFocus={cards.needsKeyboard}
+          label="Search notes"
+          style={tw`flex-1`}
+          {...fieldProps}
         />
-      )}
-      <NoteStatus isCompact={!fitsNotice} style={tw`mx-3.5 mb-1`} />
-      <NoteCardRows query={query} onShowView={showView} />
-      {isShort ? <View style={tw`h-2`} /> : <SwipeUpArea />}
+      </View>
+      <NotesBody query={query} onShowView={showView} maxHeight={maxHeight} />
     </>
   );
 });
+
+export function NotesCard({card, maxHeight}) {
+  const {cards} = useStore();
+  if (card.type === CARD_TYPES.noteSearch) {
+    return <SearchView card={card} maxHeight={maxHeight} />;
+  }
+  return (
+    <>
+      <NotesHeader />
+      <NotesBody query="" onShowView={cards.showView} maxHeight={maxHeight} />
+    </>
+  );
+}

@@ -69,7 +69,8 @@ export const NoteCardForm = observer(function NoteCardForm({
 }) {
   const {colors, tw} = useTheme();
   const {cards, limits, notes, toasts} = useStore();
-  const {fitsNotice, fontScale, isShort} = useCardSpace(maxHeight);
+  // A compact card has no header, so that its buttons stay above the keyboard.
+  const {fitsNotice, fontScale, isShort: isCompact} = useCardSpace(maxHeight);
   const [isPickingClip, setIsPickingClip] = useState(false);
   const [view] = useState(cards.current);
   const form = useNoteForm({
@@ -84,9 +85,6 @@ export const NoteCardForm = observer(function NoteCardForm({
   });
   const editing = useNoteEditing(form);
 
-  const hasNotice = form.errorCode !== null || notes.hasUnwrittenChanges;
-  // A compact card has no header, so that its buttons stay above the keyboard.
-  const isCompact = isShort || (hasNotice && !fitsNotice);
   const areChipsInline =
     isCompact && width >= MIN_WIDTH_FOR_INLINE_CHIPS * fontScale;
 
@@ -161,8 +159,8 @@ export const NoteCardForm = observer(function NoteCardForm({
       )}
       <NoteStatus
         form={form}
-        isCompact={isCompact}
-        style={isCompact ? tw`mx-4.5` : tw`mx-3.5 mb-1 mt-3`}
+        isCompact={!fitsNotice}
+        style={fitsNotice ? tw`mx-3.5 mb-1 mt-3` : tw`mx-4.5`}
       />
       <FormButtons
         form={form}

@@ -23,7 +23,7 @@ const INITIAL_ROW_COUNT = 6;
 // In list heights. A search keystroke renders every mounted row again.
 const WINDOW_SIZE = 3;
 // The last visible row is cut, which shows that the list scrolls.
-const MAX_LIST_HEIGHT = 342;
+const MAX_LIST_HEIGHT = 356;
 
 const isDraft = row => row.noteId !== undefined;
 

@@ -114,6 +114,16 @@ test.describe('the list', () => {
     await expectTitles(getRows(phone), ['Note 2']);
   });
 
+  test('returns from its search on Back', async ({phone}) => {
+    await openNotes(phone);
+    await pressInCard(phone, 'Search');
+    await getField(phone, 'Search notes').fill('2');
+
+    await phone.pressBack();
+
+    await expectTitles(getRows(phone), ['Note 3', 'Note 2', 'Note 1']);
+  });
+
   test('shows an edited note that its search no longer matches', async ({
     phone,
   }) => {
@@ -175,6 +185,17 @@ test.describe('an opened note', () => {
     await pressInCard(phone, 'Copy');
 
     expect(await phone.pasteInTextPad()).toBe(LIST);
+  });
+
+  test('copies an item on a long press, and does not tick it', async ({
+    phone,
+  }) => {
+    await openNote(phone);
+
+    await phone.longPressElement(getItem(phone, 'eggs'));
+
+    await expect(getItem(phone, 'eggs')).not.toBeChecked();
+    expect(await phone.pasteInTextPad()).toBe('eggs');
   });
 
   test('keeps a tick through a reboot', async ({phone}) => {
