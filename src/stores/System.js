@@ -1,5 +1,12 @@
 import {getEnv, types} from 'mobx-state-tree';
 
+export const ACCESSIBILITY_STATUSES = {
+  granted: 'granted',
+  missing: 'missing',
+  /** Enabled in Settings, but not connected. */
+  stopped: 'stopped',
+};
+
 /** Mirrors the permissions and the display state that Android reports. */
 export const SystemStore = types
   .model('System', {
@@ -25,23 +32,24 @@ export const SystemStore = types
     },
   }))
   .views(self => ({
-    /** 'granted', 'missing', or 'stopped' when enabled but not connected. */
     get accessibilityStatus() {
       if (self.permissions.isServiceConnected) {
-        return 'granted';
+        return ACCESSIBILITY_STATUSES.granted;
       }
-      return self.permissions.isAccessibilityEnabled ? 'stopped' : 'missing';
+      return self.permissions.isAccessibilityEnabled
+        ? ACCESSIBILITY_STATUSES.stopped
+        : ACCESSIBILITY_STATUSES.missing;
     },
     get hasAllPermissions() {
       return (
-        self.accessibilityStatus === 'granted' &&
+        self.accessibilityStatus === ACCESSIBILITY_STATUSES.granted &&
         self.permissions.canDrawOverlays
       );
     },
     get wasAccessibilityRefused() {
       return (
         self.accessibilitySettingsState === 'returned' &&
-        self.accessibilityStatus === 'missing'
+        self.accessibilityStatus === ACCESSIBILITY_STATUSES.missing
       );
     },
   }))

@@ -5,13 +5,14 @@ import {Text, View} from 'react-native';
 import {Button} from '../controls/button';
 import {Touchable} from '../controls/touchable';
 import {useStore} from '../store_context';
+import {ACCESSIBILITY_STATUSES} from '../../stores/System';
 import {useTheme} from '../../theme/theme_context';
 
 function describeMissingPermission({accessibilityStatus, permissions}) {
-  if (accessibilityStatus === 'stopped') {
+  if (accessibilityStatus === ACCESSIBILITY_STATUSES.stopped) {
     return 'Android stopped Brim. Turn it off and on in Accessibility.';
   }
-  if (accessibilityStatus === 'granted') {
+  if (accessibilityStatus === ACCESSIBILITY_STATUSES.granted) {
     return 'Allow Brim to display over other apps. Choose Brim in the list.';
   }
   return permissions.canDrawOverlays
@@ -28,7 +29,7 @@ export const PermissionBanner = observer(function PermissionBanner() {
   }
 
   function fixPermission() {
-    if (system.accessibilityStatus === 'granted') {
+    if (system.accessibilityStatus === ACCESSIBILITY_STATUSES.granted) {
       system.openOverlaySettings();
     } else {
       navigation.navigate('Accessibility');
@@ -54,7 +55,7 @@ export const PermissionBanner = observer(function PermissionBanner() {
           style={tw`px-4`}
         />
       </View>
-      {system.accessibilityStatus === 'stopped' && (
+      {system.accessibilityStatus === ACCESSIBILITY_STATUSES.stopped && (
         <Touchable
           onPress={() =>
             navigation.navigate('HelpAnswer', {topic: 'stopped_service'})

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {observer} from 'mobx-react-lite';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {AccessibilityInfo, Animated, Text, View} from 'react-native';
 import {TOAST_TONES} from '../../stores/Toasts';
 import {ThemeProvider, useTheme} from '../../theme/theme_context';
@@ -18,17 +18,37 @@ const MESSAGE_DURATIONS_MS = {
 const UNDO_DURATION_MS = 6000;
 
 /** One line of the toast. A new value of source restarts its timeout. */
-function ToastLine({source, message, durationMs, onTimeout, icon, children}) {
+function ToastLine({
+  source,
+  message,
+  durationMs,
+  onTimeout,
+  icon,
+  style,
+  children,
+}) {
   const {tw} = useTheme();
+  const [recommendedMs, setRecommendedMs] = useState(0);
+  const timeoutMs = Math.max(durationMs, recommendedMs);
+
+  // Android's "Time to take action" setting can ask for a longer timeout.
+  useEffect(() => {
+    AccessibilityInfo.getRecommendedTimeoutMillis(durationMs).then(
+      setRecommendedMs,
+    );
+  }, [durationMs]);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(onTimeout, durationMs);
+  }, [source, message]);
+
+  useEffect(() => {
+    const timer = setTimeout(onTimeout, timeoutMs);
     return () => clearTimeout(timer);
-  }, [source, message, durationMs, onTimeout]);
+  }, [source, timeoutMs, onTimeout]);
 
   return (
-    <View style={tw`min-h-11 flex-row items-center gap-2.5`}>
+    <View style={[tw`min-h-11 flex-row items-center gap-2.5`, style]}>
       {icon}
       <Text style={tw`shrink grow py-2.5 text-label text-text`}>{message}</Text>
       {children}
@@ -71,7 +91,8 @@ const Toast = observer(function Toast() {
           source={undoableChanges}
           message={undoMessage}
           durationMs={UNDO_DURATION_MS}
-          onTimeout={toasts.dismissUndo}>
+          onTimeout={toasts.dismissUndo}
+          style={current && tw`border-t border-toastBorder`}>
           <Button
             variant="link"
             label="Undo"

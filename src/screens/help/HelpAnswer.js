@@ -7,6 +7,7 @@ import {Notice} from '../../components/feedback/notice';
 import {Group} from '../../components/layout/group';
 import {Screen, ScrollContent} from '../../components/layout/screen';
 import {useStore} from '../../components/store_context';
+import {ACCESSIBILITY_STATUSES} from '../../stores/System';
 import {useTheme} from '../../theme/theme_context';
 import {Introduction} from './help_parts';
 import {TOPICS} from './topics';
@@ -42,7 +43,7 @@ const ServiceOffNotice = observer(function ServiceOffNotice() {
   const {system} = useStore();
   const navigation = useNavigation();
   return (
-    system.accessibilityStatus === 'missing' && (
+    system.accessibilityStatus === ACCESSIBILITY_STATUSES.missing && (
       <Notice
         icon={CircleCheck}
         tint="green"

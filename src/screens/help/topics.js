@@ -3,6 +3,7 @@ import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ToggleLeft from 'lucide-react-native/icons/toggle-left';
+import {ACCESSIBILITY_STATUSES} from '../../stores/System';
 
 const OPEN_APP_INFO = {
   label: 'Open App info',
@@ -43,7 +44,8 @@ export const TOPICS = {
         text: 'If gestures are off now, turn Brim off and on again in Accessibility.',
         action: {
           ...OPEN_ACCESSIBILITY,
-          isShown: ({system}) => system.accessibilityStatus !== 'granted',
+          isShown: ({system}) =>
+            system.accessibilityStatus !== ACCESSIBILITY_STATUSES.granted,
         },
       },
     ],
@@ -120,7 +122,8 @@ export const TOPICS = {
         action: {
           label: 'Turn off the service',
           run: ({help}) => help.disableAccessibility(),
-          isShown: ({system}) => system.accessibilityStatus !== 'missing',
+          isShown: ({system}) =>
+            system.accessibilityStatus !== ACCESSIBILITY_STATUSES.missing,
         },
       },
       {text: 'Use your bank app. Gestures are off meanwhile.'},

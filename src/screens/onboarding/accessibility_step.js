@@ -7,6 +7,7 @@ import {Text, View} from 'react-native';
 import {Button} from '../../components/controls/button';
 import {Notice} from '../../components/feedback/notice';
 import {useStore} from '../../components/store_context';
+import {ACCESSIBILITY_STATUSES} from '../../stores/System';
 import {useTheme} from '../../theme/theme_context';
 import {SettingsHero} from './settings_hero';
 import {StepLayout} from './step_layout';
@@ -48,7 +49,7 @@ function StepsNotice({steps, children, ...props}) {
 const Troubleshooting = observer(function Troubleshooting() {
   const {tw} = useTheme();
   const {system} = useStore();
-  if (system.accessibilityStatus === 'stopped') {
+  if (system.accessibilityStatus === ACCESSIBILITY_STATUSES.stopped) {
     return (
       <StepsNotice
         icon={RotateCcw}
@@ -79,8 +80,10 @@ export const AccessibilityStep = observer(function AccessibilityStep({
 }) {
   const {system} = useStore();
   const navigation = useNavigation();
-  const isGranted = system.accessibilityStatus === 'granted';
-  const isStopped = system.accessibilityStatus === 'stopped';
+  const isGranted =
+    system.accessibilityStatus === ACCESSIBILITY_STATUSES.granted;
+  const isStopped =
+    system.accessibilityStatus === ACCESSIBILITY_STATUSES.stopped;
   return (
     <StepLayout
       hero={
