@@ -1,5 +1,7 @@
+import {compareStructural} from 'mobx';
 import {flow, getEnv, getRoot, types} from 'mobx-state-tree';
 import {DOCUMENT_STATUSES} from '../utils/document_statuses';
+import {buildPartUpdates, collectParts, linkNotes} from './backup_contents';
 import {
   buildBackupName,
   MAX_BACKUP_BYTE_COUNT,
@@ -10,8 +12,6 @@ import {
 import {commitUpdates} from './models/Collection';
 import {mergeNotes} from './note_merging';
 import {appearanceSchema} from './schemas/backup';
-import {actionFieldsSchema, GESTURES} from './schemas/shortcuts';
-import {createAction, createSlot} from './shortcut_records';
 
 export const BACKUP_OUTCOMES = {
   ...DOCUMENT_STATUSES,
@@ -20,10 +20,16 @@ export const BACKUP_OUTCOMES = {
   storageUnreadable: 'storage_unreadable',
 };
 
-const DEFAULT_APPEARANCE = appearanceSchema.parse({});
+const INITIAL_PARTS = {
+  gestures: {},
+  panel: [],
+  appearance: appearanceSchema.parse({}),
+};
 
-const isSameAppearance = (first, second) =>
-  Object.keys(first).every(name => first[name] === second[name]);
+const mapParts = getValue =>
+  Object.fromEntries(
+    Object.keys(INITIAL_PARTS).map(name => [name, getValue(name)]),
+  );
 
 /** Saves a backup file, and opens and restores one. See docs/backup.md. */
 export const BackupStore = types
@@ -35,7 +41,8 @@ export const BackupStore = types
     choices: {},
   }))
   .views(self => {
-    const {notes, settings, shortcuts} = getRoot(self);
+    const root = getRoot(self);
+    const {notes, settings, shortcuts} = root;
     return {
       get collections() {
         return [notes, notes.drafts, settings, ...shortcuts.collections];
@@ -43,8 +50,8 @@ export const BackupStore = types
       get isStorageReady() {
         return self.collections.every(collection => collection.isReady);
       },
-      get appearance() {
-        return appearanceSchema.parse(settings.record);
+      get phoneParts() {
+        return collectParts(root);
       },
       // A note under a draft's id would be overwritten when that draft is saved.
       mergeBackupNotes(phoneNotes, backupNotes) {
@@ -56,24 +63,33 @@ export const BackupStore = types
         const backupNotes = self.openedFile?.contents.notes ?? [];
         return self.mergeBackupNotes(notes.records, backupNotes);
       },
+      /** The parts of openedFile, with the note ids that notePlan assigns. */
+      get fileParts() {
+        return linkNotes(
+          self.openedFile?.contents ?? INITIAL_PARTS,
+          self.notePlan.restoredIds,
+        );
+      },
       /** The parts for which the phone holds something that a restore replaces. */
       get occupiedParts() {
-        return {
-          gestures: shortcuts.assignedGestures.length > 0,
-          panel: shortcuts.slots.length > 0,
-          appearance: !isSameAppearance(self.appearance, DEFAULT_APPEARANCE),
-        };
+        return mapParts(
+          name =>
+            !compareStructural(self.phoneParts[name], INITIAL_PARTS[name]),
+        );
+      },
+      get identicalParts() {
+        return mapParts(name =>
+          compareStructural(self.phoneParts[name], self.fileParts[name]),
+        );
       },
       /** The parts of openedFile to restore. An occupied one needs a choice. */
       get selectedParts() {
-        const {gestures = {}, panel = []} = self.openedFile?.contents ?? {};
-        const isSelected = part =>
-          self.choices[part] ?? !self.occupiedParts[part];
-        return {
-          gestures: Object.keys(gestures).length > 0 && isSelected('gestures'),
-          panel: panel.length > 0 && isSelected('panel'),
-          appearance: isSelected('appearance'),
-        };
+        return mapParts(
+          name =>
+            Object.keys(self.fileParts[name]).length > 0 &&
+            !self.identicalParts[name] &&
+            (self.choices[name] ?? !self.occupiedParts[name]),
+        );
       },
       get hasChangesToRestore() {
         return (
@@ -85,7 +101,8 @@ export const BackupStore = types
   })
   .actions(self => {
     const {clock, documents, logFailure} = getEnv(self);
-    const {notes, settings, shortcuts, toasts} = getRoot(self);
+    const root = getRoot(self);
+    const {notes, toasts} = root;
 
     /** Runs one task at a time, and only once every collection is read. */
     const runTask = flow(function* (task) {
@@ -108,66 +125,25 @@ export const BackupStore = types
       }
     });
 
-    function buildContents(createdAt) {
-      const removeId = action => actionFieldsSchema.parse(action);
-      return {
-        createdAt,
-        notes: notes.records,
-        gestures: Object.fromEntries(
-          shortcuts.assignedGestures.map(gesture => [
-            gesture,
-            removeId(shortcuts.gestureActions[gesture]),
-          ]),
-        ),
-        panel: shortcuts.slots.map(slot => removeId(slot.action)),
-        appearance: self.appearance,
+    function buildUpdates(backupNotes) {
+      const notesUpdate = {
+        collection: notes,
+        update: records =>
+          self.mergeBackupNotes(records, backupNotes).mergedNotes,
       };
-    }
-
-    function buildShortcutUpdates({gestures, panel}) {
-      const {notePlan, selectedParts} = self;
-      const linkNote = fields => ({
-        ...fields,
-        noteId: notePlan.restoredIds.get(fields.noteId) ?? fields.noteId,
-      });
-      const parts = {};
-      if (selectedParts.gestures) {
-        parts.gestureActions = Object.fromEntries(
-          GESTURES.map(gesture => [
-            gesture,
-            gestures[gesture]
-              ? createAction(linkNote(gestures[gesture]))
-              : null,
-          ]),
-        );
-      }
-      if (selectedParts.panel) {
-        parts.slots = panel.map(fields => createSlot(linkNote(fields)));
-      }
-      return Object.keys(parts).length > 0 ? shortcuts.buildUpdates(parts) : [];
-    }
-
-    function buildUpdates(contents) {
-      const updates = [
-        {
-          collection: notes,
-          update: records =>
-            self.mergeBackupNotes(records, contents.notes).mergedNotes,
-        },
-        ...buildShortcutUpdates(contents),
+      return [
+        notesUpdate,
+        ...buildPartUpdates(root, self.fileParts, self.selectedParts),
       ];
-      if (self.selectedParts.appearance) {
-        updates.push({
-          collection: settings,
-          update: () => [{...settings.record, ...contents.appearance}],
-        });
-      }
-      return updates;
     }
 
     async function saveFile() {
       const nowMs = clock.getWallTimeMs();
-      const text = serializeBackup(buildContents(nowMs));
+      const text = serializeBackup({
+        createdAt: nowMs,
+        notes: notes.records,
+        ...self.phoneParts,
+      });
       if (text === null) {
         return {outcome: BACKUP_OUTCOMES.tooLarge};
       }
@@ -199,7 +175,9 @@ export const BackupStore = types
       }
       const {addedCount} = self.notePlan;
       const {selectedParts} = self;
-      if (!(await commitUpdates(buildUpdates(self.openedFile.contents)))) {
+      if (
+        !(await commitUpdates(buildUpdates(self.openedFile.contents.notes)))
+      ) {
         return {outcome: BACKUP_OUTCOMES.failed};
       }
       // An earlier change would be undone on top of the restored records.

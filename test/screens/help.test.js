@@ -49,3 +49,16 @@ it('shows no date for a backup that has none', async () => {
 
   expect(screen.queryByText(/1970|1969/)).toBeNull();
 });
+
+it('offers no switch for a part that equals that of the phone', async () => {
+  const slots = ['flashlight'];
+  const bytes = await createBackupBytes({slots});
+  await renderScreen('RestoreBackup', {
+    slots,
+    phoneState: {documentFile: {name: 'backup.json', bytes}},
+  });
+
+  await pressButton('Choose a file');
+
+  expect(screen.queryByRole('switch', {name: /panel shortcut/})).toBeNull();
+});

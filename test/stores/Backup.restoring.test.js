@@ -268,3 +268,15 @@ describe('the write', () => {
     },
   );
 });
+
+it('has nothing to restore from the backup that it has just saved', async () => {
+  const store = await createBackupStore({
+    notes: buildNotes(2),
+    slots: ['flashlight'],
+  });
+  await store.backup.saveBackup();
+
+  await store.backup.openBackup();
+
+  expect(store.backup.hasChangesToRestore).toBe(false);
+});

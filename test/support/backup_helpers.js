@@ -45,6 +45,6 @@ export function getBackedUpState({backup, notes, shortcuts}) {
     notes: notes.records,
     gestures: Object.values(shortcuts.gestureActions).map(removeId),
     panel: shortcuts.slots.map(slot => removeId(slot.action)),
-    appearance: backup.appearance,
+    appearance: backup.phoneParts.appearance,
   };
 }

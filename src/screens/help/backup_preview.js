@@ -38,6 +38,9 @@ const PartRow = observer(function PartRow({part, count}) {
   if (count === 0) {
     return <Row {...getPartRowProps(part, count)} />;
   }
+  if (backup.identicalParts[part]) {
+    return <Row {...getPartRowProps(part, count)} subtitle="Same as yours" />;
+  }
   return (
     <ToggleRow
       {...getPartRowProps(part, count)}
