@@ -26,7 +26,7 @@ const MAX_LIST_HEIGHT = 240;
 // Above a landscape keyboard, search results take the space of the footer.
 const MIN_HEIGHT_WITH_FOOTER = 280;
 
-const ClipRows = observer(function ClipRows({query}) {
+const ClipRows = observer(function ClipRows({query, hasFooter}) {
   const {tw} = useTheme();
   const {cards, clips} = useStore();
   const nowMs = useNowMs(true);
@@ -56,7 +56,11 @@ const ClipRows = observer(function ClipRows({query}) {
       keyExtractor={clip => clip.id}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={INITIAL_ROW_COUNT}
-      style={[tw`grow-0 border-b border-border`, {maxHeight: MAX_LIST_HEIGHT}]}
+      style={[
+        tw`grow-0`,
+        hasFooter && tw`border-b border-border`,
+        {maxHeight: MAX_LIST_HEIGHT},
+      ]}
       renderItem={({item: clip, index}) => (
         <ClipCell
           clip={clip}
@@ -136,7 +140,7 @@ export const ClipboardCard = observer(function ClipboardCard({
         collections={[clips]}
         subject="your clipboard history"
         isCompact>
-        <ClipRows query={query} />
+        <ClipRows query={query} hasFooter={hasFooter} />
       </StorageGate>
       {hasFooter ? (
         <SwipeUpArea>

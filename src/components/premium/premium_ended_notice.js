@@ -1,7 +1,7 @@
 import Crown from 'lucide-react-native/icons/crown';
 import {observer} from 'mobx-react-lite';
 import {RETENTION_DAY_COUNT} from '../../stores/TrimmedClips';
-import {formatCount} from '../../utils/format';
+import {formatCount, formatNumber} from '../../utils/format';
 import {Notice} from '../feedback/notice';
 import {NoticeButtons} from '../feedback/notice_buttons';
 import {useStore} from '../store_context';
@@ -9,10 +9,10 @@ import {usePremiumAction} from './use_premium_action';
 
 const describeFreeLimits = ({noteLimit, slotLimit, clipLimit}) =>
   [
-    `Your notes stay. New ones stop at ${formatCount(noteLimit, 'note')}.`,
-    `Your shortcuts stay. The panel shows ${slotLimit}.`,
-    `The clipboard holds ${formatCount(clipLimit, 'item')}. Extra ones are set aside for ${RETENTION_DAY_COUNT} days.`,
-  ].join('\n');
+    'Your notes and shortcuts stay.',
+    `New notes stop at ${formatNumber(noteLimit)}, and the panel shows ${formatCount(slotLimit, 'shortcut')}.`,
+    `The clipboard holds ${formatCount(clipLimit, 'item')}, and sets older ones aside for ${RETENTION_DAY_COUNT} days.`,
+  ].join(' ');
 
 /** Shows from a lapse of Premium until the user acknowledges it. */
 export const PremiumEndedNotice = observer(function PremiumEndedNotice() {

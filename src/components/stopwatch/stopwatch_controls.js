@@ -11,8 +11,8 @@ import {useStore} from '../store_context';
 
 const MIN_LABEL_WIDTH = 50;
 const ICON_WIDTH = 26;
-// Above this the buttons omit their icons, to wrap into fewer rows.
-const MAX_FONT_SCALE_WITH_ICONS = 1.15;
+// Above this, "Pause" and its icon exceed a third of a 320 dp card.
+const MAX_FONT_SCALE_WITH_ICONS = 1;
 
 export const StopwatchControls = observer(function StopwatchControls() {
   const {tw} = useTheme();

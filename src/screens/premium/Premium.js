@@ -20,6 +20,9 @@ import {useTheme} from '../../theme/theme_context';
 import {formatNumber} from '../../utils/format';
 import {PurchaseControls} from './purchase_controls';
 
+// From this window height the controls follow the benefits without a gap.
+const TABLET_HEIGHT = 1000;
+
 function describePlan({isActive, isTierKnown}) {
   if (isActive) {
     return 'Premium is active';
@@ -130,7 +133,7 @@ export const PremiumScreen = observer(function PremiumScreen() {
     <Screen title="Premium">
       <View style={tw.style('flex-1', hasColumns && 'flex-row')}>
         <ScrollView
-          style={tw`flex-1`}
+          style={height >= TABLET_HEIGHT ? tw`grow-0` : tw`flex-1`}
           contentContainerStyle={[
             tw`gap-2.5 px-4`,
             hasColumns && [padding, tw`pr-0`],

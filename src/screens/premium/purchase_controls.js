@@ -37,7 +37,7 @@ export const PurchaseControls = observer(function PurchaseControls() {
   const notice = selectPurchaseNotice(premium);
   const caption = premium.isActive
     ? 'Premium is yours on every phone with this Google Play account.'
-    : 'Pay once with Google Play. No account needed.';
+    : 'Pay once with Google Play. No subscription.';
   return (
     <View style={tw`gap-1`}>
       {notice ? (
