@@ -8,10 +8,24 @@ const INTERNATIONAL_PATTERN =
 // What replaces the country code within the country, where that is not 0.
 const TRUNK_PREFIXES = {1: '1', 7: '8', 36: '06', 370: '8', 375: '80'};
 
+// North America and India store ten digits, and dial them also after 1 or 0.
+const TEN_DIGIT_PATTERN = /^[2-9]\d{9}$/;
+
+function parseNationalNumber(dialString) {
+  const nationalForms = TEN_DIGIT_PATTERN.test(dialString)
+    ? [`1${dialString}`, `0${dialString}`]
+    : [];
+  return {
+    dialString,
+    nationalForms,
+    searchText: [dialString, ...nationalForms].join(' '),
+  };
+}
+
 /**
  * Returns the ways to write number, without separators and pauses. An
  * international number has a + form, a 00 form and nationalForms; the country of
- * any other is unknown, so its nationalForms is empty.
+ * any other is unknown, so it has no + form.
  */
 export function parsePhoneNumber(number) {
   const dialString = foldText(number)
@@ -20,7 +34,7 @@ export function parsePhoneNumber(number) {
     .replace(/[^\dA-Z+*#]/g, '');
   const match = dialString.match(INTERNATIONAL_PATTERN);
   if (match === null) {
-    return {dialString, nationalForms: [], searchText: dialString};
+    return parseNationalNumber(dialString);
   }
   const [, countryCode, nationalNumber] = match;
   const digits = countryCode + nationalNumber;

@@ -19,6 +19,7 @@ describe('removeDuplicateNumbers', () => {
   it.each([
     ['+49 171 3920042', '0171 3920042'],
     ['0049 171 3920042', '+49 (171) 392-0042'],
+    ['(202) 555-0139', '1-202-555-0139'],
   ])('merges %s and %s', (...numbers) => {
     expect(countNumbers(numbers)).toBe(1);
   });
