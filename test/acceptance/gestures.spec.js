@@ -1,4 +1,10 @@
-import {buildLaunchAction, expect, getSampleApp, test} from './support';
+import {
+  buildLaunchAction,
+  expect,
+  expectInside,
+  getSampleApp,
+  test,
+} from './support';
 import {performGestureAt} from './support/pointer';
 
 const APP_LABELS_BY_GESTURE = {
@@ -207,4 +213,12 @@ test.describe('with the capsule above the zone', () => {
 
     await expectLaunches(phone, ['Calculator']);
   });
+});
+
+test('in landscape the illustration gives way to the rows', async ({phone}) => {
+  await phone.startPreview({gestures, rotation: 90});
+
+  await phone.pressControls('Gestures');
+
+  await expectInside(phone.getButton('Swipe down'), phone.screen);
 });

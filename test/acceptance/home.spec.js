@@ -1,4 +1,4 @@
-import {buildSampleCollections, expect, test} from './support';
+import {buildSampleCollections, expect, expectInside, test} from './support';
 
 const gestures = {tap: 'flashlight'};
 
@@ -97,4 +97,12 @@ test('an enabled but disconnected service shows how to restart it', async ({
   await phone.pressControls('Fix');
 
   await expect(phone.getText(/Turn it off, then on again/)).toBeVisible();
+});
+
+test('in landscape the illustration gives way to the tiles', async ({
+  phone,
+}) => {
+  await phone.startPreview({gestures, rotation: 90});
+
+  await expectInside(phone.getButton('Gestures'), phone.screen);
 });

@@ -7,3 +7,9 @@ export function useIsShortWindow() {
   const {height, fontScale} = useWindowDimensions();
   return height < MIN_TALL_HEIGHT * fontScale;
 }
+
+/** Whether the window is a phone in landscape, which has no room for a picture. */
+export function useIsShortLandscape() {
+  const {width, height} = useWindowDimensions();
+  return useIsShortWindow() && width > height;
+}

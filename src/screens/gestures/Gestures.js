@@ -8,6 +8,7 @@ import {
   useIsScreenInView,
   useZoneHighlight,
 } from '../../components/hooks/screen_focus';
+import {useIsShortLandscape} from '../../components/hooks/use_is_short_window';
 import {Group} from '../../components/layout/group';
 import {HeroCard} from '../../components/layout/hero_card';
 import {Screen, ScrollContent} from '../../components/layout/screen';
@@ -26,6 +27,11 @@ const ZoneHero = observer(function ZoneHero() {
     shortcuts.assignedGestures,
     useIsScreenInView(),
   );
+  const isShortLandscape = useIsShortLandscape();
+  // Otherwise the caption is the only explanation of the missing zone.
+  if (isShortLandscape && isZoneShown) {
+    return null;
+  }
   const captions = {
     [SERVICE_STATES.running]: gesture
       ? 'Try a gesture on your notch'

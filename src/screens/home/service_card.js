@@ -12,6 +12,7 @@ import {
   useIsScreenInView,
   useZoneHighlight,
 } from '../../components/hooks/screen_focus';
+import {useIsShortLandscape} from '../../components/hooks/use_is_short_window';
 import {HeroCard} from '../../components/layout/hero_card';
 import {NotchIllustration} from '../../components/notch/notch_illustration';
 import {useDemoGesture} from '../../components/notch/use_demo_gesture';
@@ -42,7 +43,7 @@ const GestureDemo = observer(function GestureDemo() {
   );
 });
 
-function FirstGestureInvitation() {
+function FirstGestureInvitation({style}) {
   const {tw} = useTheme();
   useZoneHighlight();
   return (
@@ -50,23 +51,22 @@ function FirstGestureInvitation() {
       icon={Pointer}
       title="Try it now"
       message="Tap the lit area at the screen’s edge."
-      style={tw`mx-4 py-2`}
+      style={[tw`py-2`, style]}
     />
   );
 }
 
-const SuggestionButton = observer(function SuggestionButton() {
-  const {tw} = useTheme();
-  const {shortcuts, system} = useStore();
+function SuggestionButton({style}) {
+  const {shortcuts} = useStore();
   return (
     <Button
       icon={Sparkles}
       label="Use the suggested gestures"
       onPress={() => shortcuts.assignSuggestedActions()}
-      style={tw.style('mx-4', !system.hasAllPermissions && 'mt-4')}
+      style={style}
     />
   );
-});
+}
 
 const StatusRow = observer(function StatusRow({badge, message}) {
   const {tw} = useTheme();
@@ -89,18 +89,25 @@ const StatusRow = observer(function StatusRow({badge, message}) {
 });
 
 export const ServiceCard = observer(function ServiceCard() {
+  const {tw} = useTheme();
   const root = useStore();
   const {shortcuts, system} = root;
   const {badge, message, inactiveCaption} = getServiceStatus(root);
   const isActive = inactiveCaption === undefined;
+  const hasIllustration = !useIsShortLandscape() && system.hasAllPermissions;
+  const promptStyle = tw.style('mx-4', !hasIllustration && 'mt-4');
   return (
-    <HeroCard hasGlow={isActive}>
-      {isActive && <GestureDemo />}
-      {!isActive && system.hasAllPermissions && (
-        <NotchIllustration isZoneActive={false} caption={inactiveCaption} />
+    <HeroCard hasGlow={isActive && hasIllustration}>
+      {hasIllustration &&
+        (isActive ? (
+          <GestureDemo />
+        ) : (
+          <NotchIllustration isZoneActive={false} caption={inactiveCaption} />
+        ))}
+      {shortcuts.hasNoGestures && <SuggestionButton style={promptStyle} />}
+      {isActive && shortcuts.invitesFirstTap && (
+        <FirstGestureInvitation style={promptStyle} />
       )}
-      {shortcuts.hasNoGestures && <SuggestionButton />}
-      {isActive && shortcuts.invitesFirstTap && <FirstGestureInvitation />}
       <StatusRow badge={badge} message={message} />
     </HeroCard>
   );

@@ -5,7 +5,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Row} from '../../components/cells/row';
 import {Button} from '../../components/controls/button';
 import {Badge} from '../../components/feedback/badge';
-import {useIsShortWindow} from '../../components/hooks/use_is_short_window';
+import {
+  useIsShortLandscape,
+  useIsShortWindow,
+} from '../../components/hooks/use_is_short_window';
 import {IconTile} from '../../components/icons/icon_tile';
 import {Group} from '../../components/layout/group';
 import {useContentPadding} from '../../components/layout/screen';
@@ -29,15 +32,20 @@ function StatusBadge({status: {isSatisfied, label}}) {
   );
 }
 
-function StatusRow({status}) {
+/** With isStacked the badge is below the title, which a large font needs. */
+function StatusRow({status, isStacked}) {
+  const {tw} = useTheme();
+  const badge = <StatusBadge status={status} />;
   return (
     <Group>
-      <Row
-        aria-live="polite"
-        leading={<IconTile icon={status.icon} tint={status.tint} />}
-        title={status.title}
-        trailing={<StatusBadge status={status} />}
-      />
+      <View aria-live="polite">
+        <Row
+          leading={<IconTile icon={status.icon} tint={status.tint} />}
+          title={status.title}
+          trailing={!isStacked && badge}
+        />
+        {isStacked && <View style={tw`items-end px-3.5 pb-3`}>{badge}</View>}
+      </View>
     </Group>
   );
 }
@@ -126,7 +134,7 @@ function PortraitStep({step, hasFixedButtons}) {
         <View style={tw`gap-2.5 px-5`}>
           {step.notice ?? (showsHero && step.hero)}
           <StepText title={step.title} paragraphs={step.paragraphs} />
-          <StatusRow status={step.status} />
+          <StatusRow status={step.status} isStacked={!hasFixedButtons} />
         </View>
         {!hasFixedButtons && buttons}
       </ScrollView>
@@ -144,10 +152,10 @@ function PortraitStep({step, hasFixedButtons}) {
  * - primaryAction, secondaryActions: Button props; a false one is omitted.
  */
 export function StepLayout(step) {
-  const {width, height, fontScale} = useWindowDimensions();
-  const isShortWindow = useIsShortWindow();
+  const {fontScale} = useWindowDimensions();
+  const isShortLandscape = useIsShortLandscape();
   const hasFixedButtons = fontScale <= MAX_FIXED_BUTTONS_FONT_SCALE;
-  return hasFixedButtons && isShortWindow && width > height ? (
+  return hasFixedButtons && isShortLandscape ? (
     <LandscapeStep step={step} />
   ) : (
     <PortraitStep step={step} hasFixedButtons={hasFixedButtons} />
