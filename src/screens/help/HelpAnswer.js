@@ -66,12 +66,12 @@ export function HelpAnswerScreen({route}) {
     <Screen title="Help">
       <ScrollContent>
         <Introduction {...introduction} />
+        {showsAccessibilityStatus && <ServiceOffNotice />}
         <Group>
           {steps.map((step, index) => (
             <Step key={step.text} index={index} {...step} />
           ))}
         </Group>
-        {showsAccessibilityStatus && <ServiceOffNotice />}
         {footnote && (
           <Text style={tw`px-1.5 text-secondary text-textMuted`}>
             {footnote}

@@ -11,7 +11,7 @@ export const PRIVACY_SECTIONS = [
       ],
       [
         'Copies, if you ask',
-        'While Save what I copy is on, Brim sees which window opens, which field you select and the text you tap, to notice a copy. It also reads the clipboard when you use Save current clipboard or Insert a copy.',
+        'While “Save what I copy” is on, Brim sees which window opens, which field you select and the text you tap, to notice a copy. It also reads the clipboard when you use “Save current clipboard” or “Insert a copy”.',
       ],
       [
         'Passwords',
@@ -70,7 +70,7 @@ export const PRIVACY_SECTIONS = [
     [
       [
         'Single items',
-        'Delete notes, drafts, copies and shortcuts on their screens. Clear unpinned also deletes copies that were set aside.',
+        'Delete notes, drafts, copies and shortcuts on their screens. “Clear unpinned” also deletes copies that were set aside.',
       ],
       [
         'Everything',

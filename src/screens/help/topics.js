@@ -74,11 +74,11 @@ export const TOPICS = {
       'If a gesture vibrates and nothing opens, your phone is holding Brim back.',
     steps: [
       {
-        text: 'On a Xiaomi and similar phones, open Other permissions and allow new windows while running in the background.',
+        text: 'On Xiaomi and similar phones, open “Other permissions” and allow new windows while running in the background.',
         action: OPEN_APP_INFO,
       },
       {
-        text: 'Cards need Display over other apps. Choose Brim in the list, and check that it’s allowed.',
+        text: 'Cards need “Display over other apps”. Choose Brim in the list, and check that it’s allowed.',
         action: {
           label: 'Open settings',
           run: ({system}) => system.openOverlaySettings(),
@@ -93,17 +93,17 @@ export const TOPICS = {
     icon: ClipboardList,
     tint: 'blue',
     message:
-      'Android tells no app about every copy. Brim notices a tap on Copy, and Android’s clipboard preview. Samsung and Xiaomi phones show no preview, so more of their copies need Save current clipboard.',
+      'Android doesn’t tell apps about every copy. Brim notices a tap on Copy, and Android’s clipboard preview. Samsung and Xiaomi phones show no preview, so more of their copies need “Save current clipboard”.',
     steps: [
       {
-        text: 'Check that Save what I copy is on.',
+        text: 'Check that “Save what I copy” is on.',
         action: {
           label: 'Open Clipboard',
           run: (root, navigation) => navigation.navigate('Clipboard'),
         },
       },
       {
-        text: 'After a missed copy, open the clipboard card and tap Save current clipboard.',
+        text: 'After a missed copy, open the clipboard card and tap “Save current clipboard”.',
       },
     ],
     footnote:
