@@ -16,8 +16,13 @@ export function withSampleData({settings, ...collections} = {}, options = {}) {
 /** Returns a step that presses the controls whose names start with labels. */
 export const pressControls =
   (...labels) =>
-  phone =>
-    phone.pressControls(...labels);
+  async phone => {
+    for (const label of labels) {
+      // A click that Playwright retries can scroll its target.
+      await phone.waitForDoubleTapTimeout();
+      await phone.pressControls(label);
+    }
+  };
 
 export const typeText = text => phone =>
   phone.app.getByRole('textbox').last().fill(text);
