@@ -16,12 +16,12 @@ export function LapCell({lap}) {
   return (
     <View
       accessible
-      style={tw`min-h-16 flex-row items-center gap-2.5 px-4 py-2`}>
-      <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2.5`}>
+      style={tw`min-h-16 flex-row flex-wrap content-center items-center gap-x-2.5 px-4 py-2`}>
+      <View style={tw`flex-row flex-wrap shrink items-center gap-x-2.5`}>
         <Text style={tw`text-row font-medium text-text`}>Lap {lap.number}</Text>
         {lap.rank && <Badge {...RANK_BADGES[lap.rank]} />}
       </View>
-      <View style={tw`items-end`}>
+      <View style={tw`grow items-end`}>
         <Text style={tw`text-body tabular-nums text-text`}>{split}</Text>
         <Text style={tw`text-secondary tabular-nums text-textMuted`}>
           Total {total}

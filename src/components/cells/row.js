@@ -1,9 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {Text, View} from 'react-native';
+import {PixelRatio, Text, View} from 'react-native';
 import {useTheme} from '../../theme/theme_context';
 import {ToggleTrack} from '../controls/toggle';
 import {Touchable} from '../controls/touchable';
+
+// At a font scale of 1.
+const MAX_LINE_COUNT = 3;
 
 /** A row of a Group. It is a control when onPress is given. */
 export function Row({
@@ -19,6 +22,7 @@ export function Row({
 }) {
   const {colors, tw} = useTheme();
   const Container = props.onPress ? Touchable : View;
+  const lineCount = Math.ceil(MAX_LINE_COUNT * PixelRatio.getFontScale());
   return (
     <Container
       style={[
@@ -30,12 +34,14 @@ export function Row({
       {...props}>
       {leading}
       <View style={tw`flex-1`}>
-        <Text numberOfLines={3} style={tw`text-row font-medium text-text`}>
+        <Text
+          numberOfLines={lineCount}
+          style={tw`text-row font-medium text-text`}>
           {title}
         </Text>
         {Boolean(subtitle) && (
           <Text
-            numberOfLines={3}
+            numberOfLines={lineCount}
             style={tw.style(
               'text-secondary',
               hasError ? 'text-error' : 'text-textMuted',
