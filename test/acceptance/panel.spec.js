@@ -262,3 +262,31 @@ test.describe('card', () => {
     });
   }
 });
+
+for (const [type, caption] of [
+  ['notifications', 'Notifications'],
+  ['quick_settings', 'Quick settings'],
+]) {
+  test(`"${caption}" is whole in four columns at 320 dp`, async ({phone}) => {
+    await phone.startPreview({
+      screenSize: 'small',
+      gestures: {tap: 'panel'},
+      slots: [type, 'back', 'recents', 'flashlight'],
+    });
+
+    await phone.openCard('tap');
+
+    const hiddenWidth = await phone.card
+      .getByText(caption)
+      .evaluate(element => {
+        // scrollWidth is rounded, and a fraction of a pixel causes an ellipsis.
+        const range = element.ownerDocument.createRange();
+        range.selectNodeContents(element);
+        return (
+          range.getBoundingClientRect().width -
+          element.getBoundingClientRect().width
+        );
+      });
+    expect(hiddenWidth).toBeLessThan(0.05);
+  });
+}

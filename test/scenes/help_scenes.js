@@ -90,6 +90,14 @@ export const HELP_SCENES = {
     pressRestore,
   ),
   restore_done: createRestoreScene({}, chooseFile(FIXTURE_TEXT), pressRestore),
+  restore_unchanged: createRestoreScene(
+    {},
+    chooseFile(FIXTURE_TEXT),
+    pressRestore,
+    pressControls('Done'),
+    openHelp('Restore from a backup'),
+    chooseFile(FIXTURE_TEXT),
+  ),
   restore_other_file: createRefusalScene('{"items": []}'),
   restore_cut_off: createRefusalScene(FIXTURE_TEXT.slice(0, 300)),
   restore_newer_version: createRefusalScene(

@@ -29,6 +29,10 @@ const NAMESAKE_SLOTS = [
   buildContactAction(BEN, 'message'),
 ];
 
+const PEOPLE_SLOTS = 'Ana Ben Chloe Dev Elif Femi Greta Hugo Ines Jun Kira Leo'
+  .split(' ')
+  .map(name => buildContactAction({...ANA, lookupKey: name, name}, 'call'));
+
 const openPanel = pressControls('Shortcut panel');
 
 export const PANEL_SCENES = {
@@ -52,6 +56,10 @@ export const PANEL_SCENES = {
   },
   card_panel_namesakes: {
     options: withTapAction('panel', {}, {slots: NAMESAKE_SLOTS}),
+    steps: [openCard('tap')],
+  },
+  card_panel_people: {
+    options: withTapAction('panel', {}, {isPremium: true, slots: PEOPLE_SLOTS}),
     steps: [openCard('tap')],
   },
   card_panel: {

@@ -6,6 +6,10 @@ export const PREMIUM_SCENES = {
   premium: {isMain: true, steps: [openPremium]},
   premium_loading: {options: {isStoreStalled: true}, steps: [openPremium]},
   premium_no_price: {options: {isAirplaneMode: true}, steps: [openPremium]},
+  premium_unreadable: {
+    options: {failsStorageReads: ['entitlement']},
+    steps: [openPremium],
+  },
   premium_purchasing: {
     steps: [
       openPremium,

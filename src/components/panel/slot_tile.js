@@ -15,7 +15,7 @@ const BADGE_POSITION = {top: 43, transform: [{translateX: 20}]};
 
 // In a narrower cell, "Notifications" and "Quick settings" need the smaller font.
 const MIN_REGULAR_CELL_WIDTH = 80;
-const NARROW_CAPTION_STYLE = {fontSize: 11};
+const NARROW_CAPTION_STYLE = {fontSize: 11, letterSpacing: -0.4};
 
 /** A cell of the slot grid: children, the icon, above caption. */
 export function GridTile({caption, cellSize, style, children, ...props}) {

@@ -11,7 +11,7 @@ const describeFreeLimits = ({noteLimit, slotLimit, clipLimit}) =>
   [
     'Your notes and shortcuts stay.',
     `New notes stop at ${formatNumber(noteLimit)}, and the panel shows ${formatCount(slotLimit, 'shortcut')}.`,
-    `The clipboard holds ${formatCount(clipLimit, 'item')}, and sets older ones aside for ${RETENTION_DAY_COUNT} days.`,
+    `The clipboard holds ${formatCount(clipLimit, 'item')}. Your next copy sets any extra ones aside for ${RETENTION_DAY_COUNT} days.`,
   ].join(' ');
 
 /** Shows from a lapse of Premium until the user acknowledges it. */

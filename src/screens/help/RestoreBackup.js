@@ -3,11 +3,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Upload from 'lucide-react-native/icons/upload';
 import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../components/controls/button';
 import {EmptyState} from '../../components/feedback/empty_state';
 import {StorageGate} from '../../components/feedback/storage_gate';
-import {useIsShortWindow} from '../../components/hooks/use_is_short_window';
+import {useIsShortLandscape} from '../../components/hooks/use_is_short_window';
 import {Screen} from '../../components/layout/screen';
 import {useStore} from '../../components/store_context';
 import {useTheme} from '../../theme/theme_context';
@@ -24,8 +24,7 @@ const RestoreContent = observer(function RestoreContent({onDone}) {
   const {tw} = useTheme();
   const {backup} = useStore();
   const [report, runTask] = useBackupReport();
-  const {width, height} = useWindowDimensions();
-  const isCompact = useIsShortWindow() && width > height;
+  const isCompact = useIsShortLandscape();
   const openBackup = () => runTask(backup.openBackup, describeOpenResult);
 
   if (backup.openedFile) {

@@ -62,7 +62,7 @@ const FreePlanNotice = observer(function FreePlanNotice({contents}) {
   const sentences = [
     notePlan.addedCount > 0 &&
       notePlan.mergedNotes.length > limits.noteLimit &&
-      `Every note is restored, but new ones wait until you have fewer than ${formatNumber(limits.noteLimit)}.`,
+      `Every note is restored. You can write more once you have fewer than ${formatNumber(limits.noteLimit)}.`,
     selectedParts.panel &&
       contents.panel.length > limits.slotLimit &&
       `Shortcuts after the first ${limits.slotLimit} stay locked.`,

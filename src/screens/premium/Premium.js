@@ -8,7 +8,10 @@ import {observer} from 'mobx-react-lite';
 import {useEffect} from 'react';
 import {ScrollView, Text, useWindowDimensions, View} from 'react-native';
 import {Row} from '../../components/cells/row';
-import {useIsShortWindow} from '../../components/hooks/use_is_short_window';
+import {
+  useIsShortLandscape,
+  useIsShortWindow,
+} from '../../components/hooks/use_is_short_window';
 import {IconTile} from '../../components/icons/icon_tile';
 import {Group} from '../../components/layout/group';
 import {HeroCard} from '../../components/layout/hero_card';
@@ -113,9 +116,9 @@ const Benefits = observer(function Benefits() {
 export const PremiumScreen = observer(function PremiumScreen() {
   const {tw} = useTheme();
   const {notes, premium, settings} = useStore();
-  const {width, height} = useWindowDimensions();
+  const {height} = useWindowDimensions();
   const padding = useContentPadding();
-  const hasColumns = useIsShortWindow() && width > height;
+  const hasColumns = useIsShortLandscape();
   const unsavedDraft =
     premium.isActive && notes.unsavedDrafts.find(draft => draft.isQuickNote);
 
