@@ -12,16 +12,17 @@ import {hasLabel, isCheckbox, parseLines} from '../utils/checklist';
 import {CardHeader, SwipeUpArea} from './card_frame';
 import {useCardSpace} from './use_card_space';
 
-// The number of characters that fit two lines of the header at 320 dp.
-const MAX_HEADER_TITLE_LENGTH = 16;
+// The part of the header that its buttons take, and a character at font scale 1.
+const HEADER_BUTTONS_WIDTH = 200;
+const CHARACTER_WIDTH = 9;
 
 /** Returns the first line if the header can show it whole and more lines follow. */
-function getHeaderTitle([firstLine, ...otherLines], fontScale) {
+function getHeaderTitle([firstLine, ...otherLines], width, fontScale) {
   const title = firstLine.label.trim();
   const fitsHeader =
     hasLabel(firstLine) &&
     !isCheckbox(firstLine) &&
-    title.length * fontScale <= MAX_HEADER_TITLE_LENGTH;
+    title.length * CHARACTER_WIDTH * fontScale <= width - HEADER_BUTTONS_WIDTH;
   return fitsHeader && otherLines.some(hasLabel) ? title : null;
 }
 
@@ -41,12 +42,14 @@ function NoteHeader({title = null, children}) {
   );
 }
 
-function OpenedNote({note, isAdding, maxHeight}) {
+function OpenedNote({note, isAdding, width, maxHeight}) {
   const {tw} = useTheme();
   const {cards, notes} = useStore();
   const {fitsHeader, fitsNotice, fontScale, isShort} = useCardSpace(maxHeight);
   const lines = parseLines(note.text);
-  const headerTitle = fitsHeader ? getHeaderTitle(lines, fontScale) : null;
+  const headerTitle = fitsHeader
+    ? getHeaderTitle(lines, width, fontScale)
+    : null;
   const editNote = () =>
     cards.showView({type: CARD_TYPES.noteEditor, noteId: note.id});
   return (
@@ -80,12 +83,20 @@ function OpenedNote({note, isAdding, maxHeight}) {
 
 export const NoteCard = observer(function NoteCard({
   card: {noteId, isAdding},
+  width,
   maxHeight,
 }) {
   const {cards, notes} = useStore();
   const note = notes.findRecord(noteId);
   if (note) {
-    return <OpenedNote note={note} isAdding={isAdding} maxHeight={maxHeight} />;
+    return (
+      <OpenedNote
+        note={note}
+        isAdding={isAdding}
+        width={width}
+        maxHeight={maxHeight}
+      />
+    );
   }
   return (
     <>

@@ -20,7 +20,7 @@ import {isBlank} from '../utils/text';
 import {CardHeader, CardHeaderButton} from './card_frame';
 import {useCardSpace} from './use_card_space';
 
-// From this width at font scale 1, a compact card has its chips beside the field.
+// From this width, a compact card has its chips beside the field.
 const MIN_WIDTH_FOR_INLINE_CHIPS = 480;
 
 function FormButtons({form, leadingButton, onCancel, isCompact}) {
@@ -70,7 +70,7 @@ export const NoteCardForm = observer(function NoteCardForm({
   const {colors, tw} = useTheme();
   const {cards, limits, notes, toasts} = useStore();
   // A compact card has no header, so that its buttons stay above the keyboard.
-  const {fitsNotice, fontScale, isShort: isCompact} = useCardSpace(maxHeight);
+  const {fitsNotice, isShort: isCompact} = useCardSpace(maxHeight);
   const [isPickingClip, setIsPickingClip] = useState(false);
   const [view] = useState(cards.current);
   const form = useNoteForm({
@@ -85,8 +85,7 @@ export const NoteCardForm = observer(function NoteCardForm({
   });
   const editing = useNoteEditing(form);
 
-  const areChipsInline =
-    isCompact && width >= MIN_WIDTH_FOR_INLINE_CHIPS * fontScale;
+  const areChipsInline = isCompact && width >= MIN_WIDTH_FOR_INLINE_CHIPS;
 
   function toggleClipPicker() {
     if (isCompact && !isPickingClip) {

@@ -173,6 +173,14 @@ test.describe('an opened note', () => {
     await expect(phone.card.getByText('The end')).toHaveText(text);
   });
 
+  test('has selectable text, also in its header', async ({phone}) => {
+    await openNote(phone, 'Home\n14 Harbour Lane');
+
+    for (const text of ['Home', '14 Harbour Lane']) {
+      await expect(phone.card.getByText(text)).toHaveCSS('user-select', 'text');
+    }
+  });
+
   test('opens without the keyboard', async ({phone}) => {
     await openNote(phone);
 

@@ -18,7 +18,9 @@ const searchInCard = query => [pressInCard('Search'), typeInCard(query)];
 export const NOTE_CARD_SCENES = {
   card_notes: {isMain: true, options: withNotes(), steps: [openNotesCard]},
   card_notes_with_draft: {
-    options: withNotes({drafts: DRAFTS}),
+    options: withNotes({
+      drafts: [{noteId: 'line/note-3', text: 'basil'}, ...DRAFTS],
+    }),
     steps: [openQuickNote, pressInCard('Open list')],
   },
   card_notes_search: {

@@ -22,6 +22,13 @@ const openNoteChooser = pressControls(
   'Use one note',
 );
 
+const deleteListInCard = [
+  performGesture('tap'),
+  phone => phone.longPressElement(phone.getCardButton('Shopping')),
+  pressInCard('Delete'),
+  phone => phone.pressBack(),
+];
+
 export const NOTE_SCENES = {
   ...NOTE_CARD_SCENES,
   notes_search: {
@@ -57,6 +64,10 @@ export const NOTE_SCENES = {
     steps: [openNotes, pressControls('Open note: Home address')],
   },
   note_chooser: {options: withNotes(), steps: [openNoteChooser]},
+  note_chooser_search: {
+    options: withNotes(),
+    steps: [openNoteChooser, typeText('oil')],
+  },
   note_chooser_mode: {
     options: withNotes(),
     steps: [openNoteChooser, pressControls('Shopping')],
@@ -133,10 +144,15 @@ export const NOTE_SCENES = {
     steps: [
       openNotes,
       pressControls('Open note: Shopping'),
-      performGesture('tap'),
-      phone => phone.longPressElement(phone.getCardButton('Shopping')),
-      pressInCard('Delete'),
-      phone => phone.pressBack(),
+      ...deleteListInCard,
+    ],
+  },
+  note_editor_deleted: {
+    options: withNotes(),
+    steps: [
+      openNotes,
+      pressControls('Open note: Shopping', 'Edit'),
+      ...deleteListInCard,
     ],
   },
 };

@@ -65,7 +65,7 @@ export const ClipPicker = observer(function ClipPicker({onInsert, style}) {
       keyboardShouldPersistTaps="handled"
       style={[
         // The fourth row is cut, which shows that the list scrolls.
-        tw`max-h-45 min-h-12 grow-0 rounded-[20px] border border-border bg-surface`,
+        tw`max-h-46 min-h-12 grow-0 rounded-[20px] border border-border bg-surface`,
         style,
       ]}>
       {latestClips.length === 0 && <CurrentClipboard onInsert={onInsert} />}

@@ -45,12 +45,14 @@ function describeError({errorCode, noteId}, notes, noteLimit) {
   return {icon: CircleAlert, tint: 'red', ...descriptions[errorCode]};
 }
 
+// A larger font would cut the message and push a card's buttons under the keyboard.
 function CompactMessage({tint, title, message, style}) {
   const {tints, tw} = useTheme();
   return (
     <Text
       accessibilityLiveRegion="polite"
       numberOfLines={2}
+      maxFontSizeMultiplier={1.25}
       style={[
         tw`shrink-0 text-secondary font-medium`,
         {color: tints[tint].icon},

@@ -19,7 +19,7 @@ export function DeletedNoteState({onShowNotes, isCompact}) {
       icon={FileX}
       tint="neutral"
       title="This note was deleted"
-      message="Your other notes are in the list."
+      message="It’s no longer in your notes."
       action={{label: 'Show notes', variant: 'secondary', onPress: onShowNotes}}
       isCompact={isCompact}
     />

@@ -8,6 +8,7 @@ import {StorageGate} from '../../components/feedback/storage_gate';
 import {IconTile} from '../../components/icons/icon_tile';
 import {Screen} from '../../components/layout/screen';
 import {ChooserList} from '../../components/lists/chooser_list';
+import {HighlightedText} from '../../components/lists/highlighted_text';
 import {getNoteIcon} from '../../components/notes/note_chips';
 import {NoNotesState} from '../../components/notes/note_states';
 import {OptionsSheet} from '../../components/sheets/options_sheet';
@@ -23,8 +24,15 @@ function NoteChoiceRow({note, query, ...props}) {
   return (
     <ChoiceRow
       leading={<IconTile icon={getNoteIcon(note)} tint="amber" />}
-      title={summary.titleLine.label}
-      subtitle={summary.detail}
+      title={<HighlightedText text={summary.titleLine.label} query={query} />}
+      subtitle={
+        summary.detail && (
+          <HighlightedText
+            text={summary.detail}
+            query={summary.hasBodyMatch ? query : ''}
+          />
+        )
+      }
       style={tw`min-h-16`}
       {...props}
     />
