@@ -203,6 +203,7 @@ test.describe('an opened note', () => {
     await phone.longPressElement(getItem(phone, 'eggs'));
 
     await expect(getItem(phone, 'eggs')).not.toBeChecked();
+    await phone.pressHome();
     expect(await phone.pasteInTextPad()).toBe('eggs');
   });
 
