@@ -58,6 +58,15 @@ const prependDrafts = (olderDrafts, chunks) => [
   ...chunks,
 ];
 
+// Saving the older draft of a changed note would revert that change, so it
+// becomes the draft of a new note.
+function mergeStoredDrafts(storedChunks, {changedNoteIds, records}) {
+  const storedDrafts = joinChunks(storedChunks).map(draft =>
+    changedNoteIds.has(draft.noteId) ? {...draft, noteId: nanoid()} : draft,
+  );
+  return prependDrafts(storedDrafts, records);
+}
+
 const removeDraft = (chunks, noteId) =>
   chunks.filter(chunk => chunk.noteId !== noteId);
 
@@ -91,9 +100,9 @@ const createLegacyProperty = key =>
 export const DraftsStore = createCollectionModel({
   key: 'drafts',
   recordSchema: draftChunkSchema,
-  mergeRecords: (storedChunks, {records}) =>
-    prependDrafts(joinChunks(storedChunks), records),
+  mergeRecords: mergeStoredDrafts,
 })
+  .volatile(() => ({changedNoteIds: new Set()}))
   .props({
     cardDrafts: createLegacyProperty('cardDrafts'),
     editorDrafts: createLegacyProperty('editorDrafts'),
@@ -116,6 +125,13 @@ export const DraftsStore = createCollectionModel({
         [...removeDraft(self.records, draft.noteId), ...splitIntoChunks(draft)],
         SILENT,
       );
+    },
+
+    /** Call this when the text of a note changes, which an unread draft cannot follow. */
+    recordNoteChange(noteId) {
+      if (!self.isReady) {
+        self.changedNoteIds.add(noteId);
+      }
     },
 
     changeDraftText(noteId, getText) {

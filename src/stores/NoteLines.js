@@ -16,6 +16,7 @@ export const NoteLinesStore = types.model('NoteLines').actions(self => {
       const note = notes.findRecord(noteId);
       const changeText = text => setTicks(text, keys, isTicked);
       if (note) {
+        notes.drafts.recordNoteChange(noteId);
         notes.drafts.changeDraftText(noteId, changeText);
         notes.replaceRecord(noteId, {
           text: changeText(note.text),

@@ -126,6 +126,7 @@ export const NotesStore = createTextListModel({
         // An emptied draft of the note would get the line as its only text.
         self.clearRedundantDrafts();
       }
+      self.drafts.recordNoteChange(getLineNoteId(draft.noteId) ?? draft.noteId);
       const getUpdates = isLine ? getLineUpdates : getNoteUpdates;
       const {updateNotes, updateDrafts} = getUpdates(
         draft,

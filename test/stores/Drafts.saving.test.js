@@ -1,3 +1,4 @@
+import {getLineDraftId} from '../../src/stores/Drafts';
 import {SAVE_OUTCOMES} from '../../src/stores/Notes';
 import {
   buildNotes,
@@ -207,4 +208,22 @@ it('applies no free limit while the entitlement is unreadable', async () => {
   });
 
   expect(await saveText(notes, 'one more')).toBe(SAVE_OUTCOMES.saved);
+});
+
+it('keeps a line that was added while an older draft of its note was unreadable', async () => {
+  const {notes, persistence, phone} = await createTestStore({
+    notes: buildNotes(1),
+    drafts: [{noteId: 'note-1', text: 'older edit'}],
+    phoneState: {failsStorageReads: ['drafts']},
+  });
+  await saveText(notes, 'added line', getLineDraftId('note-1'));
+  phone.updateState({failsStorageReads: false});
+  await persistence.retryFailures();
+
+  await notes.saveDraft(notes.unsavedDrafts[0].noteId);
+
+  expect(getStoredTexts(phone, 'notes')).toEqual([
+    'Note 1\nadded line',
+    'older edit',
+  ]);
 });
