@@ -21,7 +21,8 @@ function coverClickedPoints({testId, radius, durationMs}) {
       padding: `${radius}px`,
       borderRadius: '50%',
     });
-    document.body.append(cover);
+    // The body is inert while a card is open, and an inert element is never hit.
+    document.documentElement.append(cover);
     setTimeout(() => cover.remove(), durationMs);
   }
 
