@@ -1,5 +1,4 @@
-import {CONTACT_MODES} from '../../src/components/actions/action_types';
-import {GESTURES} from '../../src/stores/schemas/shortcuts';
+import {CONTACT_MODES, GESTURES} from '../../src/stores/schemas/shortcuts';
 import {TOAST_TONES} from '../../src/stores/Toasts';
 import {getCapsulePosition} from '../../src/utils/capsule_geometry';
 import {GLOBAL_ACTIONS, MEDIA_KEYS} from '../../src/utils/device_commands';
@@ -58,7 +57,7 @@ it.each([
 });
 
 it('has the contact modes that ContactsModule accepts', () => {
-  expect(new Set(Object.keys(CONTACT_MODES))).toEqual(
+  expect(getValueSet(CONTACT_MODES)).toEqual(
     new Set(listMatches(getKotlinText('ContactsModule'), /^ +"(\w+)" ->/gm)),
   );
 });

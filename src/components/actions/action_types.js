@@ -22,7 +22,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Timer from 'lucide-react-native/icons/timer';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserRound from 'lucide-react-native/icons/user-round';
-import {NOTE_MODES} from '../../stores/schemas/shortcuts';
+import {CONTACT_MODES, NOTE_MODES} from '../../stores/schemas/shortcuts';
 import {getNoteTitle} from '../../utils/note_summary';
 
 /** The titles of the picker's sections, in order. */
@@ -34,10 +34,14 @@ export const ACTION_SECTIONS = {
   media: 'Media',
 };
 
-export const CONTACT_MODES = {
-  call: {label: 'Call', effect: 'calls', icon: Phone},
-  message: {label: 'Message', effect: 'messages', icon: MessageCircle},
-  view: {label: 'View', effect: 'shows', icon: UserRound},
+export const CONTACT_MODE_TYPES = {
+  [CONTACT_MODES.call]: {label: 'Call', effect: 'calls', icon: Phone},
+  [CONTACT_MODES.message]: {
+    label: 'Message',
+    effect: 'messages',
+    icon: MessageCircle,
+  },
+  [CONTACT_MODES.view]: {label: 'View', effect: 'shows', icon: UserRound},
 };
 
 export const NOTE_MODE_TYPES = {
@@ -50,8 +54,9 @@ function describeApp({appLabel}) {
 }
 
 function describeContact({contactMode, contactName, contactNumberLabel}) {
-  const mode = CONTACT_MODES[contactMode];
-  const hasNumberLabel = contactNumberLabel && mode !== CONTACT_MODES.view;
+  const mode = CONTACT_MODE_TYPES[contactMode];
+  const hasNumberLabel =
+    contactNumberLabel && contactMode !== CONTACT_MODES.view;
   const suffix = hasNumberLabel ? ` (${contactNumberLabel})` : '';
   return {
     label: `${mode.label} ${contactName}${suffix}`,

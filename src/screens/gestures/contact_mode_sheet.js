@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {CONTACT_MODES} from '../../components/actions/action_types';
+import {CONTACT_MODE_TYPES} from '../../components/actions/action_types';
 import {ChoiceRow} from '../../components/cells/row';
 import {OptionsSheet} from '../../components/sheets/options_sheet';
 import {useTheme} from '../../theme/theme_context';
@@ -10,7 +10,7 @@ export function ContactModeSheet({contact, offeredNumber, onChoose, onClose}) {
   const {tw} = useTheme();
   const [selectedEntry, setSelectedEntry] = useState(offeredNumber);
   const hasSeveralNumbers = contact.numbers.length > 1;
-  const options = Object.entries(CONTACT_MODES).map(
+  const options = Object.entries(CONTACT_MODE_TYPES).map(
     ([contactMode, {label, icon}]) => ({
       label,
       icon,
