@@ -11,8 +11,21 @@ import {Touchable} from '../controls/touchable';
 import {HighlightedText} from '../lists/highlighted_text';
 import {useStore} from '../store_context';
 
-// Each search keystroke renders every row, and the icon is its slowest part.
-const PinIcon = memo(Pin);
+// Each search keystroke renders every row, and this part does not depend on it.
+const PinButton = memo(function PinButton({clip}) {
+  const {colors} = useTheme();
+  const {clips} = useStore();
+  return (
+    <IconButton
+      icon={Pin}
+      size={18}
+      isFilled={clip.pinned}
+      label={clip.pinned ? 'Unpin' : 'Pin'}
+      color={clip.pinned ? colors.accentText : colors.outline}
+      onPress={() => clips.togglePin(clip.id)}
+    />
+  );
+});
 
 /** onCopy and onOpen receive the id of clip. query is the search to highlight. */
 export const ClipCell = observer(function ClipCell({
@@ -23,7 +36,7 @@ export const ClipCell = observer(function ClipCell({
   onOpen,
   style,
 }) {
-  const {colors, tw} = useTheme();
+  const {tw} = useTheme();
   const {clips} = useStore();
   const caption = useClipCaption(clip, nowMs);
   const {preview, ending} = getClipPreview(clip.text, query);
@@ -60,14 +73,7 @@ export const ClipCell = observer(function ClipCell({
         )}
         <Text style={tw`text-secondary text-textMuted`}>{caption}</Text>
       </Touchable>
-      <IconButton
-        icon={PinIcon}
-        size={18}
-        isFilled={clip.pinned}
-        label={clip.pinned ? 'Unpin' : 'Pin'}
-        color={clip.pinned ? colors.accentText : colors.outline}
-        onPress={() => clips.togglePin(clip.id)}
-      />
+      <PinButton clip={clip} />
     </View>
   );
 });
