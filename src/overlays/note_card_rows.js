@@ -19,11 +19,14 @@ import {describeLineDraft} from '../utils/note_summary';
 import {matchesQuery} from '../utils/search';
 import {isBlank} from '../utils/text';
 
-const INITIAL_ROW_COUNT = 6;
+// The other visible rows follow while the card fades in.
+const INITIAL_ROW_COUNT = 4;
 // In list heights. A search keystroke renders every mounted row again.
 const WINDOW_SIZE = 3;
 // The last visible row is cut, which shows that the list scrolls.
 const MAX_LIST_HEIGHT = 356;
+// This many rows fill the list, whose height then need not wait for them.
+const FULL_ROW_COUNT = 6;
 
 const isDraft = row => row.noteId !== undefined;
 
@@ -104,6 +107,7 @@ export const NoteCardRows = observer(function NoteCardRows({
   const rows = notes.unsavedDrafts
     .filter(draft => matchesQuery(draft.text, query))
     .concat(pinned, recent);
+  const isFull = rows.length >= FULL_ROW_COUNT;
 
   const renderRow = ({item: row, index}) =>
     isDraft(row) ? (
@@ -152,9 +156,13 @@ export const NoteCardRows = observer(function NoteCardRows({
           keyExtractor={row => (isDraft(row) ? `draft/${row.noteId}` : row.id)}
           renderItem={renderRow}
           keyboardShouldPersistTaps="handled"
-          initialNumToRender={INITIAL_ROW_COUNT}
+          initialNumToRender={isFull ? INITIAL_ROW_COUNT : FULL_ROW_COUNT}
           windowSize={WINDOW_SIZE}
-          style={[tw`grow-0`, {maxHeight: MAX_LIST_HEIGHT}]}
+          style={[
+            tw`grow-0`,
+            {maxHeight: MAX_LIST_HEIGHT},
+            isFull && {height: MAX_LIST_HEIGHT},
+          ]}
         />
       )}
       <StorageGate collections={[notes]} subject="your notes" isCompact>
